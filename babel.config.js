@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    // zod ships `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: { production: { plugins: ['transform-remove-console'] } },
+};
