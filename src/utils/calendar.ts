@@ -1,0 +1,53 @@
+import { utc } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import type { DateRange, LocalDate, LocalMonth } from '@/types/time';
+
+// Calendar arithmetic runs in UTC, where no day is short, long or missing.
+
+function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function yearOf(date: LocalDate | LocalMonth): number {
+  return Number(date.slice(0, 4));
+}
+
+export function monthOf(date: LocalDate): LocalMonth {
+  return date.slice(0, 7);
+}
+
+export function daysIn(month: LocalMonth): number {
+  return getDaysInMonth(utc(`${month}-01`));
+}
+
+/** Whether the text is `YYYY-MM-DD` and names a day that exists. */
+export function isLocalDate(text: string): boolean {
+  return (
+    /^\d{4}-(0[1-9]|1[0-2])-(?!00)\d\d$/.test(text) &&
+    Number(text.slice(8)) <= daysIn(monthOf(text))
+  );
+}
+
+export function shiftDay(date: LocalDate, days: number): LocalDate {
+  return toLocalDate(addDays(utc(date), days));
+}
+
+export function shiftMonth(month: LocalMonth, months: number): LocalMonth {
+  return monthOf(toLocalDate(addMonths(utc(`${month}-01`), months)));
+}
+
+export function monthRange(month: LocalMonth): DateRange {
+  return { from: `${month}-01`, to: `${month}-${daysIn(month)}` };
+}
+
+export function yearRange(year: number): DateRange {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+/** `count` days that end on `last`. */
+export function lastDays(count: number, last: LocalDate): DateRange {
+  return { from: shiftDay(last, 1 - count), to: last };
+}

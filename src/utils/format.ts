@@ -1,0 +1,63 @@
+import type { LocalDate, LocalMonth, Stamp } from '@/types/time';
+
+const STYLES = {
+  /** January 7, 2027 */
+  long: { year: 'numeric', month: 'long', day: 'numeric' },
+  /** Jan 7, 2027 */
+  short: { year: 'numeric', month: 'short', day: 'numeric' },
+  /** Thu, January 7, 2027 */
+  heading: { weekday: 'short', year: 'numeric', month: 'long', day: 'numeric' },
+  /** Thu, January 7 */
+  day: { weekday: 'short', month: 'long', day: 'numeric' },
+  /** January 2027 */
+  month: { year: 'numeric', month: 'long' },
+  /** Jan */
+  monthShort: { month: 'short' },
+  /** Thu */
+  weekday: { weekday: 'short' },
+  /** 5:40 PM */
+  time: { hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type Style = keyof typeof STYLES;
+
+const formatters: Partial<Record<Style, Intl.DateTimeFormat>> = {};
+
+/** Wall-clock values are read and written as UTC, so the device's zone cannot move them. */
+function formatWall(wall: string, style: Style): string {
+  formatters[style] ??= new Intl.DateTimeFormat(undefined, {
+    ...STYLES[style],
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
+  return formatters[style].format(Date.parse(wall));
+}
+
+export function formatDate(
+  date: LocalDate | LocalMonth,
+  style: Exclude<Style, 'time'>,
+): string {
+  return formatWall(date, style);
+}
+
+/** The time on the clock where it was logged. */
+export function formatTime(stamp: Stamp): string {
+  return formatWall(`${stamp.slice(0, 16)}:00Z`, 'time');
+}
+
+export function formatNumber(count: number): string {
+  return count.toLocaleString();
+}
+
+/** "1 day", "1,204 days". */
+export function countOf(
+  count: number,
+  one: string,
+  many: string = `${one}s`,
+): string {
+  return `${formatNumber(count)} ${count === 1 ? one : many}`;
+}
+
+export function countEntries(count: number): string {
+  return countOf(count, 'entry', 'entries');
+}

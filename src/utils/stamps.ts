@@ -1,0 +1,74 @@
+import type { LocalDate, Stamp } from '@/types/time';
+
+const MINUTE = 60_000;
+const DAY = 1440 * MINUTE;
+
+/**
+ * Reads the device zone's offset, in minutes, at any instant. On Hermes `Date`
+ * keeps the old zone after a flight, while a new `Intl.DateTimeFormat` sees the
+ * new one, so a reader is made for each question.
+ */
+function offsetReader(): (instant: number) => number {
+  const clock = new Intl.DateTimeFormat('en-US', {
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return instant => {
+    const parts = clock.formatToParts(instant);
+    const part = (type: string): number =>
+      Number(parts.find(p => p.type === type)?.value);
+    const wall = Date.UTC(
+      part('year'),
+      part('month') - 1,
+      part('day'),
+      part('hour'),
+      part('minute'),
+    );
+    return wall / MINUTE - Math.floor(instant / MINUTE);
+  };
+}
+
+/** Writes an instant as the clocks `offset` minutes east of UTC showed it. */
+export function stampWithOffset(instant: number, offset: number): Stamp {
+  const wall = new Date(instant + offset * MINUTE).toISOString().slice(0, -1);
+  const size = new Date(Math.abs(offset) * MINUTE).toISOString().slice(11, 16);
+  return `${wall}${offset < 0 ? '-' : '+'}${size}`;
+}
+
+/** An instant in the device's zone. */
+export function stampAt(instant: number): Stamp {
+  return stampWithOffset(instant, offsetReader()(instant));
+}
+
+/**
+ * The moment the device's clocks showed `time` (`HH:mm`) on `date`: the first
+ * if they showed it twice, and null if they skipped it.
+ */
+export function stampFromWall(date: LocalDate, time: string): Stamp | null {
+  const offsetAt = offsetReader();
+  const wall = Date.parse(`${date}T${time}:00Z`);
+  const offset = [offsetAt(wall - DAY), offsetAt(wall + DAY)].find(
+    candidate => offsetAt(wall - candidate * MINUTE) === candidate,
+  );
+  return offset === undefined
+    ? null
+    : stampWithOffset(wall - offset * MINUTE, offset);
+}
+
+/** The day on the clock where it was logged. */
+export function wallDate(stamp: Stamp): LocalDate {
+  return stamp.slice(0, 10);
+}
+
+/** The time on the clock where it was logged, as `HH:mm`. */
+export function wallTime(stamp: Stamp): string {
+  return stamp.slice(11, 16);
+}
+
+export function today(): LocalDate {
+  return wallDate(stampAt(Date.now()));
+}
