@@ -1,0 +1,14 @@
+import { createDatabase } from '../../src/services/db/database';
+import { prepare, schemaVersion } from '../../src/services/db/prepare';
+import { MIGRATIONS } from '../../src/services/db/schema';
+import { createTestDriver } from '../adapters/sqliteDriver';
+
+export { FAULTS } from '../adapters/sqliteDriver';
+
+/** A migrated `Database`, with its driver's `close()` and `intercept(hook)`. */
+export async function openTestDatabase(path = ':memory:') {
+  const driver = createTestDriver(path);
+  const db = createDatabase(driver);
+  await prepare(db, MIGRATIONS, await schemaVersion(db));
+  return { ...db, close: driver.close, intercept: driver.intercept };
+}
