@@ -1,0 +1,47 @@
+/**
+ * A row of `entries` or `entry_tags` is only ever inserted or deleted. An edit
+ * does both, so nothing derived from them has to follow an update.
+ *
+ * Free text is stored as JSON, whose escapes carry what a SQLite binding would
+ * cut or replace: NUL and lone surrogates.
+ */
+export const TABLES: string[] = [
+  `CREATE TABLE entries (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    emotion_id TEXT NOT NULL,
+    occurred_at TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    folded_note TEXT NOT NULL,
+    note_json TEXT NOT NULL
+  ) STRICT`,
+  'CREATE UNIQUE INDEX entries_by_position ON entries (position, emotion_id)',
+  'CREATE INDEX entries_by_emotion ON entries (emotion_id, position)',
+
+  `CREATE TABLE tags (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    name_key TEXT NOT NULL UNIQUE,
+    created_at TEXT NOT NULL
+  ) STRICT`,
+
+  `CREATE TABLE entry_tags (
+    tag_id TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    emotion_id TEXT NOT NULL,
+    ordinal INTEGER NOT NULL,
+    PRIMARY KEY (tag_id, position),
+    FOREIGN KEY (position, emotion_id)
+      REFERENCES entries (position, emotion_id) ON DELETE CASCADE
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX entry_tags_by_position ON entry_tags (position, ordinal)',
+
+  `CREATE TABLE drafts (
+    id TEXT PRIMARY KEY,
+    updated_at TEXT NOT NULL,
+    form_json TEXT NOT NULL
+  ) STRICT`,
+
+  'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+];

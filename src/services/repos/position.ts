@@ -1,0 +1,105 @@
+import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
+import type { Entry } from '@/types/journal';
+import type { LocalDate } from '@/types/time';
+import { RuleError } from '@/utils/errors';
+
+// An entry's position is its rowid and its place in time order. From the top,
+// its 52 bits hold the local day (17), the second of the instant counted from
+// the UTC midnight a day before that day (18), and a counter (17).
+
+/** The positions in one second. */
+export const SECOND_SPAN = 2 ** 17;
+const DAY_SPAN = 2 ** 18 * SECOND_SPAN;
+
+const DAY_MS = 86_400_000;
+const EPOCH = Date.parse(EARLIEST_DATE);
+
+/** Both ends are included. */
+export interface PositionBounds {
+  first: number;
+  last: number;
+}
+
+export interface Placed {
+  position: number;
+  entry: Entry;
+}
+
+function dayStart(date: LocalDate): number {
+  return ((Date.parse(date) - EPOCH) / DAY_MS) * DAY_SPAN;
+}
+
+/** A missing end is open. A range that can hold no entry has `first` above `last`. */
+export function boundsOf(range: {
+  from: LocalDate | null;
+  to: LocalDate | null;
+}): PositionBounds {
+  const clamp = (position: number): number =>
+    Math.min(Math.max(position, 0), dayStart(LATEST_DATE) + DAY_SPAN);
+  return {
+    first: clamp(dayStart(range.from ?? EARLIEST_DATE)),
+    last: clamp(dayStart(range.to ?? LATEST_DATE) + DAY_SPAN) - 1,
+  };
+}
+
+export function dateOf(position: number): LocalDate {
+  const day = Math.floor(position / DAY_SPAN);
+  return new Date(EPOCH + day * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** The first position of the second that an entry belongs to. */
+export function secondOf({
+  localDate,
+  occurredAt,
+}: Pick<Entry, 'localDate' | 'occurredAt'>): number {
+  const elapsed = Date.parse(occurredAt) - Date.parse(localDate) + DAY_MS;
+  const fits =
+    localDate >= EARLIEST_DATE &&
+    localDate <= LATEST_DATE &&
+    elapsed >= 0 &&
+    elapsed < 3 * DAY_MS;
+  if (!fits) {
+    throw new RuleError("An entry's time doesn't belong to its day");
+  }
+  return dayStart(localDate) + Math.floor(elapsed / 1000) * SECOND_SPAN;
+}
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+function compareWithinDay(a: Entry, b: Entry): number {
+  return (
+    Date.parse(a.occurredAt) - Date.parse(b.occurredAt) ||
+    compareText(a.createdAt, b.createdAt) ||
+    compareText(a.id, b.id)
+  );
+}
+
+/**
+ * Fits `arrivals` in among the `residents` of one second. Gives, in order, the
+ * positions of the arrivals and of each resident that must move up for them.
+ */
+export function placeInSecond(
+  second: number,
+  residents: readonly Placed[],
+  arrivals: readonly Entry[],
+): Placed[] {
+  const queue = [
+    ...residents,
+    ...arrivals.map(entry => ({ entry, position: -1 })),
+  ].sort((a, b) => compareWithinDay(a.entry, b.entry));
+
+  const placed: Placed[] = [];
+  let free = second;
+  for (const { entry, position } of queue) {
+    if (position < free) {
+      placed.push({ entry, position: free });
+    }
+    free = Math.max(free, position) + 1;
+  }
+  if (free > second + SECOND_SPAN) {
+    throw new RuleError('Too many entries have exactly the same time');
+  }
+  return placed;
+}
