@@ -1,0 +1,66 @@
+import {
+  CachesDirectoryPath,
+  appendFile,
+  mkdir,
+  readDir,
+  unlink,
+  writeFile,
+} from 'react-native-fs';
+import { v4 as uuid } from 'uuid';
+import type { TextWriter } from '@/types/files';
+
+// Every temporary copy of the journal is made under here, so one sweep finds all.
+const ROOT = `${CachesDirectoryPath}/huefelt`;
+
+const inUse = new Map<string, Promise<unknown>>();
+
+/** Whatever cannot be deleted now is met again by the next sweep. */
+async function discard(path: string): Promise<void> {
+  await Promise.allSettled([unlink(path)]);
+}
+
+/**
+ * Gives `work` the path for a temporary file. The file is deleted when `work`
+ * ends, unless `keep` says that its result needs it until the next sweep.
+ */
+export async function withCacheFile<Result>(
+  name: string,
+  work: (path: string) => Promise<Result>,
+  keep?: (result: Result) => boolean,
+): Promise<Result> {
+  const id = uuid();
+  const folder = `${ROOT}/${id}`;
+  const working = mkdir(folder).then(() => work(`${folder}/${name}`));
+  let kept = false;
+  inUse.set(id, working);
+  try {
+    const result = await working;
+    kept = keep?.(result) ?? false;
+    return result;
+  } finally {
+    inUse.delete(id);
+    if (!kept) {
+      await discard(folder);
+    }
+  }
+}
+
+export async function writeText(
+  path: string,
+  write: TextWriter,
+): Promise<void> {
+  await writeFile(path, '', 'utf8');
+  await write(text => appendFile(path, text, 'utf8'));
+}
+
+/** Deletes every temporary file. One that is in use goes when its work ends. */
+export async function sweepCache(): Promise<void> {
+  await mkdir(ROOT);
+  const folders = await readDir(ROOT);
+  await Promise.all(
+    folders.map(async ({ name, path }) => {
+      await Promise.allSettled([inUse.get(name)]);
+      await discard(path);
+    }),
+  );
+}

@@ -1,0 +1,32 @@
+import { copyFile } from 'react-native-fs';
+import Share from 'react-native-share';
+import type { FileLabel } from '@/types/files';
+import { withCacheFile } from './cacheFolder';
+
+/**
+ * Offers the file that `create` makes. False if the user backed out. A shared
+ * file stays until the next sweep, as the receiving app may read it late.
+ */
+export function offerNewFile(
+  label: FileLabel,
+  create: (path: string) => Promise<void>,
+): Promise<boolean> {
+  return withCacheFile(
+    label.name,
+    async path => {
+      await create(path);
+      const { success } = await Share.open({
+        url: `file://${encodeURI(path)}`,
+        type: label.mimeType,
+        failOnCancel: false,
+      });
+      return success;
+    },
+    shared => shared,
+  );
+}
+
+/** Offers a copy of a file, since Android shares from the cache folder only. */
+export function offerFile(path: string, label: FileLabel): Promise<boolean> {
+  return offerNewFile(label, copy => copyFile(path, copy));
+}
