@@ -7,12 +7,18 @@ import { RuleError } from '@/utils/errors';
 // its 52 bits hold the local day (17), the second of the instant counted from
 // the UTC midnight a day before that day (18), and a counter (17).
 
-/** The positions in one second. */
+/** The positions in one second, and in one day. */
 export const SECOND_SPAN = 2 ** 17;
-const DAY_SPAN = 2 ** 18 * SECOND_SPAN;
+export const DAY_SPAN = 2 ** 18 * SECOND_SPAN;
 
 const DAY_MS = 86_400_000;
 const EPOCH = Date.parse(EARLIEST_DATE);
+
+/** A range of days, without limit where an end is null. */
+export interface OpenRange {
+  from: LocalDate | null;
+  to: LocalDate | null;
+}
 
 /** Both ends are included. */
 export interface PositionBounds {
@@ -29,11 +35,8 @@ function dayStart(date: LocalDate): number {
   return ((Date.parse(date) - EPOCH) / DAY_MS) * DAY_SPAN;
 }
 
-/** A missing end is open. A range that can hold no entry has `first` above `last`. */
-export function boundsOf(range: {
-  from: LocalDate | null;
-  to: LocalDate | null;
-}): PositionBounds {
+/** A range that can hold no entry has `first` above `last`. */
+export function boundsOf(range: OpenRange): PositionBounds {
   const clamp = (position: number): number =>
     Math.min(Math.max(position, 0), dayStart(LATEST_DATE) + DAY_SPAN);
   return {

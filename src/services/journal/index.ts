@@ -1,0 +1,44 @@
+import type { Database, Sql } from '@/services/db/types';
+import { draftRepo } from '@/services/repos/DraftRepo';
+import { entryRepo } from '@/services/repos/EntryRepo';
+import { withBulkIndexing } from '@/services/repos/searchIndex';
+import { tagRepo } from '@/services/repos/TagRepo';
+import { createSignal } from '@/utils/signal';
+import type { Commit } from './commit';
+import { createEntryWrites } from './entries';
+import { createMerge } from './merge';
+import { createReads } from './reads';
+import { createSnapshots } from './snapshots';
+import { createTagWrites } from './tags';
+import type { Journal, JournalChange } from './types';
+
+export type { Journal, JournalChange, MergeCounts } from './types';
+
+function eraseAll(sql: Sql): Promise<void> {
+  return withBulkIndexing(sql, async () => {
+    await draftRepo(sql).removeAll();
+    await tagRepo(sql).removeAll();
+    await entryRepo(sql).removeAll();
+  });
+}
+
+export function createJournal({ db }: { db: Database }): Journal {
+  const changed = createSignal<JournalChange>();
+  const snapshots = createSnapshots(db);
+
+  const commit: Commit = async (change, work) => {
+    const result = await db.transaction(work);
+    changed.emit(typeof change === 'function' ? change(result) : change);
+    return result;
+  };
+
+  return {
+    ...createReads(db),
+    ...createEntryWrites(commit, snapshots),
+    ...createTagWrites(commit, snapshots),
+    ...createMerge(db, commit, snapshots),
+    readAll: snapshots.readAll,
+    erase: () => snapshots.between(() => commit('erased', eraseAll)),
+    subscribe: changed.subscribe,
+  };
+}

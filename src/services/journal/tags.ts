@@ -1,0 +1,138 @@
+import { v4 as uuid } from 'uuid';
+import type { Sql } from '@/services/db/types';
+import { draftRepo } from '@/services/repos/DraftRepo';
+import { tagRepo } from '@/services/repos/TagRepo';
+import type { EntryInput, Tag } from '@/types/journal';
+import { RuleError } from '@/utils/errors';
+import { TAG_NAME_TAKEN, tagKey, tagNameProblem } from '@/utils/tagName';
+import type { Commit } from './commit';
+import type { Snapshots } from './snapshots';
+import type { JournalWrites } from './types';
+
+type TagWrites = Pick<
+  JournalWrites,
+  'createTag' | 'renameTag' | 'mergeTags' | 'deleteTag'
+>;
+
+type TagChoice = Pick<EntryInput, 'tagIds' | 'newTagNames'>;
+
+function checkedName(name: string): string {
+  const problem = tagNameProblem(name);
+  if (problem) {
+    throw new RuleError(problem);
+  }
+  return name.trim();
+}
+
+export function newTag(name: string): Tag {
+  return {
+    id: uuid(),
+    name: checkedName(name),
+    createdAt: new Date().toISOString(),
+  };
+}
+
+/** A choice as the tags now stand: no repeats, no tag that has gone, and no "new" name that exists. */
+export async function settleTags(
+  sql: Sql,
+  { tagIds, newTagNames }: TagChoice,
+): Promise<TagChoice> {
+  const known = await tagRepo(sql).find(tagIds, newTagNames);
+  const idsByKey = new Map(known.map(({ id, name }) => [tagKey(name), id]));
+  const ids = new Set(tagIds.filter(id => known.some(tag => tag.id === id)));
+  const namesByKey = new Map<string, string>();
+  for (const name of newTagNames) {
+    const key = tagKey(name);
+    const id = idsByKey.get(key);
+    if (id) {
+      ids.add(id);
+    } else if (!namesByKey.has(key)) {
+      namesByKey.set(key, name);
+    }
+  }
+  return { tagIds: [...ids], newTagNames: [...namesByKey.values()] };
+}
+
+async function existingTag(sql: Sql, id: string): Promise<Tag> {
+  const [tag] = await tagRepo(sql).find([id]);
+  if (!tag) {
+    throw new RuleError('That tag no longer exists');
+  }
+  return tag;
+}
+
+async function checkUnique(sql: Sql, { id, name }: Tag): Promise<void> {
+  const [holder] = await tagRepo(sql).find([], [name]);
+  if (holder && holder.id !== id) {
+    throw new RuleError(TAG_NAME_TAKEN);
+  }
+}
+
+/** Where a draft has `tag`, by id or as a name still to be created, gives it `successorIds` instead. */
+async function replaceInDrafts(
+  sql: Sql,
+  tag: Tag,
+  successorIds: string[],
+): Promise<void> {
+  const drafts = draftRepo(sql);
+  for (const draft of await drafts.all()) {
+    const newTagNames = draft.newTagNames.filter(
+      name => tagKey(name) !== tagKey(tag.name),
+    );
+    const hadName = newTagNames.length < draft.newTagNames.length;
+    const held = hadName ? [...draft.tagIds, tag.id] : draft.tagIds;
+    if (held.includes(tag.id)) {
+      const ids = held.flatMap(id => (id === tag.id ? successorIds : id));
+      await drafts.amend({ ...draft, tagIds: [...new Set(ids)], newTagNames });
+    }
+  }
+}
+
+export function createTagWrites(
+  commit: Commit,
+  snapshots: Snapshots,
+): TagWrites {
+  return {
+    createTag: name =>
+      commit('tag-created', async sql => {
+        const tag = newTag(name);
+        await checkUnique(sql, tag);
+        await tagRepo(sql).add([tag]);
+        return tag;
+      }),
+
+    renameTag: (id, typedName) =>
+      commit('tag-renamed', async sql => {
+        const name = checkedName(typedName);
+        const tag = await existingTag(sql, id);
+        await checkUnique(sql, { ...tag, name });
+        await tagRepo(sql).rename(id, name);
+        await replaceInDrafts(sql, tag, [id]);
+      }),
+
+    mergeTags: (fromId, intoId) =>
+      snapshots.between(() =>
+        commit('tag-merged', async sql => {
+          if (fromId === intoId) {
+            throw new RuleError("A tag can't be merged with itself");
+          }
+          const from = await existingTag(sql, fromId);
+          await existingTag(sql, intoId);
+          await tagRepo(sql).copyLinks(fromId, intoId);
+          await tagRepo(sql).remove(fromId);
+          await replaceInDrafts(sql, from, [intoId]);
+        }),
+      ),
+
+    deleteTag: id =>
+      snapshots.between(() =>
+        commit('tag-deleted', async sql => {
+          const [tag] = await tagRepo(sql).find([id]);
+          if (tag) {
+            await tagRepo(sql).remove(id);
+            await replaceInDrafts(sql, tag, []);
+          }
+        }),
+      ),
+  };
+}
