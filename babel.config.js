@@ -8,5 +8,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  env: { production: { plugins: ['transform-remove-console'] } },
+  env: {
+    production: { plugins: ['transform-remove-console'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

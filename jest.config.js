@@ -1,8 +1,10 @@
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|react-error-boundary|uuid)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|react-error-boundary|uuid|jsonriver|@exodus/bytes)/)',
   ],
+  // It exports itself for `import` only.
+  moduleNameMapper: { '^jsonriver$': '<rootDir>/node_modules/jsonriver' },
 };
 
 module.exports = {
