@@ -5,10 +5,10 @@ import { createTestDriver } from '../adapters/sqliteDriver';
 
 export { FAULTS } from '../adapters/sqliteDriver';
 
-/** A migrated `Database`, with its driver's `close()` and `intercept(hook)`. */
+/** A migrated `Database`, with `close()` and its driver's `intercept(hook)`. */
 export async function openTestDatabase(path = ':memory:') {
   const driver = createTestDriver(path);
   const db = createDatabase(driver);
   await prepare(db, MIGRATIONS, await schemaVersion(db));
-  return { ...db, close: driver.close, intercept: driver.intercept };
+  return { ...db, intercept: driver.intercept };
 }

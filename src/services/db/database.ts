@@ -3,6 +3,11 @@ import type { Driver } from './driver';
 import { isAlreadyRolledBack, toStorageError } from './failures';
 import type { Database, Sql, SqlValue } from './types';
 
+export interface Connection extends Database {
+  /** Waits for the calls already made. */
+  close(): Promise<void>;
+}
+
 type Execute = Driver['execute'];
 
 const ignore = (): void => {};
@@ -17,9 +22,9 @@ function sqlOver(execute: Execute): Sql {
 
 /** Puts one queue, transactions and classified errors in front of a driver. */
 export function createDatabase(
-  driver: Pick<Driver, 'execute'>,
+  driver: Driver,
   onFailure?: (error: StorageError) => void,
-): Database {
+): Connection {
   let queue: Promise<unknown> = Promise.resolve();
   let owesRollback = false;
 
@@ -80,5 +85,6 @@ export function createDatabase(
   return {
     ...sqlOver((statement, params) => inTurn(() => execute(statement, params))),
     transaction: work => inTurn(() => transact(work)),
+    close: () => inTurn(driver.close),
   };
 }

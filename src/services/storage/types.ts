@@ -1,0 +1,60 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Driver } from '@/services/db/driver';
+import type { Database } from '@/services/db/types';
+import type { FileLabel } from '@/types/files';
+import type { StorageCode } from '@/utils/errors';
+
+/** The folder that holds the journal: its database files, and empty files that mark them. */
+export interface DatabaseHost {
+  /**
+   * Takes the folder for this instance of the app alone, calling `onWait` if
+   * another has it for now. False where the platform refuses storage.
+   */
+  claim(onWait: () => void): Promise<boolean>;
+  list(): Promise<string[]>;
+  mark(name: string): Promise<void>;
+  remove(name: string): Promise<void>;
+  /** Creates the file if it is missing. */
+  open(name: string): Promise<FileDriver>;
+  /** Offers the file that the label names. False if the user backed out. */
+  share(label: FileLabel): Promise<boolean>;
+}
+
+export interface FileDriver extends Driver {
+  /** In bytes. */
+  size(): Promise<number>;
+}
+
+/** Why a file that can be reached is left unopened. */
+export type FileFault = 'damaged' | 'emptied' | 'newer';
+
+/** `elsewhere` is another tab. `failed` may pass: a full disk, an I/O error. */
+export type StorageProblem = FileFault | 'elsewhere' | 'refused' | 'failed';
+
+export type StorageStatus = 'opening' | 'open' | StorageProblem;
+
+export interface StorageState {
+  status: StorageStatus;
+  /** The cause of `failed`. */
+  error: Error | null;
+  /** Whether this launch made the device's first journal. */
+  isNewInstall: boolean;
+  /** The files that starting afresh left behind, oldest first. */
+  keptFiles: string[];
+}
+
+export interface Storage {
+  db: Database;
+  state: StoreApi<StorageState>;
+  /** Resolves once the journal is open, or `state` says why not. */
+  start(): Promise<void>;
+  retry(): Promise<void>;
+  /** Begins an empty journal beside the one that cannot be opened. */
+  startAfresh(): Promise<void>;
+  /** Offers the journal's file, or a kept one. False if the user backed out. */
+  shareFile(name?: string): Promise<boolean>;
+  deleteKeptFiles(): Promise<void>;
+  /** Hears each time a journal opens, and at once if one is open. */
+  onOpen(listener: () => void): () => void;
+  onFailure(listener: (code: StorageCode) => void): () => void;
+}
