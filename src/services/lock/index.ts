@@ -75,7 +75,7 @@ export function createLock({
       state.setState({ status: 'checking' });
     }
     let isEnabled = await flag.read();
-    if (isEnabled && isNewInstall) {
+    if (isEnabled && isNewInstall && status === 'open') {
       // The keychain outlives an uninstall.
       isEnabled = await flag.write(false).then(
         () => false,

@@ -12,14 +12,15 @@ import { open } from 'react-native-nitro-sqlite';
 import type { DatabaseHost } from '@/services/storage';
 import { offerFile } from './shareSheet';
 
-const LOCATION = 'journal';
+/** The folder, as nitro-sqlite names it, that is kept out of the system's own backups. */
+export const DATABASE_LOCATION = 'journal';
 
 // Where nitro-sqlite puts a `location`. On iOS that follows from
 // RNNitroSQLite_DatabaseLocation in Info.plist.
 const FOLDER =
   Platform.OS === 'ios'
-    ? `${LibraryDirectoryPath}/Application Support/${LOCATION}`
-    : `${DocumentDirectoryPath}/${LOCATION}`;
+    ? `${LibraryDirectoryPath}/Application Support/${DATABASE_LOCATION}`
+    : `${DocumentDirectoryPath}/${DATABASE_LOCATION}`;
 
 const pathOf = (name: string): string => `${FOLDER}/${name}`;
 
@@ -34,7 +35,7 @@ export const databaseHost: DatabaseHost = {
   share: label => offerFile(pathOf(label.name), label),
 
   async open(name) {
-    const connection = open({ name, location: LOCATION });
+    const connection = open({ name, location: DATABASE_LOCATION });
     return {
       execute: async (statement, params) =>
         (await connection.executeAsync(statement, [...params])).rows._array,
