@@ -48,8 +48,12 @@ const RESPELT = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
 /** Any gap but a single space. NUL counts, since SQLite ends text there. */
 const GAP = /[\s\0]{2,}|[^\S ]|\0/g;
 
+/** Half of a pair, which a database would not store as given. */
+const LONE_SURROGATE = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
+
 function foldLetters(text: string): string {
   return text
+    .replace(LONE_SURROGATE, (_, pair?: string) => pair ?? '\ufffd')
     .normalize('NFKD')
     .toLowerCase()
     .replace(KEPT_OR_DROPPED, '$1')

@@ -1,18 +1,13 @@
-const ADD = `INSERT INTO note_index (rowid, folded_note)
-  VALUES (new.position, new.folded_note);`;
-
-const REMOVE = `INSERT INTO note_index (note_index, rowid, folded_note)
-  VALUES ('delete', old.position, old.folded_note);`;
-
-/** By name. `REPLACE INTO entries` would slip past them: use an upsert. */
+/** By name. An edit deletes its row and inserts another, so two are enough. */
 export const SEARCH_TRIGGERS: Record<string, string> = {
-  note_added: `CREATE TRIGGER note_added AFTER INSERT ON entries
-    BEGIN ${ADD} END`,
-  note_removed: `CREATE TRIGGER note_removed AFTER DELETE ON entries
-    BEGIN ${REMOVE} END`,
-  note_changed: `CREATE TRIGGER note_changed AFTER UPDATE ON entries
-    WHEN new.position <> old.position OR new.folded_note <> old.folded_note
-    BEGIN ${REMOVE} ${ADD} END`,
+  note_added: `CREATE TRIGGER note_added AFTER INSERT ON entries BEGIN
+    INSERT INTO note_index (rowid, folded_note)
+      VALUES (new.position, new.folded_note);
+  END`,
+  note_removed: `CREATE TRIGGER note_removed AFTER DELETE ON entries BEGIN
+    INSERT INTO note_index (note_index, rowid, folded_note)
+      VALUES ('delete', old.position, old.folded_note);
+  END`,
 };
 
 /**

@@ -1,0 +1,103 @@
+import type { Sql, SqlValue } from '@/services/db/types';
+import type { ListedEntry, Tag } from '@/types/journal';
+import {
+  LISTED_ENTRY_COLUMNS,
+  toListedEntry,
+  type ListedEntryRow,
+} from './entryRows';
+import {
+  meetsAll,
+  ORDER,
+  selectPositions,
+  sourcesFor,
+  type Bind,
+  type Condition,
+  type Stretch,
+} from './searchSql';
+
+/** Entries that may match. Nothing else does, as far as it reaches. */
+export interface Slice {
+  /** A JSON array, in the order of reading. */
+  positions: string;
+  size: number;
+  /** The last of them. */
+  reach: number;
+}
+
+export interface Match {
+  position: number;
+  entry: ListedEntry;
+}
+
+export interface SearchRepo {
+  tagNames(): Promise<Pick<Tag, 'id' | 'name'>[]>;
+  /** Up to `size` candidates, from whichever index has the fewest just here. */
+  nextSlice(
+    conditions: Condition[],
+    stretch: Stretch,
+    size: number,
+  ): Promise<Slice>;
+  matches(
+    conditions: Condition[],
+    slice: Slice,
+    limit: number,
+  ): Promise<Match[]>;
+  tally(
+    conditions: Condition[],
+    slice: Slice,
+  ): Promise<{ leafId: string; count: number }[]>;
+}
+
+function matchesIn(slice: Slice, conditions: Condition[], bind: Bind): string {
+  return `json_each(${bind(slice.positions)}) AS candidate
+    CROSS JOIN entries ON entries.position = candidate.value
+    WHERE ${meetsAll(conditions, 'candidate.value', bind)}`;
+}
+
+export function searchRepo(sql: Sql): SearchRepo {
+  function select<Row>(write: (bind: Bind) => string): Promise<Row[]> {
+    const params: SqlValue[] = [];
+    const statement = write(value => `?${params.push(value)}`);
+    return sql.all<Row>(statement, params);
+  }
+
+  return {
+    tagNames: () => sql.all('SELECT id, name FROM tags'),
+
+    async nextSlice(conditions, stretch, size) {
+      const sources = sourcesFor(conditions);
+      const [furthest, furthestFirst] =
+        stretch.direction === 'older' ? ['min', 'ASC'] : ['max', 'DESC'];
+      const [slice] = await select<Slice>(
+        bind =>
+          `${(sources.length > 0 ? sources : [null])
+            .map(
+              source => `SELECT
+                json_group_array(position ORDER BY position ${ORDER[stretch.direction]}) AS positions,
+                count(*) AS size, ${furthest}(position) AS reach
+                FROM (${selectPositions(source, stretch, size, bind)})`,
+            )
+            .join(' UNION ALL ')} ORDER BY size, reach ${furthestFirst} LIMIT 1`,
+      );
+      return slice as Slice;
+    },
+
+    async matches(conditions, slice, limit) {
+      const rows = await select<ListedEntryRow>(
+        bind => `SELECT ${LISTED_ENTRY_COLUMNS}
+          FROM ${matchesIn(slice, conditions, bind)}
+          ORDER BY candidate.rowid LIMIT ${limit}`,
+      );
+      return rows.map(row => ({
+        position: row.position,
+        entry: toListedEntry(row),
+      }));
+    },
+
+    tally: (conditions, slice) =>
+      select(
+        bind => `SELECT entries.emotion_id AS leafId, count(*) AS count
+          FROM ${matchesIn(slice, conditions, bind)} GROUP BY 1`,
+      ),
+  };
+}
