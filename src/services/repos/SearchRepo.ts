@@ -77,7 +77,9 @@ export function searchRepo(sql: Sql): SearchRepo {
                 count(*) AS size, ${furthest}(position) AS reach
                 FROM (${selectPositions(source, stretch, size, bind)})`,
             )
-            .join(' UNION ALL ')} ORDER BY size, reach ${furthestFirst} LIMIT 1`,
+            .join(
+              ' UNION ALL ',
+            )} ORDER BY size, reach ${furthestFirst} LIMIT 1`,
       );
       return slice as Slice;
     },

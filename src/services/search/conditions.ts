@@ -40,7 +40,9 @@ export async function conditionsOf(
     const emotions = EMOTION_NAMES.filter(({ name }) => name.startsWith(text));
     return {
       text,
-      tagIds: tags.filter(({ name }) => name.includes(text)).map(({ id }) => id),
+      tagIds: tags
+        .filter(({ name }) => name.includes(text))
+        .map(({ id }) => id),
       leafIds: leafIdsOf(emotions.map(({ id }) => id)),
       span: dates && boundsOf(dates),
     };

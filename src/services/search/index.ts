@@ -1,6 +1,10 @@
 import type { Database } from '@/services/db/types';
 import { boundsOf, type PositionBounds } from '@/services/repos/position';
-import { searchRepo, type Match, type Slice } from '@/services/repos/SearchRepo';
+import {
+  searchRepo,
+  type Match,
+  type Slice,
+} from '@/services/repos/SearchRepo';
 import type { Condition, Direction, Stretch } from '@/services/repos/searchSql';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
 import type { LeafCounts } from '@/types/emotion';
@@ -62,7 +66,10 @@ export function createSearch({ db }: { db: Database }): Search {
   ): Promise<SearchPage> {
     const cursor: Cursor =
       start === null || typeof start === 'string'
-        ? { direction: 'older', position: boundsOf({ from: null, to: start }).last }
+        ? {
+            direction: 'older',
+            position: boundsOf({ from: null, to: start }).last,
+          }
         : start;
     const conditions = await conditionsOf(query, repo);
 
@@ -87,7 +94,10 @@ export function createSearch({ db }: { db: Database }): Search {
     }
     const newer = start === null ? null : beyond(cursor.position, 'newer');
     return typeof start === 'string' && entries.length === 0
-      ? { ...(await page(query, { start: newer, limit: 1, signal })), older: null }
+      ? {
+          ...(await page(query, { start: newer, limit: 1, signal })),
+          older: null,
+        }
       : { entries, older: onward, newer };
   }
 

@@ -1,0 +1,113 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { fold } from './fold';
+
+/** A stretch of text as it was written. */
+export interface TextRun {
+  text: string;
+  isMatch: boolean;
+}
+
+// In characters as a reader sees them, so that no cut splits an emoji.
+const PREVIEW_LENGTH = 200;
+const LINE_LENGTH = 36;
+
+/**
+ * The text's characters, each marked if a keyword covers it, as far as `extra`
+ * characters past the folded offset `until`.
+ */
+function markCharacters(
+  text: string,
+  keywords: readonly string[],
+  until = Infinity,
+  extra = 0,
+): TextRun[] {
+  const characters: TextRun[] = [];
+  const sources: TextRun[] = [];
+  const folds = new Map<string, string>();
+  let folded = '';
+  for (const written of splitGraphemes(text)) {
+    if (folded.length >= until && extra-- <= 0) {
+      break;
+    }
+    const character = { text: written, isMatch: false };
+    characters.push(character);
+    if (keywords.length > 0) {
+      const plain = folds.get(written) ?? fold(written);
+      folds.set(written, plain);
+      folded += plain;
+      sources.push(...Array<TextRun>(plain.length).fill(character));
+    }
+  }
+
+  for (const keyword of keywords) {
+    let at = folded.indexOf(keyword);
+    for (; at !== -1; at = folded.indexOf(keyword, at + 1)) {
+      for (const character of sources.slice(at, at + keyword.length)) {
+        character.isMatch = true;
+      }
+    }
+  }
+  return characters;
+}
+
+function joinRuns(characters: TextRun[]): TextRun[] {
+  const runs: TextRun[] = [];
+  for (const { text, isMatch } of characters) {
+    const last = runs.at(-1);
+    if (last?.isMatch === isMatch) {
+      last.text += text;
+    } else {
+      runs.push({ text, isMatch });
+    }
+  }
+  return runs;
+}
+
+/** Where to begin so that the character at `match` falls on the first line. */
+function previewStart(
+  characters: TextRun[],
+  match: number,
+  lineLength: number,
+): number {
+  if (match <= lineLength) {
+    return 0;
+  }
+  const earliest = match - Math.ceil(lineLength * 0.7);
+  const gap = characters
+    .slice(earliest, match)
+    .findIndex(({ text }) => text === ' ');
+  return gap === -1 ? match - Math.ceil(lineLength / 4) : earliest + gap + 1;
+}
+
+/** All of a short text, with what the folded `keywords` find in it marked. */
+export function highlight(
+  text: string,
+  keywords: readonly string[],
+): TextRun[] {
+  return joinRuns(markCharacters(text, keywords));
+}
+
+/** A few lines' worth of a note, as one paragraph: from its first match, or its start. */
+export function preview(
+  note: string,
+  keywords: readonly string[],
+  lineLength: number = LINE_LENGTH,
+): TextRun[] {
+  const text = note.trim().replace(/\s+/g, ' ');
+  const folded = keywords.length > 0 ? fold(text) : '';
+  const found = keywords.filter(keyword => folded.includes(keyword));
+  const ends = found.map(keyword => folded.indexOf(keyword) + keyword.length);
+  const until = found.length > 0 ? Math.min(...ends) : 0;
+
+  const characters = markCharacters(text, found, until, PREVIEW_LENGTH + 1);
+  const match = characters.findIndex(({ isMatch }) => isMatch);
+  const start = previewStart(characters, match, lineLength);
+  const end = start + PREVIEW_LENGTH;
+  const ellipsis = (isCut: boolean): TextRun[] =>
+    isCut ? [{ text: '…', isMatch: false }] : [];
+  return joinRuns([
+    ...ellipsis(start > 0),
+    ...characters.slice(start, end),
+    ...ellipsis(end < characters.length),
+  ]);
+}

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { fold } from '@/utils/fold';
+import { highlight, preview } from '@/utils/highlights';
+import { parseKeywords } from '@/utils/keywords';
+
+const show = runs =>
+  runs.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
+
+test.each([
+  ['At the Café', 'cafe', 'At the [Café]'],
+  ['cafe\u0301 au lait', 'CAFÉ lait', '[cafe\u0301] au [lait]'],
+  ['Große Straße 5', 'strasse', 'Große [Straße] 5'],
+  ['I can’t', "can't", 'I [can’t]'],
+  ['ﬁne, ﬁne', 'ine', '[ﬁne], [ﬁne]'],
+  ['今日は仕事が大変', '仕事', '今日は[仕事]が大変'],
+  ['ﾊﾟﾝとバン', 'パン', '[ﾊﾟﾝ]とバン'],
+  ['us 👨‍👩‍👧!', '👩', 'us [👨‍👩‍👧]!'],
+  ['banana', 'ana', 'b[anana]'],
+  ['a (b) .*', '.* (', 'a [(]b) [.*]'],
+  ['work', '', 'work'],
+])('in %j, %j lights up %j', (text, typed, shown) => {
+  expect(show(highlight(text, parseKeywords(typed)))).toBe(shown);
+});
+
+describe('a preview', () => {
+  test('is one paragraph', () => {
+    expect(show(preview('\n\nLong\n\ncommute  home', ['long commute']))).toBe(
+      '[Long commute] home',
+    );
+  });
+
+  test('starts at a word shortly before the first match', () => {
+    const note = `${'and so on '.repeat(200)}the Café was shut${' and so on'.repeat(200)}`;
+    const shown = show(preview(note, ['shut', 'cafe', 'absent']));
+    expect(shown).toMatch(
+      /^…and so on and so on the \[Café\] was \[shut\].*…$/,
+    );
+    expect(shown.length).toBeLessThan(220);
+  });
+
+  test('starts just before the match in a script without spaces', () => {
+    expect(show(preview(`${'あ'.repeat(900)}仕事`, ['仕事']))).toMatch(
+      /^…あ{1,10}\[仕事\]$/,
+    );
+  });
+
+  test.each(['👨‍👩‍👧‍👦', '🇬🇧', '👍🏽', '😀'])('never splits %s', emoji => {
+    const note = `${emoji.repeat(300)}x${emoji.repeat(300)}`;
+    expect(show(preview(note, [])).replaceAll(emoji, '')).toBe('…');
+    expect(show(preview(note, ['x'])).replaceAll(emoji, '')).toBe('…[x]…');
+  });
+
+  test('shows a match, as written, whenever the note has one', () => {
+    const unit = fc.constantFrom(...'aeß é\nЁйΣ仕パ한😭ﬁ’', 'e\u0301', '👨‍👩‍👧');
+    fc.assert(
+      fc.property(
+        fc.string({ unit, maxLength: 600, size: 'max' }),
+        fc.string({ unit, minLength: 1, maxLength: 3 }),
+        (note, typed) => {
+          const keywords = parseKeywords(`"${typed}"`);
+          const runs = preview(note, keywords);
+          expect(runs.some(({ isMatch }) => isMatch)).toBe(
+            keywords.some(keyword => fold(note).includes(keyword)),
+          );
+          expect(note.replace(/\s+/g, ' ')).toContain(
+            show(runs).replace(/[[\]…]/g, ''),
+          );
+        },
+      ),
+    );
+  });
+});

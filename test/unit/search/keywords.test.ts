@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import { fold } from '@/utils/fold';
+import { datesNamedBy, parseKeywords } from '@/utils/keywords';
+import { NO_FILTERS, withOrderedDates } from '@/utils/searchQuery';
+
+describe('fold', () => {
+  test.each([
+    ['Long\r\n\tCOMMUTE', 'long commute'],
+    ['Øl Đà Iı İş Æon Œuf ẞ ΟΔΌΣ', 'ol da ii is aeon oeuf ss οδοσ'],
+    ['ﬁne ＷＯＲＫ ㎒ 𝐁ig ﾊﾟﾝ', 'fine work mhz big パン'],
+    ['שָׁלוֹם مُحَمَّد', 'שלום محمد'],
+    ['❤️ 葛\u{e0100}', '❤ 葛'],
+    ['“it’s”', '"it\'s"'],
+    ['за́мок Ёж', 'замок еж'],
+    ['a\0b\ud83d', 'a b\ufffd'],
+  ])('%j becomes %j', (text, folded) => {
+    expect(fold(text)).toBe(folded);
+  });
+
+  test.each(['мой', 'україна', 'воўк', 'ќе', 'سأل', 'ㅋㅋㅠㅠ', 'ทำ', '≠'])(
+    '%s keeps the marks that make its letters',
+    text => {
+      expect(fold(text.normalize('NFD'))).toBe(text);
+    },
+  );
+
+  test('gives one result however the text is encoded, and settles at once', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), text => {
+        expect(fold(text.normalize('NFD'))).toBe(fold(text));
+        expect(fold(fold(text))).toBe(fold(text));
+      }),
+      { numRuns: 1000 },
+    );
+  });
+});
+
+test.each([
+  ['', []],
+  ['  Long\u3000COMMUTE long ', ['long', 'commute']],
+  ['a "Long  commute" home', ['a', 'long commute', 'home']],
+  ['“long commute”', ['long commute']],
+  ['"long commute', ['"long', 'commute']],
+  ['"a b" 5"', ['a b', '5"']],
+  ['"" " "', []],
+  ['a AND -b*', ['a', 'and', '-b*']],
+])('the keywords of %j are %j', (text, keywords) => {
+  expect(parseKeywords(text)).toEqual(keywords);
+});
+
+test.each([
+  ['2024-02', { from: '2024-02-01', to: '2024-02-29' }],
+  ['2026-03-14', { from: '2026-03-14', to: '2026-03-14' }],
+  ['2026', null],
+  ['2026-13', null],
+  ['2026-02-30', null],
+])('%s names the days %j', (keyword, dates) => {
+  expect(datesNamedBy(keyword)).toEqual(dates);
+});
+
+test('a backwards range is put right, and an open one left alone', () => {
+  const range = (from, to) => ({ ...NO_FILTERS, from, to });
+  expect(withOrderedDates(range('2026-05-01', '2026-03-01'))).toEqual(
+    range('2026-03-01', '2026-05-01'),
+  );
+  expect(withOrderedDates(range('2026-05-01', null))).toEqual(
+    range('2026-05-01', null),
+  );
+});
