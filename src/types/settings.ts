@@ -1,5 +1,19 @@
 export type ThemeChoice = 'system' | 'light' | 'dark';
 
+/** One version of a snapshot file in the cloud. */
+export interface SnapshotInfo {
+  name: string;
+  savedAt: number;
+}
+
+/** The snapshots that this journal may replace. */
+export interface BackupClaim {
+  /** The file that it writes, once it has chosen a name. */
+  name: string | null;
+  /** Those of other journals that the user restored or agreed to replace. */
+  superseded: SnapshotInfo[];
+}
+
 /** The settings kept in the database. */
 export interface Settings {
   theme: ThemeChoice;
@@ -9,6 +23,9 @@ export interface Settings {
   /** A mirror of the flag in encrypted storage. */
   lockEnabled: boolean;
   backupEnabled: boolean;
+  backupClaim: BackupClaim;
+  /** Until the first backup or export, or until the user declines. */
+  suggestBackup: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -17,4 +34,6 @@ export const DEFAULT_SETTINGS: Settings = {
   diagnosticsEnabled: true,
   lockEnabled: false,
   backupEnabled: false,
+  backupClaim: { name: null, superseded: [] },
+  suggestBackup: true,
 };

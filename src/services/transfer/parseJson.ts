@@ -1,0 +1,67 @@
+import { TextDecoder, getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { parse } from 'jsonriver';
+import type { ByteSource } from '@/types/files';
+import { letScreenDraw } from './letScreenDraw';
+import type { Progress } from './types';
+
+const PIECE_BYTES = 256 * 1024;
+
+export type JsonFault = 'encoding' | 'syntax' | 'cut-off';
+
+export interface ParsedJson {
+  /** With a fault, as much as came before it. */
+  value: unknown;
+  fault?: JsonFault;
+}
+
+/**
+ * Parses a piece at a time, since `JSON.parse` would hold the screen for seconds
+ * on a long journal. It rejects only if the file cannot be read. The parser's
+ * own errors quote the file, so they go no further than here.
+ */
+export async function parseJson(
+  file: ByteSource,
+  onProgress: Progress,
+): Promise<ParsedJson> {
+  // What it would mean if the work stopped now.
+  let fault: JsonFault | undefined;
+  let value: unknown;
+
+  async function* pieces(): AsyncGenerator<string> {
+    let decoder: InstanceType<typeof TextDecoder> | undefined;
+    for (let start = 0; start < file.size; start += PIECE_BYTES) {
+      if (start > 0) {
+        onProgress(start / file.size);
+        await letScreenDraw();
+      }
+      fault = undefined;
+      const end = Math.min(start + PIECE_BYTES, file.size);
+      const bytes = await file.read(start, end);
+
+      fault = 'encoding';
+      decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
+        fatal: true,
+      });
+      const text = decoder.decode(bytes, { stream: true });
+
+      // The parser hands over its growing value only between pieces. Cutting
+      // after the opening brace gets hold of it before anything can go wrong.
+      fault = 'syntax';
+      const cut = text.indexOf('{') + 1;
+      yield* [text.slice(0, cut), text.slice(cut)];
+    }
+    fault = 'cut-off';
+  }
+
+  try {
+    for await (const soFar of parse(pieces())) {
+      value = soFar;
+    }
+    return { value };
+  } catch (error) {
+    if (!fault) {
+      throw error;
+    }
+    return { value, fault };
+  }
+}

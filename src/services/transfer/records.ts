@@ -1,0 +1,106 @@
+import * as z from 'zod/mini';
+import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
+import type { Entry, Tag } from '@/types/journal';
+import { yearOf } from '@/utils/calendar';
+import { isLeafId } from '@/utils/emotions';
+import { noteProblem } from '@/utils/entryRules';
+import { wallDate } from '@/utils/stamps';
+import { tagNameProblem } from '@/utils/tagName';
+import { readStamp } from './readStamp';
+
+// The entries and tags of an export. Each message follows the name of its field.
+
+const QUOTE_LIMIT = 40;
+
+function quoted(value: unknown): string {
+  const shown = String(value);
+  return `“${shown.slice(0, QUOTE_LIMIT)}${shown.length > QUOTE_LIMIT ? '…' : ''}”`;
+}
+
+type Wording = { error: (issue: { input?: unknown }) => string };
+
+function mustBe(kind: string): Wording {
+  return {
+    error: ({ input }) =>
+      input === undefined || input === null ? 'is missing' : `must be ${kind}`,
+  };
+}
+
+function isNot(kind: string): Wording {
+  return { error: ({ input }) => `${quoted(input)} is not ${kind}` };
+}
+
+/** Holds a file to a rule that the forms follow. */
+function obeys(
+  problemWith: (value: string) => string | null,
+): z.core.$ZodCheck<string> {
+  return z.refine<string>(value => !problemWith(value), {
+    error: ({ input }) => `can't be used. ${problemWith(String(input))}`,
+  });
+}
+
+const text = z.string(mustBe('text'));
+const trimmed = text.check(z.trim());
+const word = trimmed.check(z.toLowerCase());
+const id = word.check(z.regex(/^[\w-]{1,64}$/, isNot('an id')));
+
+const stamp = trimmed.check(
+  z.refine(
+    value => readStamp(value) !== null,
+    isNot('a time with its UTC offset, such as 2026-03-14T20:00:00-07:00'),
+  ),
+  z.overwrite(value => readStamp(value) ?? value),
+  z.refine(
+    value => wallDate(value) >= EARLIEST_DATE && wallDate(value) <= LATEST_DATE,
+    isNot(`between ${yearOf(EARLIEST_DATE)} and ${yearOf(LATEST_DATE)}`),
+  ),
+);
+
+const utcTime = z.pipe(
+  stamp,
+  z.transform(value => new Date(value).toISOString()),
+);
+
+export const tagSchema: z.ZodMiniType<Tag> = z.object(
+  { id, name: trimmed.check(obeys(tagNameProblem)), createdAt: utcTime },
+  mustBe('an object'),
+);
+
+export function entrySchema(tags: Tag[]): z.ZodMiniType<Entry> {
+  const known = new Set(tags.map(tag => tag.id));
+  const tagId = id.check(
+    z.refine(value => known.has(value), isNot("among the file's tags")),
+  );
+  const fields = z.object(
+    {
+      id,
+      emotionId: word.check(
+        z.refine(isLeafId, isNot('one of the 42 emotions')),
+      ),
+      occurredAt: stamp,
+      localDate: z.nullish(trimmed),
+      note: z.nullish(text.check(obeys(noteProblem))),
+      tagIds: z.nullish(z.array(tagId, mustBe('a list'))),
+      createdAt: utcTime,
+      updatedAt: utcTime,
+    },
+    mustBe('an object'),
+  );
+  const onItsDay = z.refine<z.output<typeof fields>>(
+    ({ localDate, occurredAt }) =>
+      !localDate || localDate === wallDate(occurredAt),
+    {
+      path: ['localDate'],
+      error: 'must be the date that occurredAt starts with',
+    },
+  );
+  return z.pipe(
+    fields.check(onItsDay),
+    z.transform(entry => ({
+      ...entry,
+      localDate: wallDate(entry.occurredAt),
+      note: entry.note ?? '',
+      tagIds: entry.tagIds ?? [],
+    })),
+  );
+}
