@@ -1,0 +1,145 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import {
+  CloudStorage,
+  CloudStorageError,
+  CloudStorageErrorCode,
+  CloudStorageProvider,
+  CloudStorageScope,
+} from 'react-native-cloud-storage';
+import { CloudError } from '@/services/backup/CloudError';
+import { snapshotsIn } from '@/services/backup/snapshotsIn';
+import type { BackupStore } from '@/services/backup/types';
+import { withCacheFile, writeText } from './cacheFolder';
+import { openLocalFile } from './localFile';
+
+const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
+
+// The library's own 3 s is too short for a weak signal.
+const ANSWER_WITHIN = 60_000;
+
+/** Configured on use, so that nothing of Google's runs while backup is off. */
+function account(): typeof GoogleSignin {
+  GoogleSignin.configure({ scopes: [APP_DATA_SCOPE] });
+  return GoogleSignin;
+}
+
+async function currentToken(): Promise<string> {
+  const { data: user } = await account().signInSilently();
+  if (!user?.scopes.includes(APP_DATA_SCOPE)) {
+    throw new CloudError('signed-out');
+  }
+  return (await GoogleSignin.getTokens()).accessToken;
+}
+
+function hasCode(error: unknown, code: CloudStorageErrorCode): boolean {
+  return error instanceof CloudStorageError && error.code === code;
+}
+
+/** The library reports a 401 in one way for a look-up, a listing and a transfer each. */
+function isExpiredToken(error: unknown): boolean {
+  return (
+    hasCode(error, CloudStorageErrorCode.AUTHENTICATION_FAILED) ||
+    (error instanceof Error &&
+      (('status' in error && error.status === 401) ||
+        error.message.includes('HTTP 401')))
+  );
+}
+
+async function onDrive<Result>(
+  work: (drive: CloudStorage) => Promise<Result>,
+  mayRenew = true,
+): Promise<Result> {
+  const accessToken = await currentToken();
+  try {
+    return await work(
+      new CloudStorage(CloudStorageProvider.GoogleDrive, {
+        accessToken,
+        scope: CloudStorageScope.AppData,
+        timeout: ANSWER_WITHIN,
+      }),
+    );
+  } catch (error) {
+    if (!isExpiredToken(error)) {
+      throw error;
+    }
+    await GoogleSignin.clearCachedAccessToken(accessToken);
+    if (!mayRenew) {
+      throw new CloudError('signed-out');
+    }
+    return onDrive(work, false);
+  }
+}
+
+function isRepeated(name: string): Promise<boolean> {
+  return onDrive(async drive => {
+    drive.setProviderOptions({ strictFilenames: true });
+    try {
+      await drive.exists(name);
+      return false;
+    } catch (error) {
+      if (hasCode(error, CloudStorageErrorCode.MULTIPLE_FILES_SAME_NAME)) {
+        return true;
+      }
+      throw error;
+    }
+  });
+}
+
+async function stat(name: string): Promise<{ size: number; savedAt: number }> {
+  const { size, mtimeMs } = await onDrive(drive => drive.stat(name));
+  // Drive sends the size as text, and the library passes it on.
+  return { size: Number(size), savedAt: mtimeMs };
+}
+
+function remove(name: string): Promise<void> {
+  return onDrive(drive => drive.unlink(name));
+}
+
+/**
+ * Drive lets names repeat, and the library takes the first. A request that was
+ * sent twice can leave an empty file in front of the real one.
+ */
+async function dropEmptyTwins(name: string): Promise<void> {
+  while ((await isRepeated(name)) && (await stat(name)).size === 0) {
+    await remove(name);
+  }
+}
+
+export const backupStore: BackupStore = {
+  place: 'drive',
+
+  async connect() {
+    await account().hasPlayServices();
+    return (await GoogleSignin.signIn()).type === 'success';
+  },
+
+  async disconnect() {
+    await account().signOut();
+  },
+
+  ...snapshotsIn({
+    names: () => onDrive(drive => drive.readdir('/')),
+
+    async stat(name) {
+      await dropEmptyTwins(name);
+      return stat(name);
+    },
+
+    put: (name, content) =>
+      withCacheFile(name, async path => {
+        await writeText(path, content);
+        await dropEmptyTwins(name);
+        await onDrive(drive =>
+          drive.uploadFile(name, path, { mimeType: 'application/json' }),
+        );
+      }),
+
+    read: (name, read) =>
+      withCacheFile(name, async path => {
+        await onDrive(drive => drive.downloadFile(name, path));
+        return read(await openLocalFile(path));
+      }),
+
+    remove,
+  }),
+};
