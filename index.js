@@ -1,0 +1,11 @@
+// First, since ids need `crypto.getRandomValues`.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { createServices } from '@/services/createServices';
+import * as adapters from '@/services/platform';
+import { App } from './App';
+import { name } from './app.json';
+
+const services = createServices(adapters);
+
+AppRegistry.registerComponent(name, () => () => <App services={services} />);

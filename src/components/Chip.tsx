@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radius, size, space, type IconName } from '@/theme';
+import { EmotionDot } from './EmotionDot';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  /** Fills the chip. With the role `checkbox` or `radio`, it is announced too. */
+  selected?: boolean;
+  /** A dashed chip invites adding one more. */
+  dashed?: boolean;
+  emotionId?: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+/** A 36 pt pill in a 44 pt target. Paper's chip cannot tell a browser that it is checked. */
+export function Chip({
+  label,
+  selected = false,
+  dashed,
+  emotionId,
+  icon,
+  trailingIcon,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const checkable = rest.role === 'checkbox' || rest.role === 'radio';
+  const leading = checkable && selected ? 'check' : icon;
+  const restingTone = dashed ? 'accent' : 'text';
+  const tone = selected ? 'onAccent' : restingTone;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-checked={checkable ? selected : undefined}
+      {...rest}
+      style={[styles.target, style]}
+    >
+      <View
+        style={[
+          styles.pill,
+          { borderColor: selected || dashed ? colors.accent : colors.border },
+          dashed
+            ? styles.dashed
+            : { backgroundColor: selected ? colors.accent : colors.surface },
+        ]}
+      >
+        {leading && <Icon name={leading} size={16} tone={tone} />}
+        {emotionId && !leading && <EmotionDot emotionId={emotionId} />}
+        <Text variant="label" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Lays chips out in wrapping rows. */
+export function ChipRow({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  target: {
+    minWidth: size.touch,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: radius.dialog,
+  },
+  pill: {
+    minHeight: size.touch - 2 * space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.dialog,
+  },
+  dashed: { borderStyle: 'dashed' },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radius, size, space, useTextScale, type IconName } from '@/theme';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const LEAST_TITLE_WIDTH = 116;
+
+interface Props {
+  title: string;
+  subtitle: string;
+  /** In the circle at the left. With `onBack`, it is an arrow unless given. */
+  icon?: IconName;
+  /** Makes the circle a button. */
+  onBack?: () => void;
+  backLabel?: string;
+  /** At the right, or below the titles when there is no room. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  icon = 'arrow-left',
+  onBack,
+  backLabel = 'Back',
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const paddingTop = useSafeAreaInsets().top + space.md;
+  const flexBasis = size.touch + space.sm + LEAST_TITLE_WIDTH * useTextScale();
+  const circle = <IconCircle icon={icon} />;
+  return (
+    <View
+      style={[styles.header, { paddingTop, backgroundColor: colors.header }]}
+    >
+      <View style={[styles.lead, { flexBasis }]}>
+        {onBack ? (
+          <Touchable
+            aria-label={backLabel}
+            onPress={onBack}
+            style={styles.circle}
+          >
+            {circle}
+          </Touchable>
+        ) : (
+          <View style={styles.circle}>{circle}</View>
+        )}
+        <View style={styles.titles}>
+          <Text variant="header" role="heading">
+            {title}
+          </Text>
+          <Text variant="small" tone="textSecondary">
+            {subtitle}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    borderBottomLeftRadius: radius.dialog,
+    borderBottomRightRadius: radius.dialog,
+  },
+  lead: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  circle: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  titles: { flex: 1 },
+});

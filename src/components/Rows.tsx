@@ -1,0 +1,153 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Divider, Switch } from 'react-native-paper';
+import { space, type IconName } from '@/theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { SectionLabel } from './SectionLabel';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowText {
+  title: string;
+  help?: string;
+  icon?: IconName;
+  danger?: boolean;
+}
+
+/** A card of rows with lines between them. */
+export function RowGroup({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.group}>
+      {title && <SectionLabel>{title}</SectionLabel>}
+      <Card style={styles.card}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={(row as { key: string }).key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+function RowLabel({ title, help, icon, danger }: RowText): ReactNode {
+  return (
+    <>
+      {icon && (
+        <Icon name={icon} size={22} tone={danger ? 'error' : 'accent'} />
+      )}
+      <View style={styles.label}>
+        <Text variant="strong" tone={danger ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {help ? (
+          <Text variant="small" tone="textSecondary">
+            {help}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+/** A row that only says something. Its children go at its end. */
+export function InfoRow({
+  children,
+  ...text
+}: RowText & { children?: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      <RowLabel {...text} />
+      {children}
+    </View>
+  );
+}
+
+interface ActionProps extends RowText {
+  onPress: () => void;
+  /** Shows that it leads to another screen. */
+  opens?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function ActionRow({
+  onPress,
+  opens,
+  busy,
+  disabled,
+  ...text
+}: ActionProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={text.title}
+      accessibilityHint={text.help}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowLabel {...text} />
+      {busy && <ActivityIndicator aria-hidden size={20} />}
+      {opens && <Icon name="chevron-right" size={22} tone="textSecondary" />}
+    </Touchable>
+  );
+}
+
+interface SwitchProps extends RowText {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** Takes the drawn switch out of a browser's tab order. */
+const INERT = { inert: true };
+
+/** The whole row is the switch, which makes it an easy target. */
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...text
+}: SwitchProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={text.title}
+      accessibilityHint={text.help}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, disabled && styles.legible]}
+    >
+      <RowLabel {...text} />
+      <View aria-hidden {...INERT} style={styles.drawn}>
+        <Switch value={value} disabled={disabled} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  card: { paddingVertical: space.xs },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  label: { flex: 1, gap: 2 },
+  // The help says why the switch is disabled, so it must not fade.
+  legible: { opacity: 1 },
+  drawn: { pointerEvents: 'none' },
+});

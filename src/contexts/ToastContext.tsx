@@ -1,0 +1,41 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { Toast, type ToastMessage } from '@/components/Toast';
+
+type ShowToast = (message: ToastMessage) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+/** Shows one toast at a time: a new one takes the last one's place. */
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const [shown, setShown] = useState<{
+    key: number;
+    message: ToastMessage;
+  } | null>(null);
+  const show = useCallback<ShowToast>(
+    message => setShown(last => ({ key: (last?.key ?? 0) + 1, message })),
+    [],
+  );
+  const hide = useCallback(() => setShown(null), []);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {shown && <Toast key={shown.key} {...shown.message} onDone={hide} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): ShowToast {
+  const show = useContext(ToastContext);
+  if (!show) {
+    throw new Error('useToast needs a ToastProvider above it');
+  }
+  return show;
+}

@@ -1,0 +1,44 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useTheme } from '@/contexts/ThemeContext';
+import { EntryScreen } from '@/screens/EntryScreen';
+import { WheelScreen } from '@/screens/WheelScreen';
+import type { AllParams } from '@/types/navigation';
+import { linking } from './linking';
+import { screenLayout, stackOptions } from './stackOptions';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<AllParams>();
+
+function useNavigationTheme(): Theme {
+  const { dark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...colors, primary: colors.accent, notification: colors.error },
+    }),
+    [dark, colors],
+  );
+}
+
+export function AppNavigator(): ReactNode {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Wheel" component={WheelScreen} />
+        <Stack.Screen name="Entry" component={EntryScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Header } from '@/components/Header';
+import { ActionRow, RowGroup } from '@/components/Rows';
+import { Screen, ScreenBody } from '@/components/Screen';
+import type { ScreenProps } from '@/types/navigation';
+import { ThemeSection } from './sections/ThemeSection';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactNode {
+  return (
+    <Screen>
+      <Header
+        title="Settings"
+        subtitle="Your journal, on your terms"
+        icon="cog"
+      />
+      <ScreenBody>
+        <RowGroup title="Journal">
+          <ActionRow
+            opens
+            icon="tag-multiple-outline"
+            title="Tags"
+            help="Rename, merge or delete"
+            onPress={() => navigation.navigate('Tags')}
+          />
+        </RowGroup>
+        <ThemeSection />
+        <RowGroup title="Huefelt">
+          <ActionRow
+            opens
+            icon="information-outline"
+            title="About"
+            help="Version, privacy and licences"
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+      </ScreenBody>
+    </Screen>
+  );
+}
