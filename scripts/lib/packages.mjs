@@ -1,0 +1,46 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { inProject, run } from './project.mjs';
+
+const readJson = file => JSON.parse(readFileSync(file, 'utf8'));
+
+function isInstalled([folder, { version, optional }]) {
+  const manifest = inProject(folder, 'package.json');
+  return existsSync(manifest)
+    ? readJson(manifest).version === version
+    : optional;
+}
+
+/**
+ * Installs the lock file's packages, unless they are there. The app needs none
+ * of their install scripts, so nothing is compiled.
+ */
+export function ensurePackages() {
+  const { packages } = readJson(inProject('package-lock.json'));
+  if (Object.entries(packages).every(isInstalled)) {
+    return;
+  }
+  console.log('Installing packages…');
+  if (
+    !run(
+      'npm ci --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error',
+    )
+  ) {
+    console.error(
+      'The packages could not be installed. Run "npm ci" to see why.',
+    );
+    process.exit(1);
+  }
+}
+
+/** The tests and the benchmark also need SQLite's binding for Node. */
+export function ensureNodeSqlite() {
+  const binding = inProject(
+    'node_modules/better-sqlite3/build/Release/better_sqlite3.node',
+  );
+  if (!existsSync(binding) && !run('npm rebuild better-sqlite3')) {
+    console.error(
+      'better-sqlite3 could not be built. It needs Python, make and a C++ compiler.',
+    );
+    process.exit(1);
+  }
+}

@@ -1,0 +1,5 @@
+import { ensureWebBuild } from '../../../scripts/lib/webBuild.mjs';
+
+export default function buildRelease() {
+  ensureWebBuild();
+}
