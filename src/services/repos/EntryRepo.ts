@@ -11,6 +11,7 @@ import {
   type EntryRow,
   type ListedEntryRow,
 } from './entryRows';
+import { appendRows, insertRows } from './insertRows';
 import {
   boundsOf,
   placeInSecond,
@@ -84,36 +85,40 @@ export function entryRepo(sql: Sql): EntryRepo {
   }
 
   async function insert(placed: Placed[]): Promise<void> {
-    const rows = placed.map(({ position, entry }) => [
-      position,
-      entry.id,
-      entry.emotionId,
-      entry.occurredAt,
-      entry.createdAt,
-      entry.updatedAt,
-      fold(entry.note),
-      JSON.stringify(entry.note),
-    ]);
-    await sql.run(
-      `INSERT INTO entries (position, id, emotion_id, occurred_at,
-                            created_at, updated_at, folded_note, note_json)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3,
-              value ->> 4, value ->> 5, value ->> 6, value ->> 7
-         FROM json_each(?)`,
-      [JSON.stringify(rows)],
+    const firstNoteId = await appendRows(
+      sql,
+      'notes',
+      placed.map(({ entry }) => ({
+        folded_note: fold(entry.note),
+        note_json: JSON.stringify(entry.note),
+      })),
     );
-
-    const links = placed.flatMap(({ position, entry }) =>
-      entry.tagIds.map((id, n) => [id, position, entry.emotionId, n]),
+    await insertRows(
+      sql,
+      'entries',
+      placed.map(({ position, entry }, n) => ({
+        position,
+        id: entry.id,
+        emotion_id: entry.emotionId,
+        occurred_at: entry.occurredAt,
+        created_at: entry.createdAt,
+        updated_at: entry.updatedAt,
+        note_id: firstNoteId + n,
+        folded_note: fold(entry.note),
+      })),
     );
-    if (links.length > 0) {
-      await sql.run(
-        `INSERT INTO entry_tags (tag_id, position, emotion_id, ordinal)
-         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3
-           FROM json_each(?)`,
-        [JSON.stringify(links)],
-      );
-    }
+    await insertRows(
+      sql,
+      'entry_tags',
+      placed.flatMap(({ position, entry }) =>
+        entry.tagIds.map((id, ordinal) => ({
+          tag_id: id,
+          position,
+          emotion_id: entry.emotionId,
+          ordinal,
+        })),
+      ),
+    );
   }
 
   return {
@@ -173,6 +178,9 @@ export function entryRepo(sql: Sql): EntryRepo {
       }
     },
 
-    removeAll: () => sql.run('DELETE FROM entries'),
+    async removeAll() {
+      await sql.run('DELETE FROM entries');
+      await sql.run('DELETE FROM notes');
+    },
   };
 }

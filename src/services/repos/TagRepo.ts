@@ -2,6 +2,8 @@ import type { Sql } from '@/services/db/types';
 import type { Tag, TagSummary } from '@/types/journal';
 import { mixOf } from '@/utils/emotions';
 import { tagKey } from '@/utils/tagName';
+import { batchesOf } from './batches';
+import { appendRows, insertRows } from './insertRows';
 import { dateOf } from './position';
 
 export interface TagRepo {
@@ -23,12 +25,20 @@ export interface TagRepo {
 
 const COLUMNS = 'id, name, created_at AS createdAt';
 const LAST_USE =
-  '(SELECT max(position) FROM entry_tags WHERE tag_id = tags.id)';
+  '(SELECT max(position) FROM entry_tags WHERE tag_id = named_tags.id)';
 const BY_RECENT_USE = `ORDER BY ${LAST_USE} DESC, created_at DESC, name_key`;
 
 export function tagRepo(sql: Sql): TagRepo {
+  const appendNames = (names: string[]): Promise<number> =>
+    appendRows(
+      sql,
+      'tag_names',
+      names.map(name => ({ name, name_key: tagKey(name) })),
+    );
+
   return {
-    byRecentUse: () => sql.all(`SELECT ${COLUMNS} FROM tags ${BY_RECENT_USE}`),
+    byRecentUse: () =>
+      sql.all(`SELECT ${COLUMNS} FROM named_tags ${BY_RECENT_USE}`),
 
     async summaries() {
       const rows = await sql.all<
@@ -36,8 +46,8 @@ export function tagRepo(sql: Sql): TagRepo {
       >(
         `SELECT ${COLUMNS}, ${LAST_USE} AS lastUse,
                 (SELECT json_group_object(emotion_id, count)
-                   FROM tag_totals WHERE tag_id = tags.id) AS leaves
-           FROM tags ${BY_RECENT_USE}`,
+                   FROM tag_totals WHERE tag_id = named_tags.id) AS leaves
+           FROM named_tags ${BY_RECENT_USE}`,
       );
       return rows.map(({ lastUse, leaves, ...tag }) => {
         const mix = mixOf(JSON.parse(leaves));
@@ -51,14 +61,14 @@ export function tagRepo(sql: Sql): TagRepo {
     },
 
     all: () =>
-      sql.all(`SELECT ${COLUMNS} FROM tags ORDER BY created_at, rowid`),
+      sql.all(`SELECT ${COLUMNS} FROM named_tags ORDER BY created_at, id`),
 
     async find(ids, names = []) {
       if (ids.length + names.length === 0) {
         return [];
       }
       return sql.all<Tag>(
-        `SELECT ${COLUMNS} FROM tags
+        `SELECT ${COLUMNS} FROM named_tags
           WHERE id IN (SELECT value FROM json_each(?))
              OR name_key IN (SELECT value FROM json_each(?))`,
         [JSON.stringify(ids), JSON.stringify(names.map(tagKey))],
@@ -66,29 +76,26 @@ export function tagRepo(sql: Sql): TagRepo {
     },
 
     async add(tags) {
-      if (tags.length === 0) {
-        return;
+      for (const batch of batchesOf(tags)) {
+        const firstNameId = await appendNames(batch.map(({ name }) => name));
+        await insertRows(
+          sql,
+          'tags',
+          batch.map(({ id, createdAt }, n) => ({
+            id,
+            name: batch[n]?.name ?? '',
+            name_id: firstNameId + n,
+            created_at: createdAt,
+          })),
+        );
       }
-      const rows = tags.map(({ id, name, createdAt }) => [
-        id,
-        name,
-        tagKey(name),
-        createdAt,
-      ]);
-      await sql.run(
-        `INSERT INTO tags (id, name, name_key, created_at)
-         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3
-           FROM json_each(?)`,
-        [JSON.stringify(rows)],
-      );
     },
 
-    rename: (id, name) =>
-      sql.run('UPDATE tags SET name = ?, name_key = ? WHERE id = ?', [
-        name,
-        tagKey(name),
-        id,
-      ]),
+    async rename(id, name) {
+      const nameId = await appendNames([name]);
+      await sql.run('UPDATE tags SET name = ? WHERE id = ?', [name, id]);
+      await sql.run('UPDATE tags SET name_id = ? WHERE id = ?', [nameId, id]);
+    },
 
     copyLinks: (fromId, intoId) =>
       sql.run(
@@ -100,6 +107,9 @@ export function tagRepo(sql: Sql): TagRepo {
 
     remove: id => sql.run('DELETE FROM tags WHERE id = ?', [id]),
 
-    removeAll: () => sql.run('DELETE FROM tags'),
+    async removeAll() {
+      await sql.run('DELETE FROM tags');
+      await sql.run('DELETE FROM tag_names');
+    },
   };
 }

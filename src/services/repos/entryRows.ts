@@ -19,15 +19,16 @@ export interface ListedEntryRow extends EntryRow {
 /** What to select from `entries` for an `EntryRow`. */
 export const ENTRY_COLUMNS = `
   entries.position, entries.id, entries.emotion_id, entries.occurred_at,
-  entries.created_at, entries.updated_at, entries.note_json,
+  entries.created_at, entries.updated_at,
+  (SELECT note_json FROM notes WHERE notes.id = entries.note_id) AS note_json,
   (SELECT json_group_array(link.tag_id ORDER BY link.ordinal)
      FROM entry_tags link
     WHERE link.position = entries.position) AS tag_ids_json`;
 
 /** What to select from `entries` for a `ListedEntryRow`. */
 export const LISTED_ENTRY_COLUMNS = `${ENTRY_COLUMNS},
-  (SELECT json_group_array(tags.name ORDER BY link.ordinal)
-     FROM entry_tags link JOIN tags ON tags.id = link.tag_id
+  (SELECT json_group_array(tag.name ORDER BY link.ordinal)
+     FROM entry_tags link JOIN named_tags tag ON tag.id = link.tag_id
     WHERE link.position = entries.position) AS tag_names_json`;
 
 export function toEntry(row: EntryRow): Entry {

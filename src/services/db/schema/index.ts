@@ -1,5 +1,6 @@
 import { SEARCH_INDEX } from './searchIndex';
 import { TABLES } from './tables';
+import { TEXTS } from './texts';
 import { TOTALS } from './totals';
 
 /**
@@ -7,5 +8,5 @@ import { TOTALS } from './totals';
  * one statement. A migration that has been released never changes.
  */
 export const MIGRATIONS: readonly (readonly string[])[] = [
-  [...TABLES, ...TOTALS, ...SEARCH_INDEX],
+  [...TABLES, ...TEXTS, ...TOTALS, ...SEARCH_INDEX],
 ];

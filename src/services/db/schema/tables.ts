@@ -1,9 +1,6 @@
 /**
  * A row of `entries` or `entry_tags` is only ever inserted or deleted. An edit
  * does both, so nothing derived from them has to follow an update.
- *
- * Free text is stored as JSON, whose escapes carry what a SQLite binding would
- * cut or replace: NUL and lone surrogates.
  */
 export const TABLES: string[] = [
   `CREATE TABLE entries (
@@ -14,7 +11,7 @@ export const TABLES: string[] = [
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
     folded_note TEXT NOT NULL,
-    note_json TEXT NOT NULL
+    note_id INTEGER NOT NULL
   ) STRICT`,
   'CREATE UNIQUE INDEX entries_by_position ON entries (position, emotion_id)',
   'CREATE INDEX entries_by_emotion ON entries (emotion_id, position)',
@@ -22,7 +19,7 @@ export const TABLES: string[] = [
   `CREATE TABLE tags (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
-    name_key TEXT NOT NULL UNIQUE,
+    name_id INTEGER NOT NULL,
     created_at TEXT NOT NULL
   ) STRICT`,
 
@@ -36,12 +33,6 @@ export const TABLES: string[] = [
       REFERENCES entries (position, emotion_id) ON DELETE CASCADE
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX entry_tags_by_position ON entry_tags (position, ordinal)',
-
-  `CREATE TABLE drafts (
-    id TEXT PRIMARY KEY,
-    updated_at TEXT NOT NULL,
-    form_json TEXT NOT NULL
-  ) STRICT`,
 
   'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
 ];
