@@ -1,5 +1,5 @@
 import type { Sql, SqlValue } from '@/services/db/types';
-import type { ListedEntry, Tag } from '@/types/journal';
+import type { ListedEntry } from '@/types/journal';
 import {
   LISTED_ENTRY_COLUMNS,
   toListedEntry,
@@ -30,7 +30,6 @@ export interface Match {
 }
 
 export interface SearchRepo {
-  tagNames(): Promise<Pick<Tag, 'id' | 'name'>[]>;
   /** Up to `size` candidates, from whichever index has the fewest just here. */
   nextSlice(
     conditions: Condition[],
@@ -62,8 +61,6 @@ export function searchRepo(sql: Sql): SearchRepo {
   }
 
   return {
-    tagNames: () => sql.all('SELECT id, name FROM tags'),
-
     async nextSlice(conditions, stretch, size) {
       const sources = sourcesFor(conditions);
       const [furthest, furthestFirst] =

@@ -29,6 +29,9 @@ export interface Source extends Omit<Condition, 'text'> {
 const MOST_TRIGRAMS = 8;
 const MOST_SOURCES = 6;
 
+const FOLDED_NOTE =
+  '(SELECT folded_note FROM notes WHERE id = entries.note_id)';
+
 export const ORDER: Record<Direction, string> = { older: 'DESC', newer: 'ASC' };
 
 /** The fewest runs of three characters that cover the text. A shorter text has none. */
@@ -128,7 +131,7 @@ export function meetsAll(
     [
       span && `${position} ${isWithin(span, bind)}`,
       leafIds?.length && `entries.emotion_id ${isOneOf(leafIds, bind)}`,
-      text && `instr(entries.folded_note, ${bind(text)})`,
+      text && `instr(${FOLDED_NOTE}, ${bind(text)})`,
       tagIds?.length &&
         `EXISTS (SELECT 1 FROM entry_tags
           WHERE position = ${position} AND tag_id ${isOneOf(tagIds, bind)})`,

@@ -1,6 +1,6 @@
 import { boundsOf } from '@/services/repos/position';
-import type { SearchRepo } from '@/services/repos/SearchRepo';
 import type { Condition } from '@/services/repos/searchSql';
+import type { TagRepo } from '@/services/repos/TagRepo';
 import type { SearchQuery } from '@/types/search';
 import { EMOTIONS, leavesOf } from '@/utils/emotions';
 import { RuleError } from '@/utils/errors';
@@ -26,14 +26,14 @@ function leafIdsOf(emotionIds: string[]): string[] {
  */
 export async function conditionsOf(
   query: SearchQuery,
-  repo: SearchRepo,
+  tagRepo: TagRepo,
 ): Promise<Condition[]> {
   const keywords = parseKeywords(query.text);
   if (keywords.length > MOST_KEYWORDS) {
     throw new RuleError(`Search for up to ${MOST_KEYWORDS} words at a time.`);
   }
   const tags =
-    keywords.length > 0 ? (await repo.tagNames()).map(withFoldedName) : [];
+    keywords.length > 0 ? (await tagRepo.all()).map(withFoldedName) : [];
 
   const ofKeyword = (text: string): Condition => {
     const dates = datesNamedBy(text);

@@ -7,6 +7,7 @@ import {
 } from '@/services/repos/SearchRepo';
 import type { Condition, Direction, Stretch } from '@/services/repos/searchSql';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
+import { tagRepo } from '@/services/repos/TagRepo';
 import type { LeafCounts } from '@/types/emotion';
 import type { SearchQuery } from '@/types/search';
 import { mixOf } from '@/utils/emotions';
@@ -36,6 +37,7 @@ function stretchFrom(
 
 export function createSearch({ db }: { db: Database }): Search {
   const repo = searchRepo(db);
+  const tags = tagRepo(db);
 
   /** Hands ever larger slices to `visit`, until it has had enough or they run out. */
   async function walk(
@@ -71,7 +73,7 @@ export function createSearch({ db }: { db: Database }): Search {
             position: boundsOf({ from: null, to: start }).last,
           }
         : start;
-    const conditions = await conditionsOf(query, repo);
+    const conditions = await conditionsOf(query, tags);
 
     const matches: Match[] = [];
     await walk(
@@ -105,7 +107,7 @@ export function createSearch({ db }: { db: Database }): Search {
     query: SearchQuery,
     signal?: AbortSignal,
   ): Promise<LeafCounts> {
-    const conditions = await conditionsOf(query, repo);
+    const conditions = await conditionsOf(query, tags);
     if (conditions.length === 0 && !query.from && !query.to) {
       return summaryRepo(db).leafCounts();
     }

@@ -2,11 +2,11 @@
 export const SEARCH_TRIGGERS: Record<string, string> = {
   note_added: `CREATE TRIGGER note_added AFTER INSERT ON entries BEGIN
     INSERT INTO note_index (rowid, folded_note)
-      VALUES (new.position, new.folded_note);
+      SELECT new.position, folded_note FROM notes WHERE id = new.note_id;
   END`,
-  note_removed: `CREATE TRIGGER note_removed AFTER DELETE ON entries BEGIN
+  note_removed: `CREATE TRIGGER note_removed BEFORE DELETE ON entries BEGIN
     INSERT INTO note_index (note_index, rowid, folded_note)
-      VALUES ('delete', old.position, old.folded_note);
+      SELECT 'delete', old.position, folded_note FROM notes WHERE id = old.note_id;
   END`,
 };
 
@@ -15,9 +15,11 @@ export const SEARCH_TRIGGERS: Record<string, string> = {
  * time order. It keeps neither the notes nor where in them a run occurs.
  */
 export const SEARCH_INDEX: string[] = [
+  `CREATE VIEW folded_notes AS SELECT position, notes.folded_note
+    FROM entries JOIN notes ON notes.id = entries.note_id`,
   `CREATE VIRTUAL TABLE note_index USING fts5 (
     folded_note,
-    content = 'entries',
+    content = 'folded_notes',
     content_rowid = 'position',
     tokenize = 'trigram case_sensitive 1',
     detail = none,
