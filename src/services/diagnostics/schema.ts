@@ -8,6 +8,13 @@ import { COUNT_RANGES, DURATION_RANGES } from './ranges';
 export const FRAME_LIMIT = 20;
 export const TRAIL_LIMIT = 5;
 
+export const WATCHED_SETTINGS = [
+  'theme',
+  'splitCells',
+  'lockEnabled',
+  'backupEnabled',
+] as const;
+
 const screen = z.enum([
   'Year',
   'Month',
@@ -52,9 +59,7 @@ const usageEvents = [
   named('backup_run', {
     outcome: z.enum(['done', 'offline', 'conflict', 'failed']),
   }),
-  named('setting_changed', {
-    setting: z.enum(['theme', 'splitCells', 'lockEnabled', 'backupEnabled']),
-  }),
+  named('setting_changed', { setting: z.enum(WATCHED_SETTINGS) }),
   named('journal_erased', {}),
 ] as const;
 
