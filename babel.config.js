@@ -3,7 +3,13 @@ const path = require('node:path');
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    [
+      'module-resolver',
+      {
+        alias: { '@': path.join(__dirname, 'src') },
+        extensions: ['.ts', '.tsx', '.js'],
+      },
+    ],
     // zod ships `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

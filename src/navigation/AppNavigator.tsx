@@ -12,6 +12,7 @@ import type { AllParams } from '@/types/navigation';
 import { linking } from './linking';
 import { screenLayout, stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
+import { useUsageRecording } from './useUsageRecording';
 
 const Stack = createNativeStackNavigator<AllParams>();
 
@@ -30,6 +31,7 @@ function useNavigationTheme(): Theme {
 export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer
+      {...useUsageRecording()}
       theme={useNavigationTheme()}
       linking={linking}
       documentTitle={{ enabled: false }}

@@ -1,41 +1,79 @@
 import type { AppActivity, Haptics, SecureStore } from '@/types/device';
 import type { Files } from '@/types/files';
+import {
+  createBackup,
+  type Backup,
+  type BackupStore,
+  type Network,
+} from './backup';
+import {
+  createDiagnostics,
+  type DiagnosticsHost,
+  type DiagnosticsService,
+} from './diagnostics';
 import { createJournal } from './journal';
 import type { Journal } from './journal/types';
 import { createLock, type Authenticator, type Lock } from './lock';
+import { createSearch, type Search } from './search';
 import { createSettings, type SettingsService } from './settings';
 import { createStorage, type DatabaseHost, type Storage } from './storage';
+import { createTransfer, type Transfer } from './transfer';
 
 /** All that the services need from a platform. */
 export interface Adapters {
   appActivity: AppActivity;
   authenticator: Authenticator;
+  backupStore: BackupStore;
   databaseHost: DatabaseHost;
+  diagnosticsHost: DiagnosticsHost;
   files: Files;
   haptics: Haptics;
+  network: Network;
   secureStore: SecureStore;
 }
 
 export interface Services extends Pick<Adapters, 'appActivity' | 'haptics'> {
+  backup: Backup;
+  diagnostics: DiagnosticsService;
   journal: Journal;
   lock: Lock;
+  search: Search;
   settings: SettingsService;
   storage: Storage;
+  transfer: Transfer;
 }
 
-/** Joins the services together and starts them. Each takes what it needs of those before it. */
+/** Builds the services and starts them. Each takes what it needs of those before it. */
 export function createServices(adapters: Adapters): Services {
-  const { appActivity, haptics } = adapters;
   const storage = createStorage(adapters);
-  const data = {
-    storage,
-    settings: createSettings(storage),
-    journal: createJournal(storage),
-  };
-  const lock = createLock({ ...adapters, ...data });
+  const settings = createSettings(storage);
+  const journal = createJournal(storage);
+  const search = createSearch(storage);
 
+  const base = { ...adapters, storage, settings, journal };
+  const diagnostics = createDiagnostics(base);
+  const lock = createLock(base);
+  const transfer = createTransfer({ ...base, diagnostics });
+  const backup = createBackup({ ...base, diagnostics, transfer });
+
+  // First, so that it hears whatever fails next.
+  diagnostics.start();
   void storage.start();
   lock.start();
+  transfer.start();
+  backup.start();
 
-  return { ...data, lock, appActivity, haptics };
+  const { appActivity, haptics } = adapters;
+  return {
+    appActivity,
+    backup,
+    diagnostics,
+    haptics,
+    journal,
+    lock,
+    search,
+    settings,
+    storage,
+    transfer,
+  };
 }

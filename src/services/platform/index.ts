@@ -1,6 +1,9 @@
 export { appActivity } from './appActivity';
 export { authenticator } from './authenticator';
+export { backupStore } from './backupStore';
 export { databaseHost } from './databaseHost';
+export { diagnosticsHost } from './diagnosticsHost';
 export { files } from './files';
 export { haptics } from './haptics';
+export { network } from './network';
 export { secureStore } from './secureStore';
