@@ -39,8 +39,8 @@ export function lockFlag(
     },
 
     async write(isEnabled) {
-      await store(isEnabled);
       await mirror(isEnabled);
+      await store(isEnabled);
     },
   };
 }
