@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { defineConfig, loadEnv } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { fonts } from './web/build/fonts.mjs';
-import { securityPolicy } from './web/build/securityPolicy.mjs';
+import { fonts } from './web/plugins/fonts.mjs';
+import { securityPolicy } from './web/plugins/securityPolicy.mjs';
 
 const root = import.meta.dirname;
 
