@@ -11,11 +11,15 @@ import {
 import * as z from 'zod';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const BUILD_FOLDERS = ['dist', 'android/app/build/generated/sourcemaps'];
+const BUILD_FOLDERS = [
+  'dist',
+  'ios/build',
+  'android/app/build/generated/sourcemaps',
+];
 const USAGE = `Usage: npm run diagnostics -- <report> [--maps <file or folder>]...
 
 Prints a report with its stack frames mapped to source lines. Without --maps,
-source maps are looked for in ${BUILD_FOLDERS.join(' and ')}.`;
+source maps are looked for in ${BUILD_FOLDERS.join(', ')}.`;
 
 // A report comes from a stranger, so none of it may steer the terminal.
 const text = z.string().regex(/^[ -~\n]*$/);
