@@ -1,0 +1,51 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
+import type { Line, Topic } from '../summarise';
+
+function Pair({
+  label,
+  value,
+  isDetail,
+}: Line & { isDetail?: boolean }): ReactNode {
+  const look = isDetail
+    ? ({ variant: 'small', tone: 'textSecondary' } as const)
+    : null;
+  return (
+    <View accessible style={styles.pair}>
+      <Text {...look} style={styles.words}>
+        {label}
+      </Text>
+      <Text {...look} style={styles.words}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function Topics({ topics }: { topics: Topic[] }): ReactNode {
+  return topics.map(({ key, label, value, details }) => (
+    <Fragment key={key}>
+      <Divider />
+      <View style={styles.topic}>
+        <Pair label={label} value={value} />
+        {details.map((line, index) => (
+          <Pair key={index} isDetail {...line} />
+        ))}
+      </View>
+    </Fragment>
+  ));
+}
+
+const styles = StyleSheet.create({
+  topic: { gap: space.xs, paddingVertical: space.md },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,98 @@
+import { COUNT_RANGES, rangeOf } from '@/services/diagnostics/ranges';
+import { identityOf, isCrash } from '@/services/diagnostics/tallies';
+import type { Crash, Fact, Tally } from '@/services/diagnostics/types';
+import type { LocalDate } from '@/types/time';
+import { countOf, formatDate } from '@/utils/format';
+import {
+  CRASH_KINDS,
+  PLATFORMS,
+  STORAGE_CAUSES,
+  TITLES,
+  VALUES,
+  type UsageValue,
+} from './wording';
+
+export interface Line {
+  label: string;
+  value: string;
+}
+
+/** One kind of thing that was recorded, in plain words. */
+export interface Topic extends Line {
+  key: string;
+  details: Line[];
+}
+
+function timesOf(tallies: Tally[]): string {
+  const total = tallies.reduce((sum, { count }) => sum + count, 0);
+  return rangeOf(total, COUNT_RANGES);
+}
+
+function topicOf(fact: Fact): string {
+  return fact.name === 'timing' ? fact.operation : fact.name;
+}
+
+function detailOf(fact: Fact): string {
+  return fact.name === 'timing'
+    ? `Took ${fact.duration}`
+    : Object.entries(fact)
+        .filter(([key]) => key !== 'name')
+        .map(([, value]) => VALUES[value as UsageValue])
+        .join(' · ');
+}
+
+/** The days that have counts, newest first. */
+export function daysOf(tallies: Tally[]): LocalDate[] {
+  const days = tallies.filter(tally => !isCrash(tally)).map(({ day }) => day);
+  return [...new Set(days)].sort().reverse();
+}
+
+export function usageOn(date: LocalDate, tallies: Tally[]): Topic[] {
+  return Object.entries(TITLES).flatMap(([key, label]) => {
+    const own = tallies.filter(
+      ({ day, fact }) => day === date && topicOf(fact) === key,
+    );
+    const details = own
+      .map(tally => ({ label: detailOf(tally.fact), value: timesOf([tally]) }))
+      .filter(line => line.label);
+    return own.length > 0 ? [{ key, label, value: timesOf(own), details }] : [];
+  });
+}
+
+function crashDetails(day: LocalDate, crash: Crash): Line[] {
+  const { errorClass, code, screen, frames, trail } = crash;
+  return Object.entries({
+    'First seen': formatDate(day, 'short'),
+    'Kind of error': errorClass,
+    Cause: code && STORAGE_CAUSES[code],
+    Screen: screen && VALUES[screen],
+    'In the app’s code':
+      frames.length > 0 && countOf(frames.length, 'position'),
+    'Just before': trail.map(name => TITLES[name]).join(' › '),
+  }).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
+
+/** Newest first. */
+export function crashesOf(tallies: Tally[]): Topic[] {
+  return tallies
+    .flatMap(tally =>
+      tally.fact.name === 'crash'
+        ? {
+            key: identityOf(tally),
+            label: CRASH_KINDS[tally.fact.kind],
+            value: timesOf([tally]),
+            details: crashDetails(tally.day, tally.fact),
+          }
+        : [],
+    )
+    .reverse();
+}
+
+/** "Huefelt 1.0.0 on Android 15", for each that recorded something. */
+export function buildsOf(tallies: Tally[]): string {
+  const builds = tallies.map(
+    ({ context: { appVersion, platform, systemVersion } }) =>
+      `Huefelt ${appVersion} on ${PLATFORMS[platform]} ${systemVersion}`,
+  );
+  return [...new Set(builds)].join('; ');
+}
