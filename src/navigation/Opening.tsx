@@ -1,0 +1,24 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+const SPINNER_AFTER = 1000;
+
+/** Blank for an ordinary launch, with a spinner for a migration or a check of the whole file. */
+export function Opening(): ReactNode {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    isSlow && (
+      <ActivityIndicator
+        aria-label="Opening your journal"
+        size={32}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
+}
