@@ -104,7 +104,6 @@ export function entryRepo(sql: Sql): EntryRepo {
         created_at: entry.createdAt,
         updated_at: entry.updatedAt,
         note_id: firstNoteId + n,
-        folded_note: fold(entry.note),
       })),
     );
     await insertRows(

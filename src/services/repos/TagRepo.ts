@@ -83,7 +83,6 @@ export function tagRepo(sql: Sql): TagRepo {
           'tags',
           batch.map(({ id, createdAt }, n) => ({
             id,
-            name: batch[n]?.name ?? '',
             name_id: firstNameId + n,
             created_at: createdAt,
           })),
@@ -93,7 +92,6 @@ export function tagRepo(sql: Sql): TagRepo {
 
     async rename(id, name) {
       const nameId = await appendNames([name]);
-      await sql.run('UPDATE tags SET name = ? WHERE id = ?', [name, id]);
       await sql.run('UPDATE tags SET name_id = ? WHERE id = ?', [nameId, id]);
     },
 

@@ -10,7 +10,6 @@ export const TABLES: string[] = [
     occurred_at TEXT NOT NULL,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
-    folded_note TEXT NOT NULL,
     note_id INTEGER NOT NULL
   ) STRICT`,
   'CREATE UNIQUE INDEX entries_by_position ON entries (position, emotion_id)',
@@ -18,7 +17,6 @@ export const TABLES: string[] = [
 
   `CREATE TABLE tags (
     id TEXT PRIMARY KEY,
-    name TEXT NOT NULL,
     name_id INTEGER NOT NULL,
     created_at TEXT NOT NULL
   ) STRICT`,

@@ -32,7 +32,7 @@ export const TEXTS: string[] = [
   `CREATE TRIGGER blank_old_tag_name AFTER UPDATE OF name_id ON tags
     BEGIN ${BLANK_TAG_NAME} END`,
   `CREATE VIEW named_tags AS
-    SELECT tags.id, tag_names.name, name_key, created_at
+    SELECT tags.id, name, name_key, created_at
       FROM tags JOIN tag_names ON tag_names.id = tags.name_id`,
 
   `CREATE TABLE drafts (

@@ -1,0 +1,75 @@
+import { createJournal } from '@/services/journal';
+import { edit, form, idsOf, openJournal, setClock } from './support';
+
+let db, journal;
+
+beforeEach(async () => {
+  ({ db, journal } = await openJournal());
+});
+
+afterEach(() => jest.useRealTimers());
+
+const typed = form('a', { note: 'half a thought', newTagNames: ['work'] });
+
+test('a draft outlasts a restart, and says whether it is an edit', async () => {
+  const saved = await journal.saveEntry(form('b'));
+  await journal.saveDraft(typed);
+  await journal.saveDraft(edit(saved, { note: 'more' }));
+  expect(await createJournal({ db }).drafts()).toMatchObject([
+    { id: 'b', note: 'more', isEdit: true },
+    { ...typed, isEdit: false },
+  ]);
+  expect((await journal.entry('b')).note).toBe('');
+});
+
+test('the draft edited last comes first, even if the clock went back', async () => {
+  setClock('2026-06-01');
+  for (const id of ['a', 'b', 'c']) {
+    await journal.saveDraft(form(id));
+  }
+  setClock('2026-01-01');
+  await journal.saveDraft(form('b', { note: 'again' }));
+  expect(idsOf(await journal.drafts())).toEqual(['b', 'c', 'a']);
+});
+
+test('discarding a draft leaves no tag of its own, and the other drafts as they are', async () => {
+  await journal.saveDraft(typed);
+  await journal.saveDraft(form('b'));
+  await journal.discardDraft('a');
+  expect(await journal.draft('a')).toBeNull();
+  expect(idsOf(await journal.drafts())).toEqual(['b']);
+  expect(await journal.tags()).toEqual([]);
+});
+
+test("the form's writes on either side of Save leave no draft", async () => {
+  await Promise.all([
+    journal.saveDraft({ ...typed, note: 'half' }),
+    journal.saveEntry(typed),
+    journal.saveDraft(typed),
+  ]);
+  expect(await journal.drafts()).toEqual([]);
+});
+
+test("the form's writes on either side of Delete leave no draft", async () => {
+  const edited = edit(await journal.saveEntry(typed), { note: 'regret' });
+  await Promise.all([
+    journal.saveDraft(edited),
+    journal.deleteEntry('a'),
+    journal.saveDraft(edited),
+  ]);
+  expect(await journal.drafts()).toEqual([]);
+});
+
+test('an entry that was deleted and brought back takes drafts again', async () => {
+  const saved = await journal.saveEntry(typed);
+  await journal.restoreEntry(await journal.deleteEntry('a'));
+  await journal.saveDraft(edit(saved, { note: 'back' }));
+  expect(await journal.draft('a')).toMatchObject({ note: 'back' });
+});
+
+test('an edit that is typed back to what was saved is a draft no more', async () => {
+  const saved = await journal.saveEntry(typed);
+  await journal.saveDraft(edit(saved, { note: 'other' }));
+  await journal.saveDraft(edit(saved));
+  expect(await journal.drafts()).toEqual([]);
+});
