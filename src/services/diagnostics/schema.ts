@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { STORAGE_CODES } from '@/utils/errors';
-import { COUNT_RANGES, DURATION_RANGES } from './ranges';
+import { DURATION_RANGES } from './ranges';
 
 // Everything that diagnostics can hold. No field takes free text, and
 // docs/diagnostics.md lists each one.
