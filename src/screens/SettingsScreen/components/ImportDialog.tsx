@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { Dialog } from '@/components/Dialog';
+import { Text } from '@/components/Text';
+import type { MergeCounts } from '@/services/journal/types';
+import { radius } from '@/theme';
+import { countEntries, countOf, formatNumber } from '@/utils/format';
+import type { ImportFlow } from '../hooks/useImport';
+
+function describe({ added, updated, tagsAdded }: MergeCounts): string {
+  if (added + updated + tagsAdded === 0) {
+    return 'It has nothing that your journal lacks, so nothing will change.';
+  }
+  const tags = tagsAdded ? ` It brings ${countOf(tagsAdded, 'new tag')}.` : '';
+  return `This will add ${countEntries(added)} and update ${formatNumber(updated)}.${tags} Nothing is deleted.`;
+}
+
+const stayOpen = (): void => {};
+
+/** One dialog through every step, since iOS drops one that opens as another closes. */
+export function ImportDialog({ flow }: { flow: ImportFlow }): ReactNode {
+  const { step, close } = flow;
+  if (!step) {
+    return null;
+  }
+  switch (step.name) {
+    case 'asking':
+      return (
+        <Dialog
+          icon="tray-arrow-down"
+          title="Import into your journal?"
+          message={describe(step.counts)}
+          confirm={{ label: 'Import', onPress: step.confirm }}
+          onCancel={close}
+        />
+      );
+    case 'failed':
+      return (
+        <Dialog
+          danger
+          icon="alert-circle-outline"
+          title="Nothing was imported"
+          cancelLabel="Close"
+          onCancel={close}
+        >
+          <Text role="alert" tone="textSecondary" centered>
+            {step.message}
+          </Text>
+        </Dialog>
+      );
+    default:
+      return (
+        <Dialog
+          icon="tray-arrow-down"
+          title={step.name === 'checking' ? 'Checking the file' : 'Importing'}
+          cancelLabel={null}
+          onCancel={stayOpen}
+        >
+          <View style={styles.bar}>
+            <ProgressBar
+              aria-label="Progress"
+              progress={step.progress}
+              style={styles.bar}
+            />
+          </View>
+        </Dialog>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: radius.pill },
+});

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { Dialog } from '@/components/Dialog';
+import { Field } from '@/components/Field';
+import { ActionRow, RowGroup } from '@/components/Rows';
+import { Text } from '@/components/Text';
+import { PLACES } from '../backupWords';
+import { useBackup } from '../hooks/useBackup';
+import { useErase } from '../hooks/useErase';
+
+const WORD = 'ERASE';
+const PROMPT = `Type ${WORD} to confirm`;
+
+function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { place } = useBackup();
+  const { mutate, isPending } = useErase();
+  const [typed, setTyped] = useState('');
+
+  return (
+    <Dialog
+      danger
+      icon="delete-forever-outline"
+      title="Erase your journal?"
+      message="Every entry, tag and draft on this device will be deleted. This can't be undone."
+      confirm={{
+        label: 'Erase',
+        disabled: typed.trim().toUpperCase() !== WORD,
+        busy: isPending,
+        onPress: () => mutate(undefined, { onSettled: onClose }),
+      }}
+      cancelLabel={isPending ? null : 'Cancel'}
+      onCancel={onClose}
+    >
+      <Text variant="small" tone="textSecondary" centered>
+        Cloud backup will be turned off. Any backup is kept: to remove it,{' '}
+        {PLACES[place].removal}.
+      </Text>
+      <Text variant="label">{PROMPT}</Text>
+      <Field
+        label={PROMPT}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Dialog>
+  );
+}
+
+export function EraseSection(): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ActionRow
+          danger
+          icon="delete-forever-outline"
+          title="Erase journal"
+          help="Delete every entry and tag from this device"
+          onPress={() => setAsking(true)}
+        />
+      </RowGroup>
+      {isAsking && <EraseDialog onClose={() => setAsking(false)} />}
+    </>
+  );
+}
