@@ -1,12 +1,12 @@
 import type { Journal } from '@/services/journal/types';
 import type { Storage } from '@/services/storage/types';
+import { orSay } from '@/services/transfer/orSay';
 import type { AppActivity } from '@/types/device';
 import {
   DEFAULT_SETTINGS,
   type Settings,
   type SnapshotInfo,
 } from '@/types/settings';
-import { RuleError, StorageError } from '@/utils/errors';
 import { type RunnerNeeds, createRunner } from './runner';
 import type { Backup } from './types';
 
@@ -20,12 +20,9 @@ interface Needs extends RunnerNeeds {
   appActivity: AppActivity;
 }
 
-/** Words a failure of the cloud for the user. Those of a file or the journal have their own. */
-function blameCloud(error: unknown): never {
-  throw error instanceof RuleError || error instanceof StorageError
-    ? error
-    : new RuleError('Cloud unavailable. Check your connection and try again.');
-}
+const blameCloud = orSay(
+  'Cloud unavailable. Check your connection and try again.',
+);
 
 export function createBackup(needs: Needs): Backup {
   const { backupStore, settings, journal, storage } = needs;

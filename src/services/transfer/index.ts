@@ -4,6 +4,7 @@ import type { SettingsService } from '@/services/settings';
 import type { ByteSource, Files } from '@/types/files';
 import { RuleError } from '@/utils/errors';
 import { today } from '@/utils/stamps';
+import { orSay } from './orSay';
 import type { ImportPlan, Progress, Transfer } from './types';
 import { writeJson } from './writeJson';
 
@@ -17,6 +18,11 @@ interface Needs {
 }
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
+
+const NOT_SHARED =
+  "The export could not be made. Check this device's free space and try again.";
+const NOT_READ =
+  'This file could not be read. Save it to this device and try again.';
 
 /** Any other change may remove text that an earlier export still holds. */
 const ADDITIONS: JournalChange[] = [
@@ -87,13 +93,15 @@ export function createTransfer({
       try {
         const write =
           format === 'csv' ? (await import('./writeCsv')).writeCsv : writeJson;
-        const shared = await files.share(
-          {
-            name: `huefelt-${today()}.${format}`,
-            mimeType: MIME_TYPES[format],
-          },
-          write(reporting(journal, onProgress)),
-        );
+        const shared = await files
+          .share(
+            {
+              name: `huefelt-${today()}.${format}`,
+              mimeType: MIME_TYPES[format],
+            },
+            write(reporting(journal, onProgress)),
+          )
+          .catch(orSay(NOT_SHARED));
         outcome = shared ? 'done' : 'cancelled';
         if (shared) {
           // The export stands even if a full disk refuses this note of it.
@@ -107,7 +115,7 @@ export function createTransfer({
 
     writeSnapshot: writeJson(journal),
     planImport: onProgress =>
-      files.pick(file => plan('file', file, onProgress)),
+      files.pick(file => plan('file', file, onProgress)).catch(orSay(NOT_READ)),
     planRestore: (file, onProgress) => plan('backup', file, onProgress),
   };
 }

@@ -24,7 +24,8 @@ export async function parseJson(
   onProgress: Progress,
 ): Promise<ParsedJson> {
   // What it would mean if the work stopped now.
-  let fault: JsonFault | undefined;
+  let fault: JsonFault = 'syntax';
+  let reading: Promise<Uint8Array> | undefined;
   let value: unknown;
 
   async function* pieces(): AsyncGenerator<string> {
@@ -34,9 +35,8 @@ export async function parseJson(
         onProgress(start / file.size);
         await letScreenDraw();
       }
-      fault = undefined;
-      const end = Math.min(start + PIECE_BYTES, file.size);
-      const bytes = await file.read(start, end);
+      reading = file.read(start, Math.min(start + PIECE_BYTES, file.size));
+      const bytes = await reading;
 
       fault = 'encoding';
       decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
@@ -48,9 +48,12 @@ export async function parseJson(
       // after the opening brace gets hold of it before anything can go wrong.
       fault = 'syntax';
       const cut = text.indexOf('{') + 1;
-      yield* [text.slice(0, cut), text.slice(cut)];
+      yield text.slice(0, cut);
+      yield text.slice(cut);
     }
     fault = 'cut-off';
+    // Throws if the file ends within a character.
+    decoder?.decode();
   }
 
   try {
@@ -58,10 +61,8 @@ export async function parseJson(
       value = soFar;
     }
     return { value };
-  } catch (error) {
-    if (!fault) {
-      throw error;
-    }
+  } catch {
+    await reading;
     return { value, fault };
   }
 }

@@ -88,7 +88,7 @@ export function entrySchema(tags: Tag[]): z.ZodMiniType<Entry> {
   );
   const onItsDay = z.refine<z.output<typeof fields>>(
     ({ localDate, occurredAt }) =>
-      !localDate || localDate === wallDate(occurredAt),
+      !localDate || localDate.split(/[T ]/)[0] === wallDate(occurredAt),
     {
       path: ['localDate'],
       error: 'must be the date that occurredAt starts with',
