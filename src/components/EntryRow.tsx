@@ -1,19 +1,36 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { radius, space } from '@/theme';
+import { radius, space, useTextScale } from '@/theme';
 import type { ListedEntry } from '@/types/journal';
 import { branchLabel, emotionOf } from '@/utils/emotions';
 import { formatTime } from '@/utils/format';
+import { highlight, highlightNames, preview } from '@/utils/highlights';
+import { directionOf } from '@/utils/textDirection';
 import { TouchableCard } from './Card';
+import { MarkedText } from './MarkedText';
 import { Text } from './Text';
 
+/** Characters on a line of a narrow phone, at the usual text size. */
+const LINE_LENGTH = 36;
+
+interface Props {
+  entry: ListedEntry;
+  /** What was searched for, folded. Its matches are lit up. */
+  keywords?: readonly string[];
+}
+
 /** An entry in any list. A tap opens it for editing. */
-export function EntryRow({ entry }: { entry: ListedEntry }): ReactNode {
+export const EntryRow = memo(function Row({
+  entry,
+  keywords = [],
+}: Props): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const lineLength = LINE_LENGTH / useTextScale();
   const leaf = emotionOf(entry.emotionId);
+  const note = preview(entry.note, keywords, lineLength);
   return (
     <TouchableCard
       testID="entry-row"
@@ -23,20 +40,32 @@ export function EntryRow({ entry }: { entry: ListedEntry }): ReactNode {
       <View style={[styles.stripe, { backgroundColor: leaf.colorHex }]} />
       <View style={styles.body}>
         <View style={styles.line}>
-          <Text variant="title">{leaf.name}</Text>
-          <Text variant="small" tone="textSecondary" style={styles.branch}>
-            {branchLabel(leaf.id)}
-          </Text>
+          <MarkedText
+            variant="title"
+            runs={highlightNames(leaf.name, keywords)}
+          />
+          <MarkedText
+            variant="small"
+            tone="textSecondary"
+            runs={highlightNames(branchLabel(leaf.id), keywords)}
+            style={styles.branch}
+          />
           <Text variant="small" tone="textSecondary">
             {formatTime(entry.occurredAt)}
           </Text>
         </View>
-        {entry.note !== '' && <Text numberOfLines={3}>{entry.note}</Text>}
+        {note.length > 0 && (
+          <MarkedText
+            runs={note}
+            numberOfLines={3}
+            style={styles[directionOf(entry.note)]}
+          />
+        )}
         {entry.tagNames.length > 0 && (
           <View style={styles.tags}>
-            {entry.tagNames.map(name => (
+            {entry.tagNames.map((name, index) => (
               <View
-                key={name}
+                key={index}
                 style={[
                   styles.tag,
                   {
@@ -45,9 +74,11 @@ export function EntryRow({ entry }: { entry: ListedEntry }): ReactNode {
                   },
                 ]}
               >
-                <Text variant="captionStrong" tone="textSecondary">
-                  {name}
-                </Text>
+                <MarkedText
+                  variant="captionStrong"
+                  tone="textSecondary"
+                  runs={highlight(name, keywords)}
+                />
               </View>
             ))}
           </View>
@@ -55,7 +86,7 @@ export function EntryRow({ entry }: { entry: ListedEntry }): ReactNode {
       </View>
     </TouchableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: space.md, padding: 14 },
@@ -68,6 +99,8 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   branch: { flexGrow: 1, flexShrink: 1 },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   tag: {
     maxWidth: '100%',

@@ -7,9 +7,8 @@ export interface TextRun {
   isMatch: boolean;
 }
 
-// In characters as a reader sees them, so that no cut splits an emoji.
+/** In characters as a reader sees them, so that no cut splits an emoji. */
 const PREVIEW_LENGTH = 200;
-const LINE_LENGTH = 36;
 
 /**
  * The text's characters, each marked if a keyword covers it, as far as `extra`
@@ -87,11 +86,27 @@ export function highlight(
   return joinRuns(markCharacters(text, keywords));
 }
 
+/** The same for emotions' names, which match only at their start. */
+export function highlightNames(
+  names: string,
+  keywords: readonly string[],
+): TextRun[] {
+  const runs = names.split(/( )/).flatMap(name => {
+    const found = keywords.filter(keyword => fold(name).startsWith(keyword));
+    const end = Math.max(0, ...found.map(({ length }) => length));
+    return [
+      { text: name.slice(0, end), isMatch: true },
+      { text: name.slice(end), isMatch: false },
+    ];
+  });
+  return joinRuns(runs.filter(({ text }) => text));
+}
+
 /** A few lines' worth of a note, as one paragraph: from its first match, or its start. */
 export function preview(
   note: string,
   keywords: readonly string[],
-  lineLength: number = LINE_LENGTH,
+  lineLength: number,
 ): TextRun[] {
   const text = note.trim().replace(/\s+/g, ' ');
   const folded = keywords.length > 0 ? fold(text) : '';

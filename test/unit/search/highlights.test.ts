@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { fold } from '@/utils/fold';
-import { highlight, preview } from '@/utils/highlights';
+import { highlight, highlightNames, preview } from '@/utils/highlights';
 import { parseKeywords } from '@/utils/keywords';
+import { directionOf } from '@/utils/textDirection';
+
+const previewOf = (note, keywords) => preview(note, keywords, 36);
 
 const show = runs =>
   runs.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
@@ -22,16 +25,31 @@ test.each([
   expect(show(highlight(text, parseKeywords(typed)))).toBe(shown);
 });
 
+test("an emotion's name lights up only at its start", () => {
+  expect(
+    show(highlightNames('Sadness · Low', ['s', 'sad', 'lo', 'ness'])),
+  ).toBe('[Sad]ness · [Lo]w');
+});
+
+test.each([
+  ['יום ארוך at work', 'rtl'],
+  ['😭 3 «يوم طويل»', 'rtl'],
+  ['Said שלום', 'ltr'],
+  ['😭', 'ltr'],
+])('%s reads %s', (text, direction) => {
+  expect(directionOf(text)).toBe(direction);
+});
+
 describe('a preview', () => {
   test('is one paragraph', () => {
-    expect(show(preview('\n\nLong\n\ncommute  home', ['long commute']))).toBe(
+    expect(show(previewOf('\n\nLong\n\ncommute  home', ['long commute']))).toBe(
       '[Long commute] home',
     );
   });
 
   test('starts at a word shortly before the first match', () => {
     const note = `${'and so on '.repeat(200)}the Café was shut${' and so on'.repeat(200)}`;
-    const shown = show(preview(note, ['shut', 'cafe', 'absent']));
+    const shown = show(previewOf(note, ['shut', 'cafe', 'absent']));
     expect(shown).toMatch(
       /^…and so on and so on the \[Café\] was \[shut\].*…$/,
     );
@@ -39,15 +57,15 @@ describe('a preview', () => {
   });
 
   test('starts just before the match in a script without spaces', () => {
-    expect(show(preview(`${'あ'.repeat(900)}仕事`, ['仕事']))).toMatch(
+    expect(show(previewOf(`${'あ'.repeat(900)}仕事`, ['仕事']))).toMatch(
       /^…あ{1,10}\[仕事\]$/,
     );
   });
 
   test.each(['👨‍👩‍👧‍👦', '🇬🇧', '👍🏽', '😀'])('never splits %s', emoji => {
     const note = `${emoji.repeat(300)}x${emoji.repeat(300)}`;
-    expect(show(preview(note, [])).replaceAll(emoji, '')).toBe('…');
-    expect(show(preview(note, ['x'])).replaceAll(emoji, '')).toBe('…[x]…');
+    expect(show(previewOf(note, [])).replaceAll(emoji, '')).toBe('…');
+    expect(show(previewOf(note, ['x'])).replaceAll(emoji, '')).toBe('…[x]…');
   });
 
   test('shows a match, as written, whenever the note has one', () => {
@@ -58,7 +76,7 @@ describe('a preview', () => {
         fc.string({ unit, minLength: 1, maxLength: 3 }),
         (note, typed) => {
           const keywords = parseKeywords(`"${typed}"`);
-          const runs = preview(note, keywords);
+          const runs = previewOf(note, keywords);
           expect(runs.some(({ isMatch }) => isMatch)).toBe(
             keywords.some(keyword => fold(note).includes(keyword)),
           );
