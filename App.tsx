@@ -10,6 +10,7 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeProvider';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { Gate } from '@/navigation/Gate';
 import type { Services } from '@/services/createServices';
 
@@ -21,11 +22,13 @@ export function App({ services }: { services: Services }): ReactNode {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
               <Column>
-                <Gate>
-                  <ToastProvider>
-                    <AppNavigator />
-                  </ToastProvider>
-                </Gate>
+                <CrashBoundary>
+                  <Gate>
+                    <ToastProvider>
+                      <AppNavigator />
+                    </ToastProvider>
+                  </Gate>
+                </CrashBoundary>
               </Column>
             </ThemeProvider>
           </SafeAreaProvider>

@@ -3,7 +3,13 @@ import { Header } from '@/components/Header';
 import { ActionRow, RowGroup } from '@/components/Rows';
 import { Screen, ScreenBody } from '@/components/Screen';
 import type { ScreenProps } from '@/types/navigation';
+import { BackupSection } from './sections/BackupSection';
+import { DiagnosticsSection } from './sections/DiagnosticsSection';
+import { EraseSection } from './sections/EraseSection';
+import { KeptFilesSection } from './sections/KeptFilesSection';
+import { LockSection } from './sections/LockSection';
 import { ThemeSection } from './sections/ThemeSection';
+import { TransferSection } from './sections/TransferSection';
 
 export function SettingsScreen({
   navigation,
@@ -25,6 +31,10 @@ export function SettingsScreen({
             onPress={() => navigation.navigate('Tags')}
           />
         </RowGroup>
+        <TransferSection />
+        <BackupSection />
+        <LockSection />
+        <DiagnosticsSection />
         <ThemeSection />
         <RowGroup title="Huefelt">
           <ActionRow
@@ -35,6 +45,8 @@ export function SettingsScreen({
             onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
+        <KeptFilesSection />
+        <EraseSection />
       </ScreenBody>
     </Screen>
   );
