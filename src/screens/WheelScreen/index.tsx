@@ -1,16 +1,50 @@
 import type { ReactNode } from 'react';
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { StyleSheet, View } from 'react-native';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { useJournal } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/useToday';
+import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
+import { useWheel } from './hooks/useWheel';
+import { Branches } from './sections/Branches';
+import { Leaves } from './sections/Leaves';
+import { questionOf, WheelHeader } from './sections/WheelHeader';
 
-export function WheelScreen({ navigation }: ScreenProps<'Wheel'>): ReactNode {
+export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
+  const { date, changing } = props.route.params ?? {};
+  const occasion = {
+    changing,
+    pastDate: date === useToday() ? undefined : date,
+  };
+  const wheel = useWheel(props);
+  const { branch, options, focusId, choose } = wheel;
+  const counts = useJournal('leafCounts', []).data;
+
   return (
     <Screen>
-      <Header
-        title="How do you feel?"
-        subtitle="Start with the closest family"
-        onBack={navigation.goBack}
-      />
+      <WheelHeader wheel={wheel} occasion={occasion} />
+      <ScreenBody key={branch?.id}>
+        <View
+          role="group"
+          aria-label={questionOf(branch, occasion).subtitle}
+          style={styles.level}
+        >
+          {branch?.level === 2 ? (
+            <Leaves
+              leaves={options}
+              counts={counts}
+              focusId={focusId}
+              onChoose={choose}
+            />
+          ) : (
+            <Branches wheel={wheel} occasion={occasion} />
+          )}
+        </View>
+      </ScreenBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  level: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+});

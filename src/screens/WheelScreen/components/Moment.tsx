@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Text } from '@/components/Text';
+import type { LocalDate } from '@/types/time';
+import { formatDate, formatTime } from '@/utils/format';
+import { stampAt } from '@/utils/stamps';
+
+const clockTime = (): string => formatTime(stampAt(Date.now()));
+
+function Clock(): ReactNode {
+  const [time, setTime] = useState(clockTime);
+  useEffect(() => {
+    const timer = setInterval(() => setTime(clockTime()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return time;
+}
+
+export interface Occasion {
+  /** The day to log for, unless it is today. */
+  pastDate?: LocalDate;
+  changing?: boolean;
+}
+
+/** In the middle of the first ring: what the feeling is being named for. */
+export function Moment({ pastDate, changing }: Occasion): ReactNode {
+  return changing ? (
+    <Text variant="title" centered>
+      {'Choose\nagain'}
+    </Text>
+  ) : (
+    <>
+      <Text variant="title">{pastDate ? 'That day' : 'Right now'}</Text>
+      <Text variant="small" tone="textSecondary" centered>
+        {pastDate ? formatDate(pastDate, 'short') : <Clock />}
+      </Text>
+    </>
+  );
+}

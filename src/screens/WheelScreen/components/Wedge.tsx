@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import Animated, {
+  interpolate,
+  useAnimatedProps,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+import { wedgePath, type Arc, type Ring } from '@/utils/ring';
+
+const GAP = 5;
+const CORNER = 12;
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+interface Props {
+  ring: Ring;
+  /** It moves between the two as the ring opens. */
+  from: Arc;
+  to: Arc;
+  opening: SharedValue<number>;
+  color: string;
+  pressed: boolean;
+}
+
+export function Wedge({
+  ring,
+  from,
+  to,
+  opening,
+  color,
+  pressed,
+}: Props): ReactNode {
+  const shape = useAnimatedProps(() => {
+    const arc = {
+      middle: interpolate(opening.get(), [0, 1], [from.middle, to.middle]),
+      span: interpolate(opening.get(), [0, 1], [from.span, to.span]),
+    };
+    return { d: wedgePath(ring, arc, GAP, CORNER) };
+  });
+  return (
+    <AnimatedPath
+      animatedProps={shape}
+      fill={color}
+      opacity={pressed ? 0.65 : 1}
+    />
+  );
+}

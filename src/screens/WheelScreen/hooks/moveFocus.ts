@@ -1,0 +1,6 @@
+import { AccessibilityInfo, type View } from 'react-native';
+
+/** Puts a screen reader's cursor on a control. */
+export function moveFocus(control: View): void {
+  AccessibilityInfo.sendAccessibilityEvent(control, 'focus');
+}
