@@ -15,7 +15,7 @@ export function createRecorder(log: Log, host: DiagnosticsHost): Recorder {
   let screen: Crash['screen'];
   let trail: Crash['trail'] = [];
 
-  function note(describe: () => Fact): void {
+  function note(describe: () => Fact, { atOnce = false } = {}): void {
     if (!log.state.getState().enabled) {
       screen = undefined;
       return;
@@ -28,6 +28,9 @@ export function createRecorder(log: Log, host: DiagnosticsHost): Recorder {
         count: 1,
         sent: 0,
       });
+      if (atOnce) {
+        log.flush();
+      }
     } catch {
       // What is not on the list is dropped. The caller may be finishing a save.
     }
@@ -53,18 +56,18 @@ export function createRecorder(log: Log, host: DiagnosticsHost): Recorder {
 
     crash(kind, error) {
       const isStorage = kind === 'storage';
-      note(() => ({
-        name: 'crash',
-        kind,
-        ...traceOf(error, isStorage ? [] : host.bundles()),
-        code: error instanceof StorageError ? error.code : undefined,
-        screen,
-        trail,
-      }));
-      // The app outlives a storage failure. After the others it may not.
-      if (!isStorage) {
-        log.flush();
-      }
+      note(
+        () => ({
+          name: 'crash',
+          kind,
+          ...traceOf(error, isStorage ? [] : host.bundles()),
+          code: error instanceof StorageError ? error.code : undefined,
+          screen,
+          trail,
+        }),
+        // The app outlives a storage failure. After the others it may not.
+        { atOnce: !isStorage },
+      );
     },
 
     forgetTrail() {
