@@ -5,7 +5,6 @@ import { Header } from '@/components/Header';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDiagnosticsEnabled } from '@/hooks/useDiagnosticsEnabled';
-import { explain } from '@/utils/errors';
 import { useShareReport } from './hooks/useShareReport';
 
 export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
@@ -34,9 +33,10 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
               onPress={share.mutate}
             />
           )}
-          {share.error && (
+          {share.isError && (
             <Text role="alert" variant="small" tone="error" centered>
-              The report was not shared. {explain(share.error)}
+              The report could not be shared. It is kept in Settings, under
+              Diagnostics.
             </Text>
           )}
           <Text variant="small" tone="textSecondary" centered>

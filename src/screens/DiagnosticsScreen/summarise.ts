@@ -23,9 +23,8 @@ export interface Topic extends Line {
   details: Line[];
 }
 
-function timesOf(tallies: Tally[]): string {
-  const total = tallies.reduce((sum, { count }) => sum + count, 0);
-  return rangeOf(total, COUNT_RANGES);
+function timesOf({ count }: Tally): string {
+  return count === 1 ? 'once' : `${rangeOf(count, COUNT_RANGES)} times`;
 }
 
 function topicOf(fact: Fact): string {
@@ -47,15 +46,28 @@ export function daysOf(tallies: Tally[]): LocalDate[] {
   return [...new Set(days)].sort().reverse();
 }
 
+/** For a timing, how long it usually took. For anything else, how many there were. */
+function headlineOf(tallies: Tally[]): string {
+  const { fact } = tallies.reduce((a, b) => (b.count > a.count ? b : a));
+  return fact.name === 'timing'
+    ? fact.duration
+    : rangeOf(
+        tallies.reduce((sum, { count }) => sum + count, 0),
+        COUNT_RANGES,
+      );
+}
+
 export function usageOn(date: LocalDate, tallies: Tally[]): Topic[] {
   return Object.entries(TITLES).flatMap(([key, label]) => {
     const own = tallies.filter(
       ({ day, fact }) => day === date && topicOf(fact) === key,
     );
     const details = own
-      .map(tally => ({ label: detailOf(tally.fact), value: timesOf([tally]) }))
+      .map(tally => ({ label: detailOf(tally.fact), value: timesOf(tally) }))
       .filter(line => line.label);
-    return own.length > 0 ? [{ key, label, value: timesOf(own), details }] : [];
+    return own.length > 0
+      ? [{ key, label, value: headlineOf(own), details }]
+      : [];
   });
 }
 
@@ -80,7 +92,7 @@ export function crashesOf(tallies: Tally[]): Topic[] {
         ? {
             key: identityOf(tally),
             label: CRASH_KINDS[tally.fact.kind],
-            value: timesOf([tally]),
+            value: timesOf(tally),
             details: crashDetails(tally.day, tally.fact),
           }
         : [],
@@ -92,7 +104,7 @@ export function crashesOf(tallies: Tally[]): Topic[] {
 export function buildsOf(tallies: Tally[]): string {
   const builds = tallies.map(
     ({ context: { appVersion, platform, systemVersion } }) =>
-      `Huefelt ${appVersion} on ${PLATFORMS[platform]} ${systemVersion}`,
+      `Huefelt ${appVersion} ${PLATFORMS[platform]} ${systemVersion}`,
   );
   return [...new Set(builds)].join('; ');
 }

@@ -91,7 +91,7 @@ export const STORAGE_CAUSES: Record<StorageCode, string> = {
 };
 
 export const PLATFORMS: Record<Context['platform'], string> = {
-  ios: 'iOS',
-  android: 'Android',
-  web: 'a browser, version',
+  ios: 'on iOS',
+  android: 'on Android',
+  web: 'in browser version',
 };

@@ -1,7 +1,7 @@
 import { StorageError } from '@/utils/errors';
 import type { Log } from './log';
 import { DURATION_RANGES, rangeOf } from './ranges';
-import { factSchema, TRAIL_LIMIT, usageSchema } from './schema';
+import { factSchema, screenSchema, TRAIL_LIMIT, usageSchema } from './schema';
 import { traceOf } from './stack';
 import { currentDay } from './tallies';
 import type { Crash, Diagnostics, DiagnosticsHost, Fact } from './types';
@@ -54,7 +54,7 @@ export function createRecorder(log: Log, host: DiagnosticsHost): Recorder {
         duration: rangeOf(milliseconds, DURATION_RANGES),
       })),
 
-    crash(kind, error) {
+    crash(kind, error, route) {
       const isStorage = kind === 'storage';
       note(
         () => ({
@@ -62,7 +62,7 @@ export function createRecorder(log: Log, host: DiagnosticsHost): Recorder {
           kind,
           ...traceOf(error, isStorage ? [] : host.bundles()),
           code: error instanceof StorageError ? error.code : undefined,
-          screen,
+          screen: screenSchema.safeParse(route).data ?? screen,
           trail,
         }),
         // The app outlives a storage failure. After the others it may not.

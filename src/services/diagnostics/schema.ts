@@ -15,7 +15,7 @@ export const WATCHED_SETTINGS = [
   'backupEnabled',
 ] as const;
 
-const screen = z.enum([
+export const screenSchema = z.enum([
   'Year',
   'Month',
   'Day',
@@ -38,7 +38,7 @@ function named<Name extends string, Shape extends z.core.$ZodShape>(
 
 const usageEvents = [
   named('app_opened', {}),
-  named('screen_opened', { screen }),
+  named('screen_opened', { screen: screenSchema }),
   named('entry_saved', {
     route: z.enum(['wheel', 'finder', 'again', 'insights', 'draft', 'edit']),
   }),
@@ -103,7 +103,7 @@ export const crashSchema = named('crash', {
   errorClass: errorClassSchema,
   code: z.optional(z.enum(STORAGE_CODES)),
   frames: z.array(frameSchema).check(z.maxLength(FRAME_LIMIT)),
-  screen: z.optional(screen),
+  screen: z.optional(screenSchema),
   trail: z
     .array(z.enum(usageEvents.flatMap(({ shape }) => shape.name.def.values)))
     .check(z.maxLength(TRAIL_LIMIT)),

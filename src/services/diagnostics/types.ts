@@ -28,7 +28,8 @@ export interface DiagnosticsState {
 export interface Diagnostics {
   record(event: UsageEvent): void;
   time(operation: Timing['operation'], milliseconds: number): void;
-  crash(kind: Crash['kind'], error: unknown): void;
+  /** Unless `route` names a screen, the crash is put down to the one last opened. */
+  crash(kind: Crash['kind'], error: unknown, route?: string): void;
 }
 
 export interface DiagnosticsService extends Diagnostics {

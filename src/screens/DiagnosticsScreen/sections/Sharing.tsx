@@ -9,7 +9,7 @@ interface Props {
 
 function whereItGoes({ enabled, destination }: Props): string {
   if (!enabled) {
-    return 'Nowhere. Nothing is recorded or sent while this is off.';
+    return 'Nowhere. Nothing is recorded or sent.';
   }
   return destination
     ? `To ${destination}: a crash when you next open Huefelt, and each day’s counts once the day is over.`
