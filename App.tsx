@@ -5,6 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Column } from '@/components/Column';
+import { KeyboardProvider } from '@/components/keyboard';
 import { QueryProvider } from '@/contexts/QueryProvider';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeProvider';
@@ -20,17 +21,19 @@ export function App({ services }: { services: Services }): ReactNode {
       <QueryProvider>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeProvider>
-              <Column>
-                <CrashBoundary>
-                  <Gate>
-                    <ToastProvider>
-                      <AppNavigator />
-                    </ToastProvider>
-                  </Gate>
-                </CrashBoundary>
-              </Column>
-            </ThemeProvider>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <Column>
+                  <CrashBoundary>
+                    <Gate>
+                      <ToastProvider>
+                        <AppNavigator />
+                      </ToastProvider>
+                    </Gate>
+                  </CrashBoundary>
+                </Column>
+              </ThemeProvider>
+            </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </QueryProvider>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
   Modal,
   StyleSheet,
   View,
@@ -8,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { KeyboardAvoidingView } from './keyboard';
 
 interface Props {
   label: string;

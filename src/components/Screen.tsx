@@ -6,7 +6,6 @@ import {
   type Ref,
 } from 'react';
 import {
-  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
@@ -15,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
 import { space } from '@/theme';
+import { KeyboardAvoidingView } from './keyboard';
 
 /** A screen's ground. What is in it stays clear of the keyboard and the home bar. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
