@@ -1,5 +1,10 @@
 import { createServices } from '@/services/createServices';
 import * as adapters from '@/services/platform';
 import { mount } from './web/mount';
+import { workOffline } from './web/offline';
 
-mount(createServices(adapters));
+const services = createServices(adapters);
+mount(services);
+if (import.meta.env.PROD) {
+  workOffline(services.storage);
+}

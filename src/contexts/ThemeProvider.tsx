@@ -19,7 +19,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     (choice === 'system' ? system : choice) === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
 
-  useEffect(() => applyToSystem(choice), [choice]);
+  useEffect(() => applyToSystem(choice, theme), [choice, theme]);
 
   return (
     <ThemeContext value={theme}>

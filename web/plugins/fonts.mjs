@@ -80,6 +80,13 @@ export function fonts(root) {
         );
       }
     },
+    async generateBundle() {
+      this.emitFile({
+        type: 'asset',
+        fileName: 'licences/Pretendard.txt',
+        source: await readFile(require.resolve('pretendard/dist/LICENSE.txt')),
+      });
+    },
     load: id =>
       id.endsWith('glyphmaps/MaterialDesignIcons.json')
         ? JSON.stringify(icons)
