@@ -1,0 +1,27 @@
+// The app on stand-ins that keep nothing: HUEFELT_ENTRY=test/inMemory.web.tsx npm run dev
+import { createServices } from '@/services/createServices';
+import { appActivity } from '@/services/platform/appActivity';
+import { files } from '@/services/platform/files';
+import { haptics } from '@/services/platform/haptics';
+import { network } from '@/services/platform/network';
+import { mount } from '../web/mount';
+import { createTestAuthenticator } from './adapters/authenticator';
+import { createTestBackupStore } from './adapters/backupStore';
+import { createTestDiagnosticsHost } from './adapters/diagnosticsHost';
+import { memoryDatabaseHost } from './adapters/memoryDatabaseHost.web';
+import { createNoDiagnostics } from './adapters/noDiagnostics';
+import { createTestSecureStore } from './adapters/secureStore';
+
+const services = createServices({
+  appActivity,
+  files,
+  haptics,
+  network,
+  authenticator: createTestAuthenticator(),
+  backupStore: createTestBackupStore(),
+  databaseHost: memoryDatabaseHost,
+  diagnosticsHost: createTestDiagnosticsHost(),
+  secureStore: createTestSecureStore(),
+});
+
+mount({ ...services, diagnostics: createNoDiagnostics() });
