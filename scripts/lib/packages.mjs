@@ -1,7 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { inProject, run } from './project.mjs';
-
-const readJson = file => JSON.parse(readFileSync(file, 'utf8'));
+import { existsSync } from 'node:fs';
+import { inProject, readJson, run } from './project.mjs';
 
 function isInstalled([folder, { version, optional }]) {
   const manifest = inProject(folder, 'package.json');
@@ -15,7 +13,7 @@ function isInstalled([folder, { version, optional }]) {
  * of their install scripts, so nothing is compiled.
  */
 export function ensurePackages() {
-  const { packages } = readJson(inProject('package-lock.json'));
+  const { packages } = readJson('package-lock.json');
   if (Object.entries(packages).every(isInstalled)) {
     return;
   }

@@ -40,3 +40,7 @@ export function fingerprint(paths) {
 export function holds(file, text) {
   return existsSync(file) && readFileSync(file, 'utf8') === text;
 }
+
+export function readJson(file) {
+  return JSON.parse(readFileSync(inProject(file), 'utf8'));
+}
