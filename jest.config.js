@@ -29,5 +29,10 @@ module.exports = {
         '<rootDir>/test/support/nativeSetup.js',
       ],
     },
+    {
+      ...shared,
+      displayName: 'release',
+      testMatch: ['<rootDir>/test/release/*.test.ts'],
+    },
   ],
 };

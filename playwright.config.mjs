@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { ensureChromium } from './scripts/lib/chromium.mjs';
 
 export default defineConfig({
+  testDir: 'test/browser',
   outputDir: '.cache/playwright',
   globalSetup: './test/browser/support/build.mjs',
   forbidOnly: !!process.env.CI,
@@ -20,5 +21,4 @@ export default defineConfig({
       args: ['--disable-gpu', '--disable-quic'],
     },
   },
-  projects: [{ name: 'browser', testDir: 'test/browser' }],
 });

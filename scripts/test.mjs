@@ -5,11 +5,11 @@ import { inProject, run } from './lib/project.mjs';
 
 const REPORT = inProject('.cache/report.json');
 
-const playwright = project => ({
-  command: `playwright test --project ${project} --reporter list,json`,
-  tally: ({ stats }) => [
-    stats.expected,
-    stats.unexpected + stats.flaky + stats.skipped,
+const jest = projects => ({
+  command: `jest --ci --maxWorkers 100% --json --outputFile "${REPORT}" --selectProjects ${projects}`,
+  tally: report => [
+    report.numPassedTests,
+    report.numTotalTests - report.numPassedTests,
   ],
 });
 
@@ -18,14 +18,15 @@ const CHECKS = {
   lint: { command: 'eslint --ext .js,.mjs,.ts,.tsx --max-warnings 0 .' },
   types: { command: 'tsc' },
   imports: { command: 'depcruise App.tsx index.js index.web.tsx src web' },
-  jest: {
-    command: `jest --ci --maxWorkers 100% --json --outputFile "${REPORT}"`,
-    tally: report => [
-      report.numPassedTests,
-      report.numTotalTests - report.numPassedTests,
+  jest: jest('unit native'),
+  browser: {
+    command: 'playwright test --reporter list,json',
+    tally: ({ stats }) => [
+      stats.expected,
+      stats.unexpected + stats.flaky + stats.skipped,
     ],
   },
-  browser: playwright('browser'),
+  release: jest('release'),
 };
 
 const names =
