@@ -45,18 +45,26 @@ export function stampAt(instant: number): Stamp {
 }
 
 /**
- * The moment the device's clocks showed `time` (`HH:mm`) on `date`: the first
- * if they showed it twice, and null if they skipped it.
+ * The moment the device's clocks showed `time` (`HH:mm`) on `date`, or null if
+ * they skipped it. Of two such moments it is the one nearer to `near`, or else
+ * the first.
  */
-export function stampFromWall(date: LocalDate, time: string): Stamp | null {
+export function stampFromWall(
+  date: LocalDate,
+  time: string,
+  near?: Stamp,
+): Stamp | null {
   const offsetAt = offsetReader();
   const wall = Date.parse(`${date}T${time}:00Z`);
-  const offset = [offsetAt(wall - DAY), offsetAt(wall + DAY)].find(
-    candidate => offsetAt(wall - candidate * MINUTE) === candidate,
-  );
+  const instantAt = (offset: number): number => wall - offset * MINUTE;
+  const distance = (offset: number): number =>
+    Math.abs(instantAt(offset) - (near ? Date.parse(near) : wall - DAY));
+  const [offset] = [offsetAt(wall - DAY), offsetAt(wall + DAY)]
+    .filter(candidate => offsetAt(instantAt(candidate)) === candidate)
+    .sort((a, b) => distance(a) - distance(b));
   return offset === undefined
     ? null
-    : stampWithOffset(wall - offset * MINUTE, offset);
+    : stampWithOffset(instantAt(offset), offset);
 }
 
 /** The day on the clock where it was logged. */

@@ -1,0 +1,87 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { lookOf, radius, size, space, tint } from '@/theme';
+import type { AllParams } from '@/types/navigation';
+import { branchLabel, emotionOf } from '@/utils/emotions';
+import type { EntryValues } from '@/utils/entryForm';
+
+/** The chosen feeling. "Change" opens the wheel over the form, which answers through `params`. */
+export function EmotionSection({
+  params,
+}: {
+  params: AllParams['Entry'];
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { value: emotionId, onChange } = useController<
+    EntryValues,
+    'emotionId'
+  >({ name: 'emotionId' }).field;
+  const [firstParams] = useState(params);
+
+  // A browser's forward button brings back older params under the wheel. They are no answer.
+  useEffect(() => {
+    if (params !== firstParams && params.emotionId && navigation.isFocused()) {
+      onChange(params.emotionId);
+    }
+  }, [firstParams, navigation, onChange, params]);
+
+  const { name, description } = emotionOf(emotionId);
+  const { color, onColor, icon } = lookOf(emotionId);
+  return (
+    <View style={[styles.card, { backgroundColor: tint(color, 0.16) }]}>
+      <View style={styles.top}>
+        <View style={styles.identity}>
+          <View style={[styles.disc, { backgroundColor: color }]}>
+            <Icon name={icon} size={24} color={onColor} />
+          </View>
+          <View style={styles.names}>
+            <SectionLabel variant="h3" tone="text">
+              {name}
+            </SectionLabel>
+            <Text variant="small">{branchLabel(emotionId)}</Text>
+          </View>
+        </View>
+        <Chip
+          label="Change"
+          aria-label="Change emotion"
+          onPress={() => {
+            Keyboard.dismiss();
+            navigation.navigate('Wheel', { changing: true });
+          }}
+        />
+      </View>
+      <Text>{description}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: 14, borderRadius: radius.card },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  identity: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  disc: {
+    width: size.touch - space.xs,
+    height: size.touch - space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  names: { flexShrink: 1 },
+});

@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { FieldBox } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useTheme } from '@/contexts/ThemeContext';
+import { space, typography } from '@/theme';
+import type { EntryValues } from '@/utils/entryForm';
+import { noteProblem } from '@/utils/entryRules';
+import { directionOf } from '@/utils/textDirection';
+
+interface Props {
+  initial: string;
+  /** Whether the note has the whole screen. */
+  isWriting: boolean;
+  onWritingChange: (isWriting: boolean) => void;
+}
+
+/**
+ * The input owns its text, and is the same input in full screen, so nothing can
+ * move its cursor, empty its undo history or interrupt a composition.
+ */
+export function NoteSection({
+  initial,
+  isWriting,
+  onWritingChange,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { control, setFocus } = useFormContext<EntryValues>();
+  const [focused, setFocused] = useState(false);
+  const { field } = useController({
+    control,
+    name: 'note',
+    rules: { validate: note => noteProblem(note) ?? true },
+  });
+  const invalid = noteProblem(field.value) !== null;
+
+  return (
+    <View style={styles.section}>
+      {!isWriting && (
+        <View style={styles.heading}>
+          <SectionLabel>Note</SectionLabel>
+          <IconButton
+            icon="arrow-expand"
+            label="Write in full screen"
+            tone="accent"
+            onPress={() => {
+              onWritingChange(true);
+              setFocus('note');
+            }}
+          />
+        </View>
+      )}
+      <FieldBox
+        focused={focused}
+        invalid={invalid}
+        collapsable={false}
+        style={[styles.box, isWriting && styles.bare]}
+      >
+        <TextInput
+          ref={field.ref}
+          aria-label="Note"
+          aria-invalid={invalid}
+          placeholder="What's behind it? A word or a page."
+          placeholderTextColor={colors.textSecondary}
+          autoComplete="off"
+          multiline
+          scrollEnabled={false}
+          defaultValue={initial}
+          onChangeText={field.onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onKeyPress={({ nativeEvent }) => {
+            const { key, isComposing } = nativeEvent as Partial<KeyboardEvent>;
+            if (key === 'Escape' && !isComposing) {
+              onWritingChange(false);
+            }
+          }}
+          style={[
+            styles.input,
+            isWriting && styles.page,
+            directionOf(field.value) === 'rtl' && styles.rightToLeft,
+            { color: colors.text },
+          ]}
+        />
+      </FieldBox>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flexGrow: 1 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  box: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingHorizontal: 0,
+  },
+  bare: { borderWidth: 0, backgroundColor: 'transparent' },
+  input: {
+    ...typography.input,
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+    flexGrow: 1,
+    minHeight: 112,
+    padding: 14,
+    verticalAlign: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  page: { ...typography.large, padding: space.xs },
+  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+});

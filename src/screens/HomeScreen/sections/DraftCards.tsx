@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableCard } from '@/components/Card';
+import { EmotionDot } from '@/components/EmotionDot';
+import { Icon } from '@/components/Icon';
+import { IconCircle } from '@/components/IconCircle';
+import { NotePreview } from '@/components/NotePreview';
+import { Text } from '@/components/Text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useJournal } from '@/hooks/useJournal';
+import { space } from '@/theme';
+import type { Draft } from '@/types/journal';
+import { emotionOf } from '@/utils/emotions';
+import { formatDate, formatTime } from '@/utils/format';
+import { wallDate } from '@/utils/stamps';
+
+function DraftCard({ draft }: { draft: Draft }): ReactNode {
+  const navigation = useAppNavigation();
+  const facts = [
+    emotionOf(draft.emotionId).name,
+    formatDate(wallDate(draft.occurredAt), 'short'),
+    draft.isEdit ? 'unsaved edit' : formatTime(draft.occurredAt),
+  ];
+  return (
+    <TouchableCard
+      onPress={() => navigation.navigate('Entry', { entryId: draft.id })}
+      style={styles.card}
+    >
+      <IconCircle icon="pencil-outline" />
+      <View style={styles.body}>
+        <Text variant="title">Continue your entry</Text>
+        <View style={styles.facts}>
+          <EmotionDot emotionId={draft.emotionId} />
+          <Text variant="small" tone="textSecondary" style={styles.body}>
+            {facts.join(' · ')}
+          </Text>
+        </View>
+        <NotePreview note={draft.note} lines={2} />
+      </View>
+      <Icon name="chevron-right" tone="textSecondary" />
+    </TouchableCard>
+  );
+}
+
+/** A card for each unsaved form, the latest first. */
+export function DraftCards(): ReactNode {
+  const { data } = useJournal('drafts', [], { subscribed: useIsFocused() });
+  return data?.map(draft => <DraftCard key={draft.id} draft={draft} />);
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: 14,
+  },
+  body: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
