@@ -8,13 +8,14 @@ import { noteProblem, timeProblem } from '@/utils/entryRules';
 import { RuleError } from '@/utils/errors';
 import { wallDate } from '@/utils/stamps';
 import type { Commit } from './commit';
+import { changesNothing, type Drafts } from './drafts';
 import type { Snapshots } from './snapshots';
 import { newTag, settleTags } from './tags';
 import type { JournalChange, JournalWrites } from './types';
 
 type EntryWrites = Pick<
   JournalWrites,
-  'saveEntry' | 'deleteEntry' | 'restoreEntry' | 'saveDraft' | 'discardDraft'
+  'saveEntry' | 'deleteEntry' | 'restoreEntry'
 >;
 
 function check(input: EntryInput, saved: Entry | undefined): void {
@@ -25,17 +26,6 @@ function check(input: EntryInput, saved: Entry | undefined): void {
   if (problem) {
     throw new RuleError(problem);
   }
-}
-
-function changesNothing(form: EntryInput, saved: Entry): boolean {
-  return (
-    form.emotionId === saved.emotionId &&
-    form.occurredAt === saved.occurredAt &&
-    form.note === saved.note &&
-    form.newTagNames.length === 0 &&
-    form.tagIds.length === saved.tagIds.length &&
-    form.tagIds.every(id => saved.tagIds.includes(id))
-  );
 }
 
 function toEntry(
@@ -62,9 +52,8 @@ function toEntry(
 export function createEntryWrites(
   commit: Commit,
   snapshots: Snapshots,
+  drafts: Drafts,
 ): EntryWrites {
-  const deletedIds = new Set<string>();
-
   async function save(
     sql: Sql,
     input: EntryInput,
@@ -96,20 +85,23 @@ export function createEntryWrites(
         ({ change }) => change,
         (sql: Sql) => save(sql, input),
       );
+      drafts.entrySaved(entry.id);
       return entry;
     },
 
-    deleteEntry: id =>
-      commit('entry-deleted', async sql => {
+    async deleteEntry(id) {
+      const deleted = await commit('entry-deleted', async sql => {
         const [saved] = await entryRepo(sql).getMany([id]);
         if (saved) {
           snapshots.preserve(saved);
-          deletedIds.add(id);
           await entryRepo(sql).remove([id]);
         }
         await draftRepo(sql).remove(id);
         return saved ?? null;
-      }),
+      });
+      drafts.entryDeleted(id);
+      return deleted;
+    },
 
     restoreEntry: entry =>
       commit('entry-restored', async sql => {
@@ -122,20 +114,5 @@ export function createEntryWrites(
           await entryRepo(sql).add([{ ...entry, tagIds }]);
         }
       }),
-
-    saveDraft: input =>
-      commit('draft', async sql => {
-        const [saved] = await entryRepo(sql).getMany([input.id]);
-        const form = { ...input, ...(await settleTags(sql, input)) };
-        // A form's last write can arrive after its Save or its Delete.
-        const isSpent = saved
-          ? changesNothing(form, saved)
-          : deletedIds.has(input.id);
-        await (isSpent
-          ? draftRepo(sql).remove(input.id)
-          : draftRepo(sql).put(form, new Date().toISOString()));
-      }),
-
-    discardDraft: id => commit('draft', sql => draftRepo(sql).remove(id)),
   };
 }

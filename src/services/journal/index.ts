@@ -5,6 +5,7 @@ import { withBulkIndexing } from '@/services/repos/searchIndex';
 import { tagRepo } from '@/services/repos/TagRepo';
 import { createSignal } from '@/utils/signal';
 import type { Commit } from './commit';
+import { createDrafts } from './drafts';
 import { createEntryWrites } from './entries';
 import { createMerge } from './merge';
 import { createReads } from './reads';
@@ -32,13 +33,22 @@ export function createJournal({ db }: { db: Database }): Journal {
     return result;
   };
 
+  const drafts = createDrafts(db, commit, () => changed.emit('draft'));
+
   return {
     ...createReads(db),
-    ...createEntryWrites(commit, snapshots),
+    ...createEntryWrites(commit, snapshots, drafts),
     ...createTagWrites(commit, snapshots),
     ...createMerge(db, commit, snapshots),
     readAll: snapshots.readAll,
-    erase: () => snapshots.between(() => commit('erased', eraseAll)),
+    drafts: drafts.drafts,
+    draft: drafts.draft,
+    saveDraft: drafts.saveDraft,
+    discardDraft: drafts.discardDraft,
+    erase: () =>
+      snapshots.between(() =>
+        commit('erased', eraseAll).then(drafts.journalErased),
+      ),
     subscribe: changed.subscribe,
   };
 }

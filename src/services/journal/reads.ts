@@ -1,5 +1,4 @@
 import type { Database } from '@/services/db/types';
-import { draftRepo } from '@/services/repos/DraftRepo';
 import { entryRepo } from '@/services/repos/EntryRepo';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
@@ -20,11 +19,12 @@ function byFamiliarity(newestFirst: string[]): string[] {
   return [...points].sort((a, b) => b[1] - a[1]).map(([id]) => id);
 }
 
-export function createReads(db: Database): Omit<JournalReads, 'readAll'> {
+export function createReads(
+  db: Database,
+): Omit<JournalReads, 'readAll' | 'drafts' | 'draft'> {
   const entries = entryRepo(db);
   const summary = summaryRepo(db);
   const tags = tagRepo(db);
-  const drafts = draftRepo(db);
   return {
     entry: entries.get,
     day: entries.onDay,
@@ -37,7 +37,5 @@ export function createReads(db: Database): Omit<JournalReads, 'readAll'> {
     },
     tags: tags.byRecentUse,
     tagSummaries: tags.summaries,
-    drafts: drafts.all,
-    draft: drafts.get,
   };
 }

@@ -5,7 +5,7 @@ export interface DraftRepo {
   /** The one written last comes first, whatever the clock said. */
   all(): Promise<Draft[]>;
   get(id: string): Promise<Draft | null>;
-  put(input: EntryInput, updatedAt: string): Promise<void>;
+  put(draft: Draft): Promise<void>;
   /** Changes what a draft holds without counting as an edit of it. */
   amend(input: EntryInput): Promise<void>;
   remove(id: string): Promise<void>;
@@ -45,10 +45,10 @@ export function draftRepo(sql: Sql): DraftRepo {
 
     get: async id => (await select('WHERE id = ?', [id]))[0] ?? null,
 
-    put: (input, updatedAt) =>
+    put: draft =>
       sql.run(
         'REPLACE INTO drafts (id, updated_at, form_json) VALUES (?, ?, ?)',
-        [input.id, updatedAt, toFormJson(input)],
+        [draft.id, draft.updatedAt, toFormJson(draft)],
       ),
 
     amend: input =>

@@ -1,4 +1,5 @@
 import { createJournal } from '@/services/journal';
+import { FAULTS } from '../../support/database';
 import { edit, form, idsOf, openJournal, setClock } from './support';
 
 let db, journal;
@@ -73,3 +74,51 @@ test('an edit that is typed back to what was saved is a draft no more', async ()
   await journal.saveDraft(edit(saved));
   expect(await journal.drafts()).toEqual([]);
 });
+
+describe.each(['BEGIN IMMEDIATE', 'COMMIT'])(
+  'a draft that a full disk refuses at %s',
+  failing => {
+    const refused = { ...typed, note: 'half a thought, and the rest' };
+
+    beforeEach(async () => {
+      await journal.saveDraft(typed);
+      await journal.saveDraft(form('b'));
+      db.intercept(statement => {
+        if (statement === failing) {
+          throw new Error(FAULTS.full);
+        }
+      });
+      await expect(journal.saveDraft(refused)).rejects.toThrow(/storage space/);
+    });
+
+    test('is offered in place of the stored one, even after a failed Save', async () => {
+      await expect(journal.saveEntry(refused)).rejects.toThrow(/storage space/);
+      expect(await journal.draft('a')).toMatchObject(refused);
+      expect(await journal.drafts()).toMatchObject([
+        { ...refused, isEdit: false },
+        { id: 'b' },
+      ]);
+    });
+
+    test('goes when it is discarded, even if that fails too', async () => {
+      await Promise.allSettled([
+        journal.saveDraft(refused),
+        journal.discardDraft('a'),
+      ]);
+      expect(await journal.draft('a')).toMatchObject(typed);
+    });
+
+    test.each([
+      ['a later draft', () => journal.saveDraft(typed)],
+      ['Save', () => journal.saveEntry(typed)],
+      ['Delete', () => journal.deleteEntry('a')],
+      ['erasing', () => journal.erase()],
+    ])('has gone by the time a screen hears of %s', async (_, write) => {
+      db.intercept(null);
+      let refreshed;
+      journal.subscribe(() => (refreshed = journal.draft('a')));
+      await write();
+      expect((await refreshed)?.note).not.toBe(refused.note);
+    });
+  },
+);
