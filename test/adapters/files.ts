@@ -16,6 +16,26 @@ export async function textOf(write: TextWriter): Promise<string> {
   return parts.join('');
 }
 
+export function writerOf(...parts: string[]): TextWriter {
+  return async append => {
+    for (const part of parts) {
+      await append(part);
+    }
+  };
+}
+
+/** Writes something and then fails. */
+export const brokenWriter: TextWriter = async append => {
+  await append('half');
+  throw new Error('broken');
+};
+
+/** Reads a file in two pieces. */
+export async function readWhole(file: ByteSource): Promise<string> {
+  const pieces = [await file.read(0, 2), await file.read(2, file.size)];
+  return Buffer.concat(pieces).toString();
+}
+
 /** A share sheet and a document picker whose user is the test. */
 export function createTestFiles() {
   const files = {

@@ -6,6 +6,9 @@ import type { Progress } from './types';
 
 const PIECE_BYTES = 256 * 1024;
 
+/** At a word that it does not know, such as NaN, the parser only asks for more. */
+const STUCK_AFTER_PIECES = 8;
+
 export type JsonFault = 'encoding' | 'syntax' | 'cut-off';
 
 export interface ParsedJson {
@@ -27,9 +30,11 @@ export async function parseJson(
   let fault: JsonFault = 'syntax';
   let reading: Promise<Uint8Array> | undefined;
   let value: unknown;
+  let piecesUnused = 0;
 
   async function* pieces(): AsyncGenerator<string> {
     let decoder: InstanceType<typeof TextDecoder> | undefined;
+    let isClosed = false;
     for (let start = 0; start < file.size; start += PIECE_BYTES) {
       if (start > 0) {
         onProgress(start / file.size);
@@ -43,15 +48,19 @@ export async function parseJson(
         fatal: true,
       });
       const text = decoder.decode(bytes, { stream: true });
+      isClosed = text.trimEnd().endsWith('}');
 
+      fault = 'syntax';
+      if (++piecesUnused > STUCK_AFTER_PIECES) {
+        throw new SyntaxError('The parser is stuck');
+      }
       // The parser hands over its growing value only between pieces. Cutting
       // after the opening brace gets hold of it before anything can go wrong.
-      fault = 'syntax';
       const cut = text.indexOf('{') + 1;
       yield text.slice(0, cut);
       yield text.slice(cut);
     }
-    fault = 'cut-off';
+    fault = isClosed ? 'syntax' : 'cut-off';
     // Throws if the file ends within a character.
     decoder?.decode();
   }
@@ -59,6 +68,7 @@ export async function parseJson(
   try {
     for await (const soFar of parse(pieces())) {
       value = soFar;
+      piecesUnused = 0;
     }
     return { value };
   } catch {

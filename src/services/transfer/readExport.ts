@@ -10,8 +10,7 @@ import { type JsonFault, parseJson } from './parseJson';
 import { entrySchema, tagSchema } from './records';
 import type { Progress } from './types';
 
-const NOT_AN_EXPORT =
-  "This isn't a Huefelt export. Choose a file that Export JSON made.";
+const ADVICE = 'Choose a file that Export JSON made';
 
 const RECORDS_AT_ONCE = 1000;
 
@@ -46,7 +45,7 @@ function checkVersion(root: unknown): void {
     throw new RuleError(
       Array.isArray(fieldOf(root, 'entries'))
         ? `This file's schemaVersion must be ${SCHEMA_VERSION}.`
-        : NOT_AN_EXPORT,
+        : `This isn't a Huefelt export. ${ADVICE}.`,
     );
   }
 }
@@ -55,15 +54,15 @@ function describeFault(fault: JsonFault, soFar: unknown): string {
   const entries = fieldOf(soFar, 'entries');
   const count = Array.isArray(entries) ? entries.length : 0;
   if (fault === 'encoding') {
-    return "This file isn't UTF-8 text. Choose a file that Export JSON made, or save it again as UTF-8.";
+    return `This file isn't UTF-8 text. ${ADVICE}, or save it again as UTF-8.`;
   }
   if (typeof soFar !== 'object') {
-    return NOT_AN_EXPORT;
+    return `This file isn't JSON. ${ADVICE}.`;
   }
   const where = count > 0 ? ` at or after entry ${formatNumber(count)}` : '';
   return fault === 'cut-off'
     ? `This file is cut off${where}. Copy or export it again.`
-    : `This file is damaged: it isn't valid JSON${where}.`;
+    : `This file is damaged or cut off: it isn't valid JSON${where}.`;
 }
 
 /** Checks a list in place, so that a long journal is not held twice. */

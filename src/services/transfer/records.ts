@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
 import type { Entry, Tag } from '@/types/journal';
-import { yearOf } from '@/utils/calendar';
+import { isLocalDate, yearOf } from '@/utils/calendar';
 import { isLeafId } from '@/utils/emotions';
 import { noteProblem } from '@/utils/entryRules';
 import { wallDate } from '@/utils/stamps';
@@ -61,6 +61,22 @@ const utcTime = z.pipe(
   z.transform(value => new Date(value).toISOString()),
 );
 
+// Some tools write a date as its midnight.
+const day = trimmed.check(
+  z.overwrite(value => value.replace(/[T ]00:00.*/, '')),
+  z.refine(isLocalDate, isNot('a date such as 2026-03-14')),
+);
+
+const onItsDay = z.refine<{ localDate?: string | null; occurredAt: string }>(
+  ({ localDate, occurredAt }) =>
+    !localDate || localDate === wallDate(occurredAt),
+  {
+    path: ['occurredAt'],
+    error:
+      'is on another day than localDate. It must keep the UTC offset that it was logged at',
+  },
+);
+
 export const tagSchema: z.ZodMiniType<Tag> = z.object(
   { id, name: trimmed.check(obeys(tagNameProblem)), createdAt: utcTime },
   mustBe('an object'),
@@ -78,21 +94,13 @@ export function entrySchema(tags: Tag[]): z.ZodMiniType<Entry> {
         z.refine(isLeafId, isNot('one of the 42 emotions')),
       ),
       occurredAt: stamp,
-      localDate: z.nullish(trimmed),
+      localDate: z.nullish(day),
       note: z.nullish(text.check(obeys(noteProblem))),
       tagIds: z.nullish(z.array(tagId, mustBe('a list'))),
       createdAt: utcTime,
       updatedAt: utcTime,
     },
     mustBe('an object'),
-  );
-  const onItsDay = z.refine<z.output<typeof fields>>(
-    ({ localDate, occurredAt }) =>
-      !localDate || localDate.split(/[T ]/)[0] === wallDate(occurredAt),
-    {
-      path: ['localDate'],
-      error: 'must be the date that occurredAt starts with',
-    },
   );
   return z.pipe(
     fields.check(onItsDay),

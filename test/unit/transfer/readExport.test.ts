@@ -76,8 +76,8 @@ describe('a refusal names its cause', () => {
 
   it.each([
     ['', 'This file is empty.'],
-    ['"id","occurredAt"\r\n', "isn't a Huefelt export"],
-    ['<html>', "isn't a Huefelt export"],
+    ['"id","occurredAt"\r\n', "isn't JSON"],
+    ['<html>', "isn't JSON"],
     ['null', "isn't a Huefelt export"],
     ['{"name": "a package"}', "isn't a Huefelt export"],
     [Buffer.from(fileOf(), 'latin1'), "isn't UTF-8 text"],
@@ -98,7 +98,15 @@ describe('a refusal names its cause', () => {
     [withEntry({ occurredAt: '01/03/2026 20:00' }), 'with its UTC offset'],
     [withEntry({ updatedAt: '2026-02-30T20:00Z' }), 'updatedAt “2026-02-30'],
     [withEntry({ occurredAt: '1899-12-31T20:00Z' }), 'between 1900 and 2199'],
-    [withEntry({ occurredAt: ENTRY.createdAt }), 'localDate must be the date'],
+    [withEntry({ occurredAt: ENTRY.createdAt }), 'another day than localDate'],
+    [
+      withEntry({ localDate: '01/03/2026' }),
+      '“01/03/2026” is not a date such as',
+    ],
+    [
+      three.replace('"entry-1"', 'NaN'),
+      "isn't valid JSON at or after entry 2.",
+    ],
     [withTag({ name: 'x'.repeat(31) }), "Tag 1: name can't be used."],
     [withTag({ name: ' ' }), "Tag 1: name can't be used."],
   ])('case %#', async (content, cause) => {
@@ -111,6 +119,13 @@ describe('a refusal names its cause', () => {
       'This file is too large: 251 MB, and the limit is 250 MB.',
     );
     expect(file.read).not.toHaveBeenCalled();
+  });
+
+  it('gives up on a long file soon after its damage', async () => {
+    const file = sourceOf(`{"entries": [NaN${', 1'.repeat(3e6)}]}`);
+    jest.spyOn(file, 'read');
+    await expect(readExport(file)).rejects.toThrow("isn't valid JSON");
+    expect(file.read.mock.calls.at(-1)[1]).toBeLessThan(file.size / 2);
   });
 
   it('does not blame the file for a failed read', async () => {

@@ -1,0 +1,96 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { NativeModules, Platform } from 'react-native';
+import { brokenWriter, readWhole, writerOf } from '../adapters/files';
+import { cachedTexts, caches, home, nativeFs } from '../adapters/phoneFiles';
+
+const sheet = (NativeModules.RNShare = {
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+});
+const picker = (NativeModules.RNDocumentPicker = {});
+
+const { files } = require('@/services/platform/files');
+const { offerFile } = require('@/services/platform/shareSheet');
+
+const LABEL = { name: 'huefelt-2026-03-14.csv', mimeType: 'text/csv' };
+const TEXT = '\ufeffcafé 😭';
+const document = path.join(home, 'my journal.json');
+
+describe.each(['ios', 'android'])('on %s', system => {
+  let offered;
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', system);
+    fs.writeFileSync(document, TEXT);
+    offered = [];
+    sheet.open = async ({ url, urls = [url], type }) => {
+      const file = fileURLToPath(urls[0]);
+      const text = fs.readFileSync(file, 'utf8');
+      offered.push({ name: path.basename(file), mimeType: type, text });
+      return { success: file.startsWith(caches) };
+    };
+    picker.pick = async () => [{ uri: 'content://document/1', size: null }];
+    picker.keepLocalCopy = jest.fn(async ({ files: [{ fileName }] }) => {
+      const copy = path.join(fs.mkdtempSync(`${caches}/`), fileName);
+      fs.copyFileSync(document, copy);
+      return [{ status: 'success', localUri: pathToFileURL(copy).href }];
+    });
+  });
+
+  it('shares a file, and keeps it until the next sweep', async () => {
+    await files.sweep();
+    expect(await files.share(LABEL, writerOf('\ufeff', 'café 😭'))).toBe(true);
+    expect(await offerFile(document, LABEL)).toBe(true);
+    expect(offered).toEqual(Array(2).fill({ ...LABEL, text: TEXT }));
+    expect(cachedTexts()).toEqual([TEXT, TEXT]);
+
+    await files.sweep();
+    expect(cachedTexts()).toEqual([]);
+    expect(fs.existsSync(document)).toBe(true);
+  });
+
+  it('leaves nothing behind when the user backs out or writing fails', async () => {
+    await expect(files.share(LABEL, brokenWriter)).rejects.toThrow('broken');
+    jest.spyOn(nativeFs, 'appendFile').mockRejectedValueOnce(Error('ENOSPC'));
+    await expect(files.share(LABEL, writerOf(TEXT))).rejects.toThrow('ENOSPC');
+    expect(offered).toEqual([]);
+
+    sheet.open = async () => ({ success: false });
+    expect(await files.share(LABEL, writerOf(TEXT))).toBe(false);
+    expect(cachedTexts()).toEqual([]);
+  });
+
+  it('sweeps a file that is being written only once it is shared', async () => {
+    let sweeping;
+    await files.share(LABEL, async append => {
+      sweeping = files.sweep();
+      await writerOf(...TEXT)(append);
+    });
+    await sweeping;
+    expect(offered).toMatchObject([{ text: TEXT }]);
+    expect(cachedTexts()).toEqual([]);
+  });
+
+  it('reads a chosen file in pieces, and keeps no copy', async () => {
+    expect(await files.pick(readWhole)).toBe(TEXT);
+    expect(picker.keepLocalCopy).toHaveBeenCalledTimes(1);
+    expect(cachedTexts()).toEqual([]);
+  });
+
+  it('tells the size of a file without copying it', async () => {
+    picker.pick = async () => [{ uri: 'content://document/2', size: 4e9 }];
+    expect(await files.pick(async ({ size }) => size)).toBe(4e9);
+    expect(picker.keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  it('tells backing out of the picker from its failures', async () => {
+    picker.keepLocalCopy = async () => [{ status: 'error', copyError: 'EIO' }];
+    await expect(files.pick(readWhole)).rejects.toThrow('could not be copied');
+    picker.pick = () => Promise.reject({ code: 'ASYNC_OP_IN_PROGRESS' });
+    await expect(files.pick(readWhole)).rejects.toHaveProperty('code');
+    picker.pick = () => Promise.reject({ code: 'OPERATION_CANCELED' });
+    expect(await files.pick(readWhole)).toBeNull();
+  });
+});
