@@ -5,46 +5,59 @@ import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
+import { useFinder } from './hooks/useFinder';
 import { useWheel } from './hooks/useWheel';
 import { Branches } from './sections/Branches';
+import { FinderField } from './sections/FinderField';
 import { Leaves } from './sections/Leaves';
 import { questionOf, WheelHeader } from './sections/WheelHeader';
 
 export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
   const { date, changing } = props.route.params ?? {};
-  const occasion = {
-    changing,
-    pastDate: date === useToday() ? undefined : date,
-  };
+  const today = useToday();
+  const occasion = { changing, pastDate: date === today ? undefined : date };
   const wheel = useWheel(props);
   const { branch, options, focusId, choose } = wheel;
+  const finder = useFinder();
   const counts = useJournal('leafCounts', []).data;
 
   return (
     <Screen>
       <WheelHeader wheel={wheel} occasion={occasion} />
-      <ScreenBody key={branch?.id}>
-        <View
-          role="group"
-          aria-label={questionOf(branch, occasion).subtitle}
-          style={styles.level}
-        >
-          {branch?.level === 2 ? (
-            <Leaves
-              leaves={options}
-              counts={counts}
-              focusId={focusId}
-              onChoose={choose}
-            />
-          ) : (
-            <Branches wheel={wheel} occasion={occasion} />
-          )}
-        </View>
+      <ScreenBody key={branch?.id} contentContainerStyle={styles.body}>
+        {!branch && (
+          <FinderField finder={finder} onFocus={wheel.releaseFocus} />
+        )}
+        {!branch && finder.found?.length ? (
+          <Leaves
+            leaves={finder.found}
+            counts={counts}
+            onChoose={leafId => choose(leafId, 'finder')}
+          />
+        ) : (
+          <View
+            role="group"
+            aria-label={questionOf(branch, occasion).subtitle}
+            style={styles.level}
+          >
+            {branch?.level === 2 ? (
+              <Leaves
+                leaves={options.map(({ id }) => ({ leafId: id }))}
+                counts={counts}
+                focusId={focusId}
+                onChoose={choose}
+              />
+            ) : (
+              <Branches wheel={wheel} occasion={occasion} />
+            )}
+          </View>
+        )}
       </ScreenBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  level: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  body: { gap: space.sm },
+  level: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { EmotionDot } from '@/components/EmotionDot';
 import { Text } from '@/components/Text';
 import { radius, space, tint, useTextScale } from '@/theme';
 import type { Emotion } from '@/types/emotion';
+import { branchLabel } from '@/utils/emotions';
 import { countOf } from '@/utils/format';
 import { useArrivalFocus } from '../hooks/useArrivalFocus';
 
@@ -12,8 +13,8 @@ interface Props {
   leaf: Emotion;
   /** How often it was named. Absent until the journal has answered. */
   count?: number;
-  /** A line under the name. */
-  caption?: string;
+  /** The word that led the finder to it. */
+  foundBy?: string;
   takesFocus: boolean;
   onPress: () => void;
 }
@@ -25,7 +26,7 @@ function describeCount(count: number): string {
 export function LeafCard({
   leaf,
   count,
-  caption,
+  foundBy,
   takesFocus,
   onPress,
 }: Props): ReactNode {
@@ -58,9 +59,10 @@ export function LeafCard({
         )}
       </View>
       <Text variant="large">{leaf.description}</Text>
-      {caption ? (
+      {foundBy ? (
         <Text variant="small" tone="textSecondary">
-          {caption}
+          {branchLabel(leaf.id)}
+          {foundBy !== leaf.name.toLowerCase() && `, for “${foundBy}”`}
         </Text>
       ) : null}
     </TouchableCard>

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useTextScale } from '@/theme';
 
 /** The header, the finder and the line under the ring. */
-const AROUND_RING = 200;
+const AROUND_RING = 232;
 
 /** The diameters that the longest names need at 100% text, in the usual type and in the small. */
 const ROOMY = 340;

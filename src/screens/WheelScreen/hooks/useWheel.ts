@@ -12,8 +12,10 @@ export interface Wheel {
   /** The emotion whose children are showing, or null on the first level. */
   branch: Emotion | null;
   options: Emotion[];
-  /** The option that Back has just left, or else the first. */
+  /** The option that takes the focus: the one that Back has just left, or else the first. */
   focusId: string | undefined;
+  /** Leaves the focus to the finder, while the ring comes and goes under it. */
+  releaseFocus(): void;
   choose(emotionId: string, via?: EntryRoute): void;
   /** Goes up a level, or from the first one closes the wheel. */
   back(): void;
@@ -21,16 +23,16 @@ export interface Wheel {
 
 export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
   const { haptics } = useServices();
-  const [{ branchId, leftId }, setPlace] = useState<{
+  const [{ branchId, focusId }, setPlace] = useState<{
     branchId: string | null;
-    leftId?: string;
-  }>({ branchId: null });
+    focusId?: string;
+  }>({ branchId: null, focusId: PRIMARIES[0]?.id });
   const branch = branchId ? emotionOf(branchId) : null;
   const options = branch ? childrenOf(branch.id) : PRIMARIES;
 
   const back = (): void => {
     if (branch) {
-      setPlace({ branchId: branch.parentId, leftId: branch.id });
+      setPlace({ branchId: branch.parentId, focusId: branch.id });
     } else {
       navigation.goBack();
     }
@@ -47,13 +49,17 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
   return {
     branch,
     options,
-    focusId: leftId ?? options[0]?.id,
+    focusId,
+    releaseFocus: () => setPlace({ branchId }),
     back,
     choose(emotionId, via = 'wheel') {
       const { date, changing } = route.params ?? {};
       haptics.selection();
       if (!isLeafId(emotionId)) {
-        setPlace({ branchId: emotionId });
+        setPlace({
+          branchId: emotionId,
+          focusId: childrenOf(emotionId)[0]?.id,
+        });
       } else if (changing) {
         navigation.popTo('Entry', { emotionId }, { merge: true });
       } else {

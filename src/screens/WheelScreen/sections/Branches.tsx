@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Rise } from '@/components/Rise';
 import { Text } from '@/components/Text';
 import { radius, size, space } from '@/theme';
@@ -8,6 +8,7 @@ import type { Occasion } from '../components/Moment';
 import { useRingFit } from '../hooks/useRingFit';
 import type { Wheel } from '../hooks/useWheel';
 import { BranchRing } from './BranchRing';
+import { FINDER_HEIGHT } from './FinderField';
 
 interface Props {
   wheel: Wheel;
@@ -19,6 +20,7 @@ export function Branches({ wheel, occasion }: Props): ReactNode {
   const fit = useRingFit();
   return fit ? (
     <>
+      {wheel.branch && <View style={styles.finderPlace} />}
       <BranchRing {...fit} wheel={wheel} occasion={occasion} />
       <Text tone="textSecondary" centered style={styles.help}>
         {wheel.branch
@@ -43,7 +45,9 @@ export function Branches({ wheel, occasion }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  help: { marginTop: space.md },
+  // Keeps the second ring where the first was.
+  finderPlace: { height: FINDER_HEIGHT + space.sm },
+  help: { marginTop: space.xl, marginBottom: space.sm },
   bands: { gap: space.sm },
   band: {
     minHeight: size.touch,

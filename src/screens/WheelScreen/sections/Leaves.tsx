@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Rise } from '@/components/Rise';
 import { space } from '@/theme';
-import type { Emotion, LeafCounts } from '@/types/emotion';
+import type { LeafCounts } from '@/types/emotion';
+import { emotionOf } from '@/utils/emotions';
 import { LeafCard } from '../components/LeafCard';
 
 interface Props {
-  leaves: (Emotion & { caption?: string })[];
+  leaves: { leafId: string; term?: string }[];
   counts: LeafCounts | undefined;
   focusId?: string;
-  onChoose: (emotionId: string) => void;
+  onChoose: (leafId: string) => void;
 }
 
 export function Leaves({
@@ -17,15 +19,21 @@ export function Leaves({
   focusId,
   onChoose,
 }: Props): ReactNode {
-  return leaves.map((leaf, index) => (
-    <Rise key={leaf.id} from={space.md * (index + 1)}>
-      <LeafCard
-        leaf={leaf}
-        count={counts && (counts[leaf.id] ?? 0)}
-        caption={leaf.caption}
-        takesFocus={leaf.id === focusId}
-        onPress={() => onChoose(leaf.id)}
-      />
-    </Rise>
-  ));
+  return (
+    <View style={styles.cards}>
+      {leaves.map(({ leafId, term }, index) => (
+        <Rise key={leafId} from={space.md * (index + 1)}>
+          <LeafCard
+            leaf={emotionOf(leafId)}
+            count={counts && (counts[leafId] ?? 0)}
+            foundBy={term}
+            takesFocus={leafId === focusId}
+            onPress={() => onChoose(leafId)}
+          />
+        </Rise>
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ cards: { gap: space.md } });
