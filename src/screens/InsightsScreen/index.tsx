@@ -1,8 +1,20 @@
 import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { LoadFailed } from '@/components/LoadFailed';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { countNamed } from '@/utils/insights';
+import { useInsights } from './hooks/useInsights';
+import { MostNamed } from './sections/MostNamed';
+import { NeverNamed } from './sections/NeverNamed';
+import { Vocabulary } from './sections/Vocabulary';
 
 export function InsightsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const insights = useInsights();
+  const { allTime } = insights;
   return (
     <Screen>
       <Header
@@ -10,6 +22,28 @@ export function InsightsScreen(): ReactNode {
         subtitle="Your emotional vocabulary"
         icon="chart-box"
       />
+      <ScreenBody>
+        {allTime.isError && <LoadFailed query={allTime} />}
+        {allTime.isSuccess &&
+          (countNamed(allTime.data) > 0 ? (
+            <>
+              <Vocabulary counts={allTime.data} />
+              <MostNamed {...insights} />
+              <NeverNamed counts={allTime.data} />
+            </>
+          ) : (
+            <EmptyState
+              title="Log entries to see your vocabulary"
+              help="You will see the feelings you name most, and those you have never named."
+            >
+              <Button
+                icon="plus"
+                label="Name a feeling"
+                onPress={() => navigation.navigate('Wheel')}
+              />
+            </EmptyState>
+          ))}
+      </ScreenBody>
     </Screen>
   );
 }
