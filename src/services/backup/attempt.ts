@@ -49,7 +49,8 @@ export async function attempt(
     turn.stopIfCalledOff();
     await turn.update({ phase: 'running', offline: false, obstacle: null });
 
-    const { name, superseded } = (await settings.read()).backupClaim;
+    const { backupClaim, suggestBackup } = await settings.read();
+    const { name, superseded } = backupClaim;
     const own = name === turn.status().deviceFile ? name : null;
     const found = await backupStore.latest({ name: own, superseded });
     if (found) {
@@ -66,7 +67,9 @@ export async function attempt(
         turn.stopIfCalledOff();
       },
     });
-    await Promise.allSettled([settings.update({ suggestBackup: false })]);
+    if (suggestBackup) {
+      await Promise.allSettled([settings.update({ suggestBackup: false })]);
+    }
     return { outcome: 'done' };
   } catch (error) {
     return { outcome: 'failed', obstacle: obstacleOf(error) };

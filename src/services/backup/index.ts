@@ -66,6 +66,7 @@ export function createBackup(needs: Needs): Backup {
     state: runner.state,
     place: backupStore.place,
     backUpNow: runner.run,
+    finish: runner.runIfPending,
     connect,
     replace: supersede,
 

@@ -4,7 +4,7 @@ import type { SecureStore } from '@/types/device';
 import { type AttemptNeeds, type Turn, attempt } from './attempt';
 import { type BackupStatus, OFF, statusKeeper } from './status';
 
-export const DEBOUNCE = 30_000;
+const DEBOUNCE = 30_000;
 
 export interface RunnerNeeds extends AttemptNeeds {
   secureStore: SecureStore;
@@ -23,7 +23,8 @@ export interface Runner {
   suspend(): void;
   noteChange(): void;
   run(): Promise<void>;
-  runIfPending(): void;
+  /** Resolves once no backup is under way or queued. */
+  runIfPending(): Promise<void>;
 }
 
 export function createRunner(needs: RunnerNeeds): Runner {
@@ -137,10 +138,7 @@ export function createRunner(needs: RunnerNeeds): Runner {
       void keeper.save(status());
     },
 
-    runIfPending() {
-      if (status().pending && covering !== changeCount) {
-        void run();
-      }
-    },
+    runIfPending: () =>
+      status().pending && covering !== changeCount ? run() : latestRun,
   };
 }

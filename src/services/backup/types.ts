@@ -38,6 +38,11 @@ export interface Backup {
   setEnabled(enabled: boolean): Promise<void>;
   /** Never rejects: how it went is in `state`. */
   backUpNow(): Promise<void>;
+  /**
+   * Writes any pending change. Android runs it as a headless task, without which
+   * timers, and so `fetch`, stand still in the background.
+   */
+  finish(): Promise<void>;
   /** Asks for the sign-in or the folder, and then backs up. */
   connect(): Promise<void>;
   /** Fetches and checks a snapshot that was found. Applying the plan resumes backups. */

@@ -159,6 +159,23 @@ it('writes a pending change when the app leaves the foreground', async () => {
   expect(cloud.writes).toBe(2);
 });
 
+it('keeps a background task alive until that write ends, and adds none', async () => {
+  const { backup, cloud, log, appActivity } = await backedUp();
+  const finished = jest.fn();
+  await log('second');
+  cloud.afterPut = gate();
+  appActivity.moveTo('background');
+  await wait();
+  backup.finish().then(finished);
+  await wait();
+  expect(finished).not.toHaveBeenCalled();
+
+  cloud.afterPut.release();
+  await wait();
+  expect(finished).toHaveBeenCalled();
+  expect(cloud.writes).toBe(2);
+});
+
 it('remembers a pending change across a restart', async () => {
   const { cloud, log, relaunch } = await backedUp();
   await log('second');
