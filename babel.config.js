@@ -1,12 +1,11 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     [
       'module-resolver',
       {
-        alias: { '@': path.join(__dirname, 'src') },
+        alias: { '@': './src' },
+        cwd: __dirname,
         extensions: ['.ts', '.tsx', '.js'],
       },
     ],
