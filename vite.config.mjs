@@ -49,6 +49,7 @@ export default defineConfig(({ mode }) => {
       workerSafeGlobal,
       securityPolicy(env.DIAGNOSTICS_URL),
       VitePWA({
+        disable: !!env.HUEFELT_ENTRY,
         // `npm run icons` writes the manifest, and web/offline.ts registers the worker.
         manifest: false,
         injectRegister: false,

@@ -49,7 +49,7 @@ export function Header({
         ) : (
           <View style={styles.circle}>{circle}</View>
         )}
-        <View style={styles.titles}>
+        <View aria-live="polite" style={styles.titles}>
           <Text variant="header" role="heading">
             {title}
           </Text>

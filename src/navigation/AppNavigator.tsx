@@ -10,7 +10,8 @@ import { EntryScreen } from '@/screens/EntryScreen';
 import { WheelScreen } from '@/screens/WheelScreen';
 import type { AllParams } from '@/types/navigation';
 import { linking } from './linking';
-import { screenLayout, stackOptions } from './stackOptions';
+import { stackOptions } from './options';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 import { useUsageRecording } from './useUsageRecording';
 

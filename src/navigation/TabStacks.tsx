@@ -9,7 +9,8 @@ import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TagsScreen } from '@/screens/TagsScreen';
 import type { AllParams } from '@/types/navigation';
-import { screenLayout, stackOptions } from './stackOptions';
+import { stackOptions } from './options';
+import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<AllParams>();
 

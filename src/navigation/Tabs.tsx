@@ -8,7 +8,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { InsightsScreen } from '@/screens/InsightsScreen';
 import { size } from '@/theme';
 import type { TabParams } from '@/types/navigation';
-import { screenLayout, tabBackBehavior } from './stackOptions';
+import { tabBackBehavior } from './options';
+import { screenLayout } from './screenLayout';
 import { TabButton, type TabLook } from './TabButton';
 import { HomeStack, SearchStack, SettingsStack } from './TabStacks';
 
