@@ -19,6 +19,10 @@ export function monthOf(date: LocalDate): LocalMonth {
   return date.slice(0, 7);
 }
 
+export function dayOf(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
 export function daysIn(month: LocalMonth): number {
   return getDaysInMonth(utc(`${month}-01`));
 }
@@ -27,7 +31,7 @@ export function daysIn(month: LocalMonth): number {
 export function isLocalDate(text: string): boolean {
   return (
     /^\d{4}-(0[1-9]|1[0-2])-(?!00)\d\d$/.test(text) &&
-    Number(text.slice(8)) <= daysIn(monthOf(text))
+    dayOf(text) <= daysIn(monthOf(text))
   );
 }
 
@@ -50,4 +54,33 @@ export function yearRange(year: number): DateRange {
 /** `count` days that end on `last`. */
 export function lastDays(count: number, last: LocalDate): DateRange {
   return { from: shiftDay(last, 1 - count), to: last };
+}
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+export function monthsOf(year: number): LocalMonth[] {
+  return Array.from({ length: 12 }, (_, n) => `${year}-${twoDigits(n + 1)}`);
+}
+
+export function datesOf(month: LocalMonth): LocalDate[] {
+  return Array.from(
+    { length: daysIn(month) },
+    (_, n) => `${month}-${twoDigits(n + 1)}`,
+  );
+}
+
+/**
+ * The whole weeks that cover a month, so with some days of its neighbours.
+ * `firstWeekday` is 0 for Sunday.
+ */
+export function weeksOf(
+  month: LocalMonth,
+  firstWeekday: number,
+): LocalDate[][] {
+  const first = `${month}-01`;
+  const lead = (utc(first).getDay() - firstWeekday + 7) % 7;
+  const length = Math.ceil((lead + daysIn(month)) / 7);
+  return Array.from({ length }, (_, week) =>
+    [0, 1, 2, 3, 4, 5, 6].map(day => shiftDay(first, week * 7 + day - lead)),
+  );
 }

@@ -1,3 +1,4 @@
+import { getWeekStartByLocale } from 'weekstart/full';
 import type { LocalDate, LocalMonth, Stamp } from '@/types/time';
 
 const STYLES = {
@@ -9,12 +10,21 @@ const STYLES = {
   heading: { weekday: 'short', year: 'numeric', month: 'long', day: 'numeric' },
   /** Thu, January 7 */
   day: { weekday: 'short', month: 'long', day: 'numeric' },
+  /** Thu, Jan 7, 2027 */
+  dayAndYear: {
+    weekday: 'short',
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  },
   /** January 2027 */
   month: { year: 'numeric', month: 'long' },
   /** Jan */
   monthShort: { month: 'short' },
   /** Thu */
   weekday: { weekday: 'short' },
+  /** T */
+  weekdayInitial: { weekday: 'narrow' },
   /** 5:40 PM */
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -43,6 +53,14 @@ export function formatDate(
 /** The time on the clock where it was logged. */
 export function formatTime(stamp: Stamp): string {
   return formatWall(`${stamp.slice(0, 16)}:00Z`, 'time');
+}
+
+/** The day on which a locale's weeks begin, 0 for Sunday. The device's, unless one is given. */
+export function firstWeekday(
+  locale: string = new Intl.DateTimeFormat().resolvedOptions().locale,
+): number {
+  // The library would take an extension, such as `-u-ca-japanese`, for a region.
+  return getWeekStartByLocale(locale.replace(/-\w-.*/, ''));
 }
 
 export function formatNumber(count: number): string {

@@ -1,12 +1,59 @@
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { LoadFailed } from '@/components/LoadFailed';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { Stepper } from '@/components/Stepper';
+import { useJournal } from '@/hooks/useJournal';
+import { useReachableDates } from '@/hooks/useReachableDates';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/types/navigation';
+import { shiftDay, yearOf } from '@/utils/calendar';
+import { dayCell } from '@/utils/dayCell';
+import { describeDay } from '@/utils/describeDays';
+import { formatDate } from '@/utils/format';
+import { subtitleOf } from '@/utils/subtitleOf';
+import { DayEntries } from './sections/DayEntries';
 
-export function DayScreen({ navigation }: ScreenProps<'Day'>): ReactNode {
+export function DayScreen({
+  navigation,
+  route,
+}: ScreenProps<'Day'>): ReactNode {
+  const { date } = route.params;
+  const today = useToday();
+  const reachable = useReachableDates(today);
+  const query = useJournal('day', [date]);
+  const leafIds = query.data?.map(entry => entry.emotionId) ?? [];
+  const cell = leafIds.length > 0 ? dayCell(date, leafIds) : undefined;
+  const isThisYear = yearOf(date) === yearOf(today);
+
   return (
     <Screen>
-      <Header title="Day" subtitle="Its entries" onBack={navigation.goBack} />
+      <Header
+        title={formatDate(date, isThisYear ? 'day' : 'dayAndYear')}
+        subtitle={subtitleOf(query, () => describeDay(cell).join(' · '))}
+        onBack={navigation.goBack}
+      >
+        <Stepper
+          unit="day"
+          shown={{ from: date, to: date }}
+          reachable={reachable}
+          onStep={step => navigation.setParams({ date: shiftDay(date, step) })}
+        />
+      </Header>
+      {query.isError && (
+        <ScreenBody>
+          <LoadFailed query={query} />
+        </ScreenBody>
+      )}
+      {query.isSuccess && (
+        <DayEntries
+          key={date}
+          date={date}
+          entries={query.data}
+          cell={cell}
+          isAhead={date > today}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,67 @@
 import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { LoadFailed } from '@/components/LoadFailed';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { Stepper } from '@/components/Stepper';
+import { useCells } from '@/hooks/useCells';
+import { useReachableDates } from '@/hooks/useReachableDates';
+import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/types/navigation';
+import { monthRange, shiftMonth } from '@/utils/calendar';
+import { describeDays } from '@/utils/describeDays';
+import { formatDate } from '@/utils/format';
+import { subtitleOf } from '@/utils/subtitleOf';
+import { Calendar } from './sections/Calendar';
+import { MonthMix } from './sections/MonthMix';
 
-export function MonthScreen({ navigation }: ScreenProps<'Month'>): ReactNode {
+export function MonthScreen({
+  navigation,
+  route,
+}: ScreenProps<'Month'>): ReactNode {
+  const { month } = route.params;
+  const range = monthRange(month);
+  const today = useToday();
+  const reachable = useReachableDates(today);
+  const { query, byDate } = useCells(range);
+
   return (
     <Screen>
-      <Header title="Month" subtitle="Its days" onBack={navigation.goBack} />
+      <Header
+        title={formatDate(month, 'month')}
+        subtitle={subtitleOf(query, describeDays)}
+        onBack={navigation.goBack}
+      >
+        <Stepper
+          unit="month"
+          shown={range}
+          reachable={reachable}
+          onStep={step =>
+            navigation.setParams({ month: shiftMonth(month, step) })
+          }
+        />
+      </Header>
+      <ScreenBody>
+        {query.isError ? (
+          <LoadFailed query={query} />
+        ) : (
+          <Calendar month={month} today={today} cells={byDate} />
+        )}
+        {query.isSuccess &&
+          (query.data.length > 0 ? (
+            <MonthMix cells={query.data} range={range} />
+          ) : (
+            <EmptyState
+              icon="calendar-month-outline"
+              title="Nothing logged this month"
+              help={
+                range.from > today
+                  ? 'It is still to come.'
+                  : 'Choose a day to add a feeling to it.'
+              }
+            />
+          ))}
+      </ScreenBody>
     </Screen>
   );
 }

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { radius } from '@/theme';
+import type { DateRange } from '@/types/time';
+import { IconButton } from './IconButton';
+
+interface Props {
+  unit: 'day' | 'month' | 'year';
+  shown: DateRange;
+  reachable: DateRange;
+  onStep: (step: -1 | 1) => void;
+  /** Between the two arrows. */
+  children?: ReactNode;
+}
+
+/** Previous and next, for a header. */
+export function Stepper({
+  unit,
+  shown,
+  reachable,
+  onStep,
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors.card }]}>
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${unit}`}
+        disabled={shown.from <= reachable.from}
+        onPress={() => onStep(-1)}
+      />
+      {children}
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${unit}`}
+        disabled={shown.to >= reachable.to}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,65 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
+import type { DayCell } from '@/types/journal';
+import { shareOf, type CellView } from '@/utils/cellShapes';
+import { emotionOf } from '@/utils/emotions';
+import { countOf } from '@/utils/format';
+
+interface Props {
+  year: number;
+  /** Undefined until they are read. */
+  cells: DayCell[] | undefined;
+  view: CellView;
+  hasEntries: boolean;
+}
+
+function wordsFor({ year, cells, view, hasEntries }: Props): string[] {
+  const { isolated, isSplit } = view;
+  if (cells && isolated) {
+    const { name } = emotionOf(isolated);
+    const days = cells.filter(cell => shareOf(cell, isolated, isSplit) > 0);
+    const tally = `${name} on ${countOf(days.length, 'day')}`;
+    return [
+      isSplit ? tally : `Mostly ${tally}`,
+      isSplit && days.length > 0
+        ? 'The fuller a cell, the more of that day.'
+        : 'Tap it again to see every colour.',
+    ];
+  }
+  return hasEntries && cells?.length === 0
+    ? [`Nothing logged in ${year}`, 'Tap a day to fill it in.']
+    : [];
+}
+
+/** Says what the grid shows, when that is one primary or nothing. */
+export function YearNote(props: Props): ReactNode {
+  const [title, help] = wordsFor(props);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (title && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [title]);
+
+  return (
+    <View aria-live="polite">
+      {title && (
+        <View style={styles.note}>
+          <Text variant="strong" centered>
+            {title}
+          </Text>
+          <Text variant="small" tone="textSecondary" centered>
+            {help}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { padding: space.md, paddingTop: space.xs },
+});

@@ -1,0 +1,81 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { size, space, useTextScale } from '@/theme';
+import type { DayCell } from '@/types/journal';
+import type { LocalDate, LocalMonth } from '@/types/time';
+import { monthOf, weeksOf } from '@/utils/calendar';
+import { clamp } from '@/utils/cellShapes';
+import { firstWeekday, formatDate } from '@/utils/format';
+import { DayButton } from '../components/DayButton';
+
+const TILE_GAP = 7;
+
+/** Above this text size, a weekday's short name no longer fits its column. */
+const LARGEST_NAME_SCALE = 1.3;
+
+interface Props {
+  month: LocalMonth;
+  today: LocalDate;
+  cells: Map<LocalDate, DayCell>;
+}
+
+export function Calendar({ month, today, cells }: Props): ReactNode {
+  const weeks = useMemo(() => weeksOf(month, firstWeekday()), [month]);
+  const naming =
+    useTextScale() > LARGEST_NAME_SCALE ? 'weekdayInitial' : 'weekday';
+
+  // On a narrow screen the padding gives way, and then the margin, to keep each day a thumb wide.
+  const spare = (useWindowDimensions().width - 7 * size.touch) / 2 - space.lg;
+  const paddingHorizontal = clamp(spare, 0, space.sm);
+  const marginHorizontal = clamp(spare, -space.lg, 0);
+  const [width, onLayout] = useMeasuredWidth(
+    2 * (space.lg + marginHorizontal + paddingHorizontal),
+  );
+  const side = Math.floor(width / 7 - TILE_GAP);
+
+  return (
+    <Card style={[styles.card, { paddingHorizontal, marginHorizontal }]}>
+      <View aria-hidden style={styles.names} onLayout={onLayout}>
+        {weeks[0]?.map(date => (
+          <Text
+            key={date}
+            variant="captionStrong"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={2}
+            style={styles.column}
+          >
+            {formatDate(date, naming)}
+          </Text>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} style={styles.week}>
+          {week.map(date =>
+            monthOf(date) === month ? (
+              <DayButton
+                key={date}
+                date={date}
+                today={today}
+                cell={cells.get(date)}
+                side={side}
+              />
+            ) : (
+              <View key={date} style={styles.column} />
+            ),
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.md, paddingBottom: space.sm },
+  names: { flexDirection: 'row', marginBottom: space.xs },
+  week: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
