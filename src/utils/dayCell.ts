@@ -8,14 +8,16 @@ const MOST_EQUAL_STRIPES = 4;
 
 /** The largest first. Of two that tie, the one with the later entry comes first. */
 function rank(primaries: PrimaryId[]): Share[] {
-  const counts = new Map<PrimaryId, number>();
-  for (const id of [...primaries].reverse()) {
-    counts.set(id, (counts.get(id) ?? 0) + 1);
+  const shares: Share[] = [];
+  for (const primaryId of [...primaries].reverse()) {
+    const share = shares.find(each => each.primaryId === primaryId);
+    if (share) {
+      share.count += 1;
+    } else {
+      shares.push({ primaryId, count: 1 });
+    }
   }
-  return Array.from(counts, ([primaryId, count]) => ({
-    primaryId,
-    count,
-  })).sort((a, b) => b.count - a.count);
+  return shares.sort((a, b) => b.count - a.count);
 }
 
 /** A day's cell, from the leaf of each of its entries in time order. */

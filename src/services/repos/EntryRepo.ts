@@ -1,7 +1,6 @@
 import type { Sql } from '@/services/db/types';
 import type { Entry, ListedEntry } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { fold } from '@/utils/fold';
 import { batchesOf } from './batches';
 import {
   ENTRY_COLUMNS,
@@ -11,14 +10,8 @@ import {
   type EntryRow,
   type ListedEntryRow,
 } from './entryRows';
-import { appendRows, insertRows } from './insertRows';
-import {
-  boundsOf,
-  placeInSecond,
-  SECOND_SPAN,
-  secondOf,
-  type Placed,
-} from './position';
+import { gatherBySecond, insertPlaced } from './placement';
+import { boundsOf, placeInSecond } from './position';
 
 export interface EntryRepo {
   get(id: string): Promise<ListedEntry | null>;
@@ -48,76 +41,6 @@ export function entryRepo(sql: Sql): EntryRepo {
         JSON.stringify(batch),
       ]);
     }
-  }
-
-  /** Positions for `entries` and for the stored entries in their way, in time order. */
-  async function place(entries: readonly Entry[]): Promise<Placed[]> {
-    const seconds = new Map<
-      number,
-      { residents: Placed[]; arrivals: Entry[] }
-    >();
-    for (const entry of entries) {
-      const second = secondOf(entry);
-      const sharers = seconds.get(second) ?? { residents: [], arrivals: [] };
-      sharers.arrivals.push(entry);
-      seconds.set(second, sharers);
-    }
-
-    const placed: Placed[][] = [];
-    for (const batch of batchesOf([...seconds].sort((a, b) => a[0] - b[0]))) {
-      const rows = await sql.all<EntryRow & { second: number }>(
-        `SELECT second.value AS second, ${ENTRY_COLUMNS}
-           FROM json_each(?) second CROSS JOIN entries
-          WHERE position >= second.value AND position < second.value + ${SECOND_SPAN}`,
-        [JSON.stringify(batch.map(([second]) => second))],
-      );
-      for (const row of rows) {
-        const resident = { position: row.position, entry: toEntry(row) };
-        seconds.get(row.second)?.residents.push(resident);
-      }
-      placed.push(
-        batch.flatMap(([second, { residents, arrivals }]) =>
-          placeInSecond(second, residents, arrivals),
-        ),
-      );
-    }
-    return placed.flat();
-  }
-
-  async function insert(placed: Placed[]): Promise<void> {
-    const firstNoteId = await appendRows(
-      sql,
-      'notes',
-      placed.map(({ entry }) => ({
-        folded_note: fold(entry.note),
-        note_json: JSON.stringify(entry.note),
-      })),
-    );
-    await insertRows(
-      sql,
-      'entries',
-      placed.map(({ position, entry }, n) => ({
-        position,
-        id: entry.id,
-        emotion_id: entry.emotionId,
-        occurred_at: entry.occurredAt,
-        created_at: entry.createdAt,
-        updated_at: entry.updatedAt,
-        note_id: firstNoteId + n,
-      })),
-    );
-    await insertRows(
-      sql,
-      'entry_tags',
-      placed.flatMap(({ position, entry }) =>
-        entry.tagIds.map((id, ordinal) => ({
-          tag_id: id,
-          position,
-          emotion_id: entry.emotionId,
-          ordinal,
-        })),
-      ),
-    );
   }
 
   return {
@@ -165,14 +88,17 @@ export function entryRepo(sql: Sql): EntryRepo {
     },
 
     async add(entries, onProgress) {
-      const placed = await place(entries);
-      const arrivals = new Set(entries);
-      const moved = placed.filter(({ entry }) => !arrivals.has(entry));
-      await remove(moved.map(({ entry }) => entry.id));
-
-      const batches = batchesOf(placed);
-      for (const [n, batch] of batches.entries()) {
-        await insert(batch);
+      const batches = batchesOf(await gatherBySecond(sql, entries));
+      for (const [n, seconds] of batches.entries()) {
+        const placed = seconds.flatMap(({ start, residents, arrivals }) =>
+          placeInSecond(start, residents, arrivals),
+        );
+        const arriving = new Set(seconds.flatMap(({ arrivals }) => arrivals));
+        const moving = placed.filter(({ entry }) => !arriving.has(entry));
+        await remove(moving.map(({ entry }) => entry.id));
+        for (const batch of batchesOf(placed)) {
+          await insertPlaced(sql, batch);
+        }
         onProgress?.((n + 1) / batches.length);
       }
     },

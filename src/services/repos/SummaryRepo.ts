@@ -17,6 +17,19 @@ export interface SummaryRepo {
 /** Each entry's position and leaf. The table itself would bring every note along. */
 const TIMELINE = 'entries INDEXED BY entries_by_position';
 
+/** From each entry's day number and leaf, in time order. */
+function toCells(days: number[], leaves: string[]): DayCell[] {
+  const cells: DayCell[] = [];
+  let start = 0;
+  days.forEach((day, n) => {
+    if (days[n + 1] !== day) {
+      cells.push(dayCell(dateOf(day * DAY_SPAN), leaves.slice(start, n + 1)));
+      start = n + 1;
+    }
+  });
+  return cells;
+}
+
 /** What many entries add up to. Nothing here reads a note. */
 export function summaryRepo(sql: Sql): SummaryRepo {
   type CountRow = { emotion_id: string; count: number };
@@ -49,16 +62,14 @@ export function summaryRepo(sql: Sql): SummaryRepo {
 
     async cells(range) {
       const { first, last } = boundsOf(range);
-      const rows = await sql.all<{ position: number; leaves: string }>(
-        `SELECT min(position) AS position,
-                json_group_array(emotion_id ORDER BY position) AS leaves
-           FROM ${TIMELINE} WHERE position BETWEEN ? AND ?
-          GROUP BY position / ${DAY_SPAN} ORDER BY 1`,
+      // GROUP BY would sort again what the index has in order.
+      const [row] = await sql.all<{ days: string; leaves: string }>(
+        `SELECT json_group_array(day) AS days, json_group_array(emotion_id) AS leaves
+           FROM (SELECT position / ${DAY_SPAN} AS day, emotion_id FROM ${TIMELINE}
+                  WHERE position BETWEEN ? AND ? ORDER BY position)`,
         [first, last],
       );
-      return rows.map(({ position, leaves }) =>
-        dayCell(dateOf(position), JSON.parse(leaves)),
-      );
+      return row ? toCells(JSON.parse(row.days), JSON.parse(row.leaves)) : [];
     },
 
     async leafCounts(range) {

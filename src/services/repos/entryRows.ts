@@ -21,15 +21,15 @@ export const ENTRY_COLUMNS = `
   entries.position, entries.id, entries.emotion_id, entries.occurred_at,
   entries.created_at, entries.updated_at,
   (SELECT note_json FROM notes WHERE notes.id = entries.note_id) AS note_json,
-  (SELECT json_group_array(link.tag_id ORDER BY link.ordinal)
-     FROM entry_tags link
-    WHERE link.position = entries.position) AS tag_ids_json`;
+  (SELECT json_group_array(tag_id) FROM (
+     SELECT tag_id FROM entry_tags link
+      WHERE link.position = entries.position ORDER BY ordinal)) AS tag_ids_json`;
 
 /** What to select from `entries` for a `ListedEntryRow`. */
 export const LISTED_ENTRY_COLUMNS = `${ENTRY_COLUMNS},
-  (SELECT json_group_array(tag.name ORDER BY link.ordinal)
-     FROM entry_tags link JOIN named_tags tag ON tag.id = link.tag_id
-    WHERE link.position = entries.position) AS tag_names_json`;
+  (SELECT json_group_array(name) FROM (
+     SELECT name FROM entry_tags link JOIN named_tags tag ON tag.id = link.tag_id
+      WHERE link.position = entries.position ORDER BY ordinal)) AS tag_names_json`;
 
 export function toEntry(row: EntryRow): Entry {
   return {
