@@ -1,15 +1,116 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Chip } from '@/components/Chip';
 import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { LoadFailed } from '@/components/LoadFailed';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useToday } from '@/hooks/useToday';
+import { space, useTextScale } from '@/theme';
+import type { ScreenProps } from '@/types/navigation';
+import { activeFilters, type FilterKind } from './filters';
+import { useResults } from './hooks/useResults';
+import { useSearchRequest } from './hooks/useSearchRequest';
+import { useSpan } from './hooks/useSpan';
+import { DateSheet } from './sections/DateSheet';
+import { EmotionSheet } from './sections/EmotionSheet';
+import { FilterBar } from './sections/FilterBar';
+import { JumpSheet } from './sections/JumpSheet';
+import { NoResults } from './sections/NoResults';
+import { ResultList } from './sections/ResultList';
+import { ResultSummary } from './sections/ResultSummary';
+import { TagSheet } from './sections/TagSheet';
 
-export function SearchScreen(): ReactNode {
+type SheetName = FilterKind | 'jump';
+
+export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
+  const { request, tags, change, jumpTo } = useSearchRequest(props);
+  const { query } = request;
+  const { pages, summary } = useResults(request);
+  const span = useSpan(query);
+  const today = useToday();
+  const hasLargeText = useTextScale() > 1.3;
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+
+  const answer = pages.isError ? undefined : pages.data?.pages[0];
+  const hasResults = pages.data?.pages.some(page => page.entries.length > 0);
+
+  function open(name: SheetName): void {
+    Keyboard.dismiss();
+    setSheet(name);
+  }
+  const onClose = (): void => setSheet(null);
+  const filterSheet = { filters: query, onChange: change, onClose };
+  const jumpChip = span && (
+    <Chip
+      icon="calendar-arrow-right"
+      label="Jump to"
+      disabled={!hasResults}
+      onPress={() => open('jump')}
+    />
+  );
+
   return (
     <Screen>
       <Header
         title="Search"
         subtitle="Your whole history"
         icon="text-box-search"
-      />
+      >
+        {!hasLargeText && jumpChip}
+      </Header>
+      <View style={styles.field}>
+        <SearchField
+          label="Search entries"
+          value={query.text}
+          onChangeText={text => change({ text })}
+        />
+      </View>
+      <FilterBar
+        active={activeFilters(query, tags, today)}
+        offersClear={hasResults !== false}
+        onOpen={open}
+        onChange={change}
+      >
+        {hasLargeText && jumpChip}
+      </FilterBar>
+
+      {answer && (hasResults || span) && <ResultSummary summary={summary} />}
+      {answer && hasResults ? (
+        <ResultList
+          key={answer.listKey}
+          pages={pages}
+          text={answer.query.text}
+        />
+      ) : (
+        <ScreenBody>
+          {pages.isPending && <ActivityIndicator aria-label="Loading" />}
+          {pages.isError && <LoadFailed query={pages} />}
+          {answer && (
+            <NoResults
+              text={answer.query.text}
+              filters={activeFilters(answer.query, tags, today)}
+              onChange={change}
+            />
+          )}
+        </ScreenBody>
+      )}
+
+      {sheet === 'emotion' && <EmotionSheet {...filterSheet} />}
+      {sheet === 'tag' && <TagSheet {...filterSheet} tagCount={tags.length} />}
+      {sheet === 'date' && <DateSheet {...filterSheet} />}
+      {sheet === 'jump' && span && (
+        <JumpSheet span={span} onJump={jumpTo} onClose={onClose} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+});

@@ -2,7 +2,8 @@ import { boundsOf } from '@/services/repos/position';
 import type { Condition } from '@/services/repos/searchSql';
 import type { TagRepo } from '@/services/repos/TagRepo';
 import type { SearchQuery } from '@/types/search';
-import { EMOTIONS, leavesOf } from '@/utils/emotions';
+import { leafIdsOf } from '@/utils/emotionChoice';
+import { EMOTIONS } from '@/utils/emotions';
 import { RuleError } from '@/utils/errors';
 import { fold } from '@/utils/fold';
 import { datesNamedBy, parseKeywords } from '@/utils/keywords';
@@ -14,10 +15,6 @@ const EMOTION_NAMES = EMOTIONS.map(withFoldedName);
 
 function withFoldedName({ id, name }: { id: string; name: string }) {
   return { id, name: fold(name) };
-}
-
-function leafIdsOf(emotionIds: string[]): string[] {
-  return [...new Set(emotionIds.flatMap(leavesOf).map(({ id }) => id))];
 }
 
 /**

@@ -1,0 +1,75 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { EntryRow } from '@/components/EntryRow';
+import { space } from '@/theme';
+import { parseKeywords } from '@/utils/keywords';
+import { DayHeading } from '../components/DayHeading';
+import { usePaging } from '../hooks/usePaging';
+import type { Pages } from '../hooks/useResults';
+import { listItemsOf, type ListItem } from '../listItems';
+
+/** How many screens from either end the next page is asked for. */
+const READ_AHEAD = 2;
+
+const keyOf = ({ key }: ListItem): string => key;
+const kindOf = ({ kind }: ListItem): string => kind;
+
+interface Props {
+  pages: Pages;
+  /** What these pages were found with. */
+  text: string;
+}
+
+export function ResultList({ pages, text }: Props): ReactNode {
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(list);
+  const paging = usePaging(pages);
+  const items = useMemo(
+    () => listItemsOf(pages.data?.pages ?? []),
+    [pages.data],
+  );
+  const keywords = useMemo(() => parseKeywords(text), [text]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => {
+      switch (item.kind) {
+        case 'top':
+          return <View style={styles.top} />;
+        case 'day':
+          return <DayHeading date={item.date} />;
+        case 'entry':
+          return (
+            <View style={styles.row}>
+              <EntryRow entry={item.entry} keywords={keywords} />
+            </View>
+          );
+      }
+    },
+    [keywords],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      testID="results"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      {...paging}
+      onStartReachedThreshold={READ_AHEAD}
+      onEndReachedThreshold={READ_AHEAD}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  top: { height: 2 },
+  row: { paddingBottom: space.sm },
+});

@@ -1,0 +1,77 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { describeMix, MixBar } from '@/components/MixBar';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { SearchSummary } from '@/services/search';
+import { radius, size, space } from '@/theme';
+import { countEntries } from '@/utils/format';
+import { MixSheet } from './MixSheet';
+
+interface Props {
+  summary: UseQueryResult<SearchSummary>;
+}
+
+/** The count, and a bar of the primaries that opens their figures. */
+export function ResultSummary({ summary }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  const { data } = summary;
+
+  if (summary.isError) {
+    return (
+      <View style={styles.line}>
+        <Chip
+          icon="refresh"
+          label="Couldn't count these. Try again"
+          onPress={summary.refetch}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View aria-busy={summary.isFetching} style={styles.line}>
+      <Text
+        testID="result-count"
+        aria-live="polite"
+        variant="label"
+        tone="textSecondary"
+      >
+        {data && countEntries(data.count)}
+      </Text>
+      {data && data.count > 0 && (
+        <Touchable
+          aria-label={`Feelings in these entries: ${describeMix(data.mix)}`}
+          onPress={() => setOpen(true)}
+          style={styles.mix}
+        >
+          <MixBar mix={data.mix} style={styles.bar} />
+          <Icon name="chevron-right" size={18} tone="textSecondary" />
+        </Touchable>
+      )}
+      {data && isOpen && <MixSheet {...data} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  mix: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: radius.control,
+  },
+  bar: { flex: 1 },
+});
