@@ -19,6 +19,7 @@ import {
 export interface Slice {
   /** A JSON array, in the order of reading. */
   positions: string;
+  /** Counting repeats. Less than was asked for means that there are no more. */
   size: number;
   /** The last of them. */
   reach: number;
@@ -70,7 +71,7 @@ export function searchRepo(sql: Sql): SearchRepo {
           `${(sources.length > 0 ? sources : [null])
             .map(
               source => `SELECT
-                json_group_array(position ORDER BY position ${ORDER[stretch.direction]}) AS positions,
+                json_group_array(DISTINCT position ORDER BY position ${ORDER[stretch.direction]}) AS positions,
                 count(*) AS size, ${furthest}(position) AS reach
                 FROM (${selectPositions(source, stretch, size, bind)})`,
             )

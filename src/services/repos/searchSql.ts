@@ -26,7 +26,7 @@ export interface Source extends Omit<Condition, 'text'> {
 }
 
 /** Past these, one more look-up costs more than it narrows. */
-const MOST_TRIGRAMS = 8;
+const MOST_TRIGRAMS = 16;
 const MOST_SOURCES = 6;
 
 const FOLDED_NOTE =
@@ -34,14 +34,10 @@ const FOLDED_NOTE =
 
 export const ORDER: Record<Direction, string> = { older: 'DESC', newer: 'ASC' };
 
-/** The fewest runs of three characters that cover the text. A shorter text has none. */
+/** Each run of three characters. A shorter text has none. */
 function trigramsOf(text: string): string[] {
   const letters = [...text];
-  const count = letters.length < 3 ? 0 : Math.ceil(letters.length / 3);
-  return Array.from({ length: count }, (_, index) => {
-    const start = Math.min(index * 3, letters.length - 3);
-    return letters.slice(start, start + 3).join('');
-  });
+  return letters.slice(2).map((_, at) => letters.slice(at, at + 3).join(''));
 }
 
 function isNoteOnly({ tagIds, leafIds, span }: Source): boolean {
@@ -74,13 +70,17 @@ function isWithin({ first, last }: PositionBounds, bind: Bind): string {
 
 /** In quotes, nothing is FTS5 syntax. */
 function matchAll(trigrams: string[]): string {
-  return [...new Set(trigrams)]
-    .slice(0, MOST_TRIGRAMS)
+  const step = Math.ceil(trigrams.length / MOST_TRIGRAMS);
+  return trigrams
+    .filter((_, index) => index % step === 0)
     .map(trigram => `"${trigram.replaceAll('"', '""')}"`)
     .join(' ');
 }
 
-/** Selects the first `size` positions that a source lists. Without one, any entry's. */
+/**
+ * Selects the first `size` positions that a source lists, or without one any
+ * entry's. Repeats stay in: with DISTINCT, SQLite reads each list to its end.
+ */
 export function selectPositions(
   source: Source | null,
   stretch: Stretch,
@@ -90,7 +90,7 @@ export function selectPositions(
   const firstFew = `ORDER BY 1 ${ORDER[stretch.direction]} LIMIT ${size}`;
   const inStretch = isWithin(stretch, bind);
   const from = (table: string, test: string): string =>
-    `SELECT DISTINCT position FROM ${table} WHERE position ${inStretch} AND ${test}`;
+    `SELECT position FROM ${table} WHERE position ${inStretch} AND ${test}`;
   const inTimeOrder = 'entries INDEXED BY entries_by_position';
   if (!source) {
     return `${from(inTimeOrder, 'true')} ${firstFew}`;
@@ -118,7 +118,7 @@ export function selectPositions(
   ].filter(Boolean);
   return `${lists
     .map(list => `SELECT position FROM (${list} ${firstFew})`)
-    .join(' UNION ')} ${firstFew}`;
+    .join(' UNION ALL ')} ${firstFew}`;
 }
 
 /** A test of the row of `entries` at `position`. */
