@@ -61,6 +61,7 @@ export function DateSheet({
                 {label}
               </Text>
               <DateField
+                optional
                 label={label}
                 value={filters[end]}
                 onChange={date => onChange({ [end]: date })}
