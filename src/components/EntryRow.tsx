@@ -6,14 +6,14 @@ import { radius, space, useTextScale } from '@/theme';
 import type { ListedEntry } from '@/types/journal';
 import { branchLabel, emotionOf } from '@/utils/emotions';
 import { formatTime } from '@/utils/format';
-import { highlight, highlightNames, preview } from '@/utils/highlights';
-import { directionOf } from '@/utils/textDirection';
+import { highlight, highlightNames } from '@/utils/highlights';
 import { TouchableCard } from './Card';
 import { MarkedText } from './MarkedText';
+import { NotePreview } from './NotePreview';
 import { Text } from './Text';
 
-/** Characters on a line of a narrow phone, at the usual text size. */
-const LINE_LENGTH = 36;
+/** Room for the longest leaf's name. With less, the time drops below it. */
+const NAME_WIDTH = 124;
 
 interface Props {
   entry: ListedEntry;
@@ -28,9 +28,8 @@ export const EntryRow = memo(function Row({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const lineLength = LINE_LENGTH / useTextScale();
+  const flexBasis = NAME_WIDTH * useTextScale();
   const leaf = emotionOf(entry.emotionId);
-  const note = preview(entry.note, keywords, lineLength);
   return (
     <TouchableCard
       testID="entry-row"
@@ -40,27 +39,23 @@ export const EntryRow = memo(function Row({
       <View style={[styles.stripe, { backgroundColor: leaf.colorHex }]} />
       <View style={styles.body}>
         <View style={styles.line}>
-          <MarkedText
-            variant="title"
-            runs={highlightNames(leaf.name, keywords)}
-          />
-          <MarkedText
-            variant="small"
-            tone="textSecondary"
-            runs={highlightNames(branchLabel(leaf.id), keywords)}
-            style={styles.branch}
-          />
+          <View style={[styles.line, styles.names, { flexBasis }]}>
+            <MarkedText
+              variant="title"
+              runs={highlightNames(leaf.name, keywords)}
+            />
+            <MarkedText
+              variant="small"
+              tone="textSecondary"
+              runs={highlightNames(branchLabel(leaf.id), keywords)}
+              style={styles.branch}
+            />
+          </View>
           <Text variant="small" tone="textSecondary">
             {formatTime(entry.occurredAt)}
           </Text>
         </View>
-        {note.length > 0 && (
-          <MarkedText
-            runs={note}
-            numberOfLines={3}
-            style={styles[directionOf(entry.note)]}
-          />
-        )}
+        <NotePreview note={entry.note} lines={3} keywords={keywords} />
         {entry.tagNames.length > 0 && (
           <View style={styles.tags}>
             {entry.tagNames.map((name, index) => (
@@ -98,9 +93,8 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.sm,
   },
-  branch: { flexGrow: 1, flexShrink: 1 },
-  ltr: { writingDirection: 'ltr' },
-  rtl: { writingDirection: 'rtl', textAlign: 'right' },
+  names: { flexGrow: 1, flexShrink: 1 },
+  branch: { flexShrink: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   tag: {
     maxWidth: '100%',

@@ -62,20 +62,27 @@ function joinRuns(characters: TextRun[]): TextRun[] {
   return runs;
 }
 
-/** Where to begin so that the character at `match` falls on the first line. */
-function previewStart(
-  characters: TextRun[],
-  match: number,
-  lineLength: number,
-): number {
-  if (match <= lineLength) {
+/** In Latin letters. Chinese, Japanese, Korean and emoji take about two. */
+function widthOf({ text }: TextRun): number {
+  return text >= '\u2e80' ? 2 : 1;
+}
+
+/** How many of the last characters fit in a width. */
+function countFitting(characters: TextRun[], width: number): number {
+  const overflow = [...characters]
+    .reverse()
+    .findIndex(character => (width -= widthOf(character)) < 0);
+  return overflow === -1 ? characters.length : overflow;
+}
+
+/** How much of the `lead` up to a match to leave out, so that the match is in view. */
+function previewStart(lead: TextRun[], lineLength: number): number {
+  if (countFitting(lead, lineLength * 1.5) === lead.length) {
     return 0;
   }
-  const earliest = match - Math.ceil(lineLength * 0.7);
-  const gap = characters
-    .slice(earliest, match)
-    .findIndex(({ text }) => text === ' ');
-  return gap === -1 ? match - Math.ceil(lineLength / 4) : earliest + gap + 1;
+  const earliest = lead.length - countFitting(lead, lineLength * 0.75);
+  const gap = lead.slice(earliest).findIndex(({ text }) => text === ' ');
+  return earliest + gap + 1;
 }
 
 /** All of a short text, with what the folded `keywords` find in it marked. */
@@ -116,7 +123,8 @@ export function preview(
 
   const characters = markCharacters(text, found, until, PREVIEW_LENGTH + 1);
   const match = characters.findIndex(({ isMatch }) => isMatch);
-  const start = previewStart(characters, match, lineLength);
+  const start =
+    match === -1 ? 0 : previewStart(characters.slice(0, match), lineLength);
   const end = start + PREVIEW_LENGTH;
   const ellipsis = (isCut: boolean): TextRun[] =>
     isCut ? [{ text: '…', isMatch: false }] : [];

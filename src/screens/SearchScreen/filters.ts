@@ -1,3 +1,4 @@
+import { lookOf, type IconName } from '@/theme';
 import type { Tag } from '@/types/journal';
 import type { SearchFilters } from '@/types/search';
 import type { DateRange, LocalDate } from '@/types/time';
@@ -20,6 +21,7 @@ export interface ActiveFilter {
   kind: FilterKind;
   id: string;
   label: string;
+  icon: IconName;
   /** The change that takes it off. */
   without: Partial<SearchFilters>;
 }
@@ -69,12 +71,14 @@ export function activeFilters(
       kind: 'emotion',
       id,
       label: emotionOf(id).name,
+      icon: lookOf(id).icon,
       without: { emotionIds: emotionIds.filter(other => other !== id) },
     })),
     ...tagIds.map<ActiveFilter>(id => ({
       kind: 'tag',
       id,
       label: tags.find(tag => tag.id === id)?.name ?? 'Tag',
+      icon: 'tag-outline',
       without: { tagIds: tagIds.filter(other => other !== id) },
     })),
     ...(dates
@@ -83,6 +87,7 @@ export function activeFilters(
             kind: 'date',
             id: 'dates',
             label: dates,
+            icon: 'calendar-range',
             without: ANY_DATE,
           } as const,
         ]

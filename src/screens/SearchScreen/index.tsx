@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useToday } from '@/hooks/useToday';
 import { space, useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
@@ -29,11 +29,13 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { query } = request;
   const { pages, summary } = useResults(request);
   const span = useSpan(query);
+  const { colors } = useTheme();
   const today = useToday();
   const hasLargeText = useTextScale() > 1.3;
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
-  const answer = pages.isError ? undefined : pages.data?.pages[0];
+  const hasFailed = pages.isLoadingError || pages.isRefetchError;
+  const answer = hasFailed ? undefined : pages.data?.pages[0];
   const hasResults = pages.data?.pages.some(page => page.entries.length > 0);
 
   function open(name: SheetName): void {
@@ -85,8 +87,10 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
         />
       ) : (
         <ScreenBody>
-          {pages.isPending && <ActivityIndicator aria-label="Loading" />}
-          {pages.isError && <LoadFailed query={pages} />}
+          {pages.isPending && (
+            <ActivityIndicator aria-label="Loading" color={colors.accent} />
+          )}
+          {hasFailed && <LoadFailed query={pages} />}
           {answer && (
             <NoResults
               text={answer.query.text}

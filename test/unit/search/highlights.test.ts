@@ -58,7 +58,7 @@ describe('a preview', () => {
 
   test('starts just before the match in a script without spaces', () => {
     expect(show(previewOf(`${'あ'.repeat(900)}仕事`, ['仕事']))).toMatch(
-      /^…あ{1,10}\[仕事\]$/,
+      /^…あ{13}\[仕事\]$/,
     );
   });
 

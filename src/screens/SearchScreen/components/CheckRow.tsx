@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     borderRadius: radius.control,
   },
-  label: { flex: 1 },
+  label: { flexShrink: 1, marginEnd: 'auto' },
 });

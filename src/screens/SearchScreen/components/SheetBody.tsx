@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
@@ -6,12 +6,14 @@ import { space } from '@/theme';
 interface Props {
   hint: string;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** The scrolling inside of a sheet, under a line that says what it does. */
-export function SheetBody({ hint, children }: Props): ReactNode {
+export function SheetBody({ hint, children, ref }: Props): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}
     >

@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { lookOf, space, tint, useTextScale } from '@/theme';
@@ -7,6 +7,7 @@ import type { Emotion } from '@/types/emotion';
 import { coverage, leafIdsOf, toggleEmotion } from '@/utils/emotionChoice';
 import { childrenOf, PRIMARIES } from '@/utils/emotions';
 import { CheckRow } from '../components/CheckRow';
+import { PrimaryIndex } from '../components/PrimaryIndex';
 import { SheetBody } from '../components/SheetBody';
 import type { FilterSheetProps } from '../filters';
 
@@ -20,8 +21,10 @@ export function EmotionSheet({
   onChange,
   onClose,
 }: FilterSheetProps): ReactNode {
+  const body = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<string, number>());
   const scale = useTextScale();
-  const indent = { paddingStart: INDENT / scale ** 2 };
+  const indent = { paddingStart: INDENT / scale };
   const leafIds = leafIdsOf(emotionIds);
   const box = ({ id, name }: Emotion): ComponentProps<typeof CheckRow> => ({
     label: name,
@@ -31,11 +34,24 @@ export function EmotionSheet({
 
   return (
     <Sheet tall title="Emotions" onClose={onClose}>
-      <SheetBody hint="Shows entries with any of the ones you tick.">
+      <PrimaryIndex
+        onPress={id =>
+          body.current?.scrollTo({
+            y: offsets.current.get(id),
+            animated: false,
+          })
+        }
+      />
+      <SheetBody ref={body} hint="Shows entries with any of the ones you tick.">
         {PRIMARIES.map(primary => {
           const { color, icon } = lookOf(primary.id);
           return (
-            <View key={primary.id}>
+            <View
+              key={primary.id}
+              onLayout={({ nativeEvent }) =>
+                offsets.current.set(primary.id, nativeEvent.layout.y)
+              }
+            >
               <CheckRow
                 {...box(primary)}
                 variant="title"

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/Chip';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Chip, ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import { NO_FILTERS } from '@/utils/searchQuery';
 import type { ActiveFilter, ChangeFilters, FilterKind } from '../filters';
 
@@ -22,17 +27,8 @@ interface Props {
   children?: ReactNode;
 }
 
-function ChipLine({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
-  );
-}
+/** The most of the window that the filters which are on may take from the list. */
+const ACTIVE_SHARE = 0.14;
 
 /** The chips that open the filter sheets, then one for each filter that is on. */
 export function FilterBar({
@@ -42,9 +38,17 @@ export function FilterBar({
   onChange,
   children,
 }: Props): ReactNode {
+  const maxHeight = Math.max(
+    useWindowDimensions().height * ACTIVE_SHARE,
+    size.touch,
+  );
   return (
     <View>
-      <ChipLine>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.openers}
+      >
         {OPENERS.map(({ kind, label }) => (
           <Chip
             key={kind}
@@ -55,29 +59,30 @@ export function FilterBar({
           />
         ))}
         {children}
-      </ChipLine>
+      </ScrollView>
       {active.length > 0 && (
         <View style={styles.active}>
-          <ChipLine>
-            {active.map(({ kind, id, label, without }) => (
-              <Chip
-                key={kind + id}
-                selected
-                label={label}
-                aria-label={`Remove ${label}`}
-                icon={kind === 'tag' ? 'tag-outline' : undefined}
-                trailingIcon="close"
-                onPress={() => onChange(without)}
-              />
-            ))}
-          </ChipLine>
+          <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
+            <ChipRow>
+              {active.map(({ kind, id, label, icon, without }) => (
+                <Chip
+                  key={kind + id}
+                  selected
+                  label={label}
+                  aria-label={`Remove ${label}`}
+                  icon={icon}
+                  trailingIcon="close"
+                  onPress={() => onChange(without)}
+                />
+              ))}
+            </ChipRow>
+          </ScrollView>
           {offersClear && (
             <IconButton
               icon="filter-off-outline"
               label="Clear filters"
               tone="accent"
               onPress={() => onChange(NO_FILTERS)}
-              style={styles.clear}
             />
           )}
         </View>
@@ -87,7 +92,10 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: space.sm, paddingHorizontal: space.lg },
-  active: { flexDirection: 'row', alignItems: 'center' },
-  clear: { marginEnd: space.sm },
+  openers: { gap: space.sm, paddingHorizontal: space.lg },
+  active: {
+    flexDirection: 'row',
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+  },
 });

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/EntryRow';
 import { space } from '@/theme';
 import { parseKeywords } from '@/utils/keywords';
@@ -51,20 +52,34 @@ export function ResultList({ pages, text }: Props): ReactNode {
   );
 
   return (
-    <FlashList
-      ref={list}
-      testID="results"
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      {...paging}
-      onStartReachedThreshold={READ_AHEAD}
-      onEndReachedThreshold={READ_AHEAD}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        ref={list}
+        testID="results"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        {...paging}
+        onStartReachedThreshold={READ_AHEAD}
+        onEndReachedThreshold={READ_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.content}
+      />
+      {pages.isError && (
+        <Button
+          kind="text"
+          icon="refresh"
+          label="Couldn't load more. Try again"
+          onPress={
+            pages.isFetchNextPageError
+              ? pages.fetchNextPage
+              : pages.fetchPreviousPage
+          }
+        />
+      )}
+    </>
   );
 }
 
