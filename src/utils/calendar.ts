@@ -1,14 +1,23 @@
-import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { formatISO } from 'date-fns/formatISO';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import type { DateRange, LocalDate, LocalMonth } from '@/types/time';
 
-// Calendar arithmetic runs in UTC, where no day is short, long or missing.
+/**
+ * date-fns counts in the device's zone, and a few zones have skipped a whole
+ * day. The calendar repeats every 400 years, so the counting is done that far
+ * ahead, and at noon, when no clocks change.
+ */
+const CYCLE = 400;
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+function toDate(date: LocalDate): Date {
+  return new Date(yearOf(date) + CYCLE, monthIndexOf(date), dayOf(date), 12);
+}
 
 function toLocalDate(date: Date): LocalDate {
-  return formatISO(date, { representation: 'date' });
+  const rest = [date.getMonth() + 1, date.getDate()].map(twoDigits);
+  return [date.getFullYear() - CYCLE, ...rest].join('-');
 }
 
 export function yearOf(date: LocalDate | LocalMonth): number {
@@ -19,12 +28,17 @@ export function monthOf(date: LocalDate): LocalMonth {
   return date.slice(0, 7);
 }
 
+/** 0 for January. */
+export function monthIndexOf(date: LocalDate): number {
+  return Number(date.slice(5, 7)) - 1;
+}
+
 export function dayOf(date: LocalDate): number {
   return Number(date.slice(8));
 }
 
 export function daysIn(month: LocalMonth): number {
-  return getDaysInMonth(utc(`${month}-01`));
+  return addDays(addMonths(toDate(`${month}-01`), 1), -1).getDate();
 }
 
 /** Whether the text is `YYYY-MM-DD` and names a day that exists. */
@@ -36,11 +50,11 @@ export function isLocalDate(text: string): boolean {
 }
 
 export function shiftDay(date: LocalDate, days: number): LocalDate {
-  return toLocalDate(addDays(utc(date), days));
+  return toLocalDate(addDays(toDate(date), days));
 }
 
 export function shiftMonth(month: LocalMonth, months: number): LocalMonth {
-  return monthOf(toLocalDate(addMonths(utc(`${month}-01`), months)));
+  return monthOf(toLocalDate(addMonths(toDate(`${month}-01`), months)));
 }
 
 export function monthRange(month: LocalMonth): DateRange {
@@ -55,8 +69,6 @@ export function yearRange(year: number): DateRange {
 export function lastDays(count: number, last: LocalDate): DateRange {
   return { from: shiftDay(last, 1 - count), to: last };
 }
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export function monthsOf(year: number): LocalMonth[] {
   return Array.from({ length: 12 }, (_, n) => `${year}-${twoDigits(n + 1)}`);
@@ -78,7 +90,7 @@ export function weeksOf(
   firstWeekday: number,
 ): LocalDate[][] {
   const first = `${month}-01`;
-  const lead = (utc(first).getDay() - firstWeekday + 7) % 7;
+  const lead = (toDate(first).getDay() - firstWeekday + 7) % 7;
   const length = Math.ceil((lead + daysIn(month)) / 7);
   return Array.from({ length }, (_, week) =>
     [0, 1, 2, 3, 4, 5, 6].map(day => shiftDay(first, week * 7 + day - lead)),

@@ -1,6 +1,6 @@
 import type { DayCell } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { datesOf, dayOf, monthsOf } from './calendar';
+import { datesOf, dayOf, monthIndexOf, monthsOf } from './calendar';
 import {
   clamp,
   paintBlank,
@@ -61,7 +61,7 @@ export function boxOf(date: LocalDate, layout: GridLayout): CellBox {
   const width = columnWidth - gapX;
   return {
     x: (dayOf(date) - 1) * columnWidth + gapX - snap(gapX / 2),
-    y: (Number(date.slice(5, 7)) - 1) * rowHeight + gapY - snap(gapY / 2),
+    y: monthIndexOf(date) * rowHeight + gapY - snap(gapY / 2),
     width,
     height: rowHeight - gapY,
     radius: width * CORNER,

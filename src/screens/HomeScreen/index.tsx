@@ -17,6 +17,7 @@ import { NewEntryButton } from './components/NewEntryButton';
 import { YearSwitcher } from './components/YearSwitcher';
 import { useYearView } from './hooks/useYearView';
 import { BackupOffer } from './sections/BackupOffer';
+import { DraftCards } from './sections/DraftCards';
 import { LogAgain } from './sections/LogAgain';
 import { TodayEntries } from './sections/TodayEntries';
 import { YearCard } from './sections/YearCard';
@@ -70,6 +71,7 @@ export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
           />
         ) : (
           <>
+            <DraftCards />
             <YearCard
               shown={shown}
               cells={cells}
