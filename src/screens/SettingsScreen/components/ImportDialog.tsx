@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { Dialog } from '@/components/Dialog';
 import { Text } from '@/components/Text';
 import type { MergeCounts } from '@/services/journal/types';
-import { radius } from '@/theme';
 import { countEntries, countOf, formatNumber } from '@/utils/format';
 import type { ImportFlow } from '../hooks/useImport';
+import { ProgressBar } from './ProgressBar';
 
 function describe({ added, updated, tagsAdded }: MergeCounts): string {
   if (added + updated + tagsAdded === 0) {
@@ -57,18 +55,8 @@ export function ImportDialog({ flow }: { flow: ImportFlow }): ReactNode {
           cancelLabel={null}
           onCancel={stayOpen}
         >
-          <View style={styles.bar}>
-            <ProgressBar
-              aria-label="Progress"
-              progress={step.progress}
-              style={styles.bar}
-            />
-          </View>
+          <ProgressBar fraction={step.progress} />
         </Dialog>
       );
   }
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: radius.pill },
-});
