@@ -9,3 +9,6 @@ import { name } from './app.json';
 const services = createServices(adapters);
 
 AppRegistry.registerComponent(name, () => () => <App services={services} />);
+
+// Android starts this as the app leaves the foreground.
+AppRegistry.registerHeadlessTask('FinishBackup', () => services.backup.finish);

@@ -85,3 +85,10 @@ test('every resource is well formed, and each one referred to exists', () => {
     used.filter(name => !defined.includes(name) && !name.includes('/abc_')),
   ).toEqual([]);
 });
+
+test('the task that the activity starts on leaving is one that the app registers', () => {
+  const [, task] = read(`${MAIN}/java/app/huefelt/MainActivity.kt`).match(
+    /HeadlessJsTaskConfig\("(\w+)"/,
+  );
+  expect(read('index.js')).toContain(`registerHeadlessTask('${task}'`);
+});
