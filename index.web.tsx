@@ -5,6 +5,6 @@ import { workOffline } from './web/offline';
 
 const services = createServices(adapters);
 mount(services);
-if (import.meta.env.PROD) {
+if (import.meta.env.PROD && 'serviceWorker' in navigator) {
   workOffline(services.storage);
 }

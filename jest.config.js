@@ -22,6 +22,9 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: [

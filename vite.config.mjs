@@ -69,6 +69,8 @@ export default defineConfig(({ mode }) => {
       outDir: path.join(root, 'dist/web'),
       rolldownOptions,
       emptyOutDir: true,
+      // The first browsers with light-dark(), which must be left for them to work out.
+      cssTarget: ['chrome123', 'firefox120', 'safari17.5'],
       sourcemap: 'hidden',
       license: { fileName: 'licences/libraries.txt' },
       assetsInlineLimit: 0,

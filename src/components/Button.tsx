@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radius, size, space, type IconName, type Palette } from '@/theme';
 import { BrandGradient } from './BrandGradient';
@@ -57,7 +56,7 @@ export function Button({
     >
       {kind === 'primary' && <BrandGradient underText />}
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
         icon && <Icon name={icon} tone={ink} />
       )}

@@ -1,13 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
-import { radius, size, space, useTextScale, type IconName } from '@/theme';
+import {
+  HEADER_MAX_SCALE,
+  radius,
+  size,
+  space,
+  useTextScale,
+  type IconName,
+} from '@/theme';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LEAST_TITLE_WIDTH = 116;
+const LEAST_LEAD_WIDTH = 150;
+
+/** Under this width, a circle that is only decoration gives way to the controls. */
+const CROWDED_BELOW = 350;
 
 interface Props {
   title: string;
@@ -31,7 +41,10 @@ export function Header({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + space.md;
-  const flexBasis = size.touch + space.sm + LEAST_TITLE_WIDTH * useTextScale();
+  const scale = Math.min(useTextScale(), HEADER_MAX_SCALE);
+  const isCrowded =
+    useWindowDimensions().width < CROWDED_BELOW * scale && !!children;
+  const flexBasis = LEAST_LEAD_WIDTH * scale;
   const circle = <IconCircle icon={icon} />;
   return (
     <View
@@ -47,13 +60,21 @@ export function Header({
             {circle}
           </Touchable>
         ) : (
-          <View style={styles.circle}>{circle}</View>
+          !isCrowded && <View style={styles.circle}>{circle}</View>
         )}
         <View aria-live="polite" style={styles.titles}>
-          <Text variant="header" role="heading">
+          <Text
+            variant="header"
+            maxFontSizeMultiplier={HEADER_MAX_SCALE}
+            role="heading"
+          >
             {title}
           </Text>
-          <Text variant="small" tone="textSecondary">
+          <Text
+            variant="subheader"
+            maxFontSizeMultiplier={HEADER_MAX_SCALE}
+            tone="textSecondary"
+          >
             {subtitle}
           </Text>
         </View>

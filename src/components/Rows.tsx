@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Divider, Switch } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Divider, Switch } from 'react-native-paper';
+import { useTheme } from '@/contexts/ThemeContext';
 import { space, type IconName } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -86,6 +87,7 @@ export function ActionRow({
   disabled,
   ...text
 }: ActionProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={text.title}
@@ -96,7 +98,7 @@ export function ActionRow({
       style={styles.row}
     >
       <RowLabel {...text} />
-      {busy && <ActivityIndicator aria-hidden size={20} />}
+      {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
       {opens && <Icon name="chevron-right" size={22} tone="textSecondary" />}
     </Touchable>
   );

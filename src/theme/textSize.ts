@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 /** A text measure that follows the user's text size. Phones scale text themselves. */
-export function textSize(points: number): number {
+export function textSize(points: number, _maxScale?: number): number {
   return points;
 }
 

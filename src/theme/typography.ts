@@ -22,17 +22,22 @@ const style = (
   weight: keyof typeof fonts,
   points: number,
   line: number,
+  maxScale?: number,
 ): TypeStyle => ({
   fontFamily: fonts[weight],
-  fontSize: textSize(points),
-  lineHeight: textSize(line),
+  fontSize: textSize(points, maxScale),
+  lineHeight: textSize(line, maxScale),
 });
+
+/** A header does not scroll away, so as in the system's own bars its text stops growing. */
+export const HEADER_MAX_SCALE = 1.4;
 
 export const typography = {
   h1: style('bold', 28, 34),
   h2: style('bold', 24, 30),
   h3: style('bold', 20, 26),
-  header: style('bold', 19, 24),
+  header: style('bold', 19, 24, HEADER_MAX_SCALE),
+  subheader: style('regular', 13, 18, HEADER_MAX_SCALE),
   h4: style('bold', 18, 24),
   large: style('regular', 17, 24),
   title: style('bold', 16, 22),
