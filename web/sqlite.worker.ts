@@ -1,5 +1,5 @@
 import { expose } from 'comlink';
-import type { SqliteWorker } from '@/services/platform/sqliteWorker.web';
+import type { SqliteCalls } from '@/services/platform/sqliteWorker.web';
 import type { FileDriver } from '@/services/storage';
 import { openDriver } from './sqlite/driver';
 import { claimFolder, type Folder } from './sqlite/folder';
@@ -9,9 +9,17 @@ let driver: FileDriver;
 
 const poolPath = (name: string): string => `/${name}`;
 
-const worker: SqliteWorker = {
-  async claim(onWait) {
-    const claimed = await claimFolder(() => onWait());
+let onWait: () => void;
+const waiting = new Promise<void>(resolve => (onWait = resolve));
+const claiming = claimFolder(() => onWait());
+// A failure is reported when the page asks, which may be later.
+claiming.catch(() => {});
+
+const calls: SqliteCalls = {
+  waiting: () => waiting,
+
+  async claimed() {
+    const claimed = await claiming;
     if (claimed) {
       folder = claimed;
     }
@@ -47,4 +55,4 @@ const worker: SqliteWorker = {
   close: () => driver.close(),
 };
 
-expose(worker);
+expose(calls);

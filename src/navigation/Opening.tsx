@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
 
 const SPINNER_AFTER = 1000;
 
 /** Blank for an ordinary launch, with a spinner for a migration or a check of the whole file. */
 export function Opening(): ReactNode {
+  const { colors } = useTheme();
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), SPINNER_AFTER);
@@ -16,7 +17,8 @@ export function Opening(): ReactNode {
     isSlow && (
       <ActivityIndicator
         aria-label="Opening your journal"
-        size={32}
+        size="large"
+        color={colors.accent}
         style={StyleSheet.absoluteFill}
       />
     )

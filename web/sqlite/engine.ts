@@ -12,6 +12,8 @@ export function takeQuotaFailure(): boolean {
 Object.assign(globalThis, {
   sqlite3ApiConfig: {
     disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } },
+    // It would print each failed statement to the console.
+    warn() {},
     // SQLite calls every failed write an I/O error. Only its log has the cause.
     error(...details: unknown[]) {
       hitQuota ||= details.some(

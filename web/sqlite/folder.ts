@@ -38,13 +38,10 @@ function holdLock(options: LockOptions): Promise<boolean> {
   });
 }
 
-let hasLock = false;
-
 async function takeLock(onWait: () => void): Promise<void> {
-  hasLock ||= await holdLock({ ifAvailable: true });
-  if (!hasLock) {
+  if (!(await holdLock({ ifAvailable: true }))) {
     const timer = setTimeout(onWait, RELOAD_GRACE);
-    hasLock = await holdLock({});
+    await holdLock({});
     clearTimeout(timer);
   }
 }

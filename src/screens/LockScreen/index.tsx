@@ -25,9 +25,9 @@ export function LockScreen(): ReactNode {
       <View style={{ height: top }} />
       <ScreenBody contentContainerStyle={styles.centered}>
         <View style={[styles.centered, styles.emblem]}>
-          <Mark size={132} />
+          <Mark size={144} />
           <View style={[StyleSheet.absoluteFill, styles.centered]}>
-            <Icon name="lock" size={32} tone="text" />
+            <Icon name="lock" size={28} tone="text" />
           </View>
         </View>
         <Text variant="h2" role="heading" aria-level={1} centered>

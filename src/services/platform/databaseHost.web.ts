@@ -1,36 +1,64 @@
-import { proxy } from 'comlink';
 import type { DatabaseHost } from '@/services/storage';
 import { StorageError } from '@/utils/errors';
 import { download } from './download.web';
-import { sqliteWorker, workerLost } from './sqliteWorker.web';
+import {
+  firstWorker,
+  startWorker,
+  type SqliteWorker,
+} from './sqliteWorker.web';
+
+let unused: SqliteWorker | null = firstWorker;
+/** The worker that has the journal's folder. It keeps it until the tab closes. */
+let holder: SqliteWorker | null = null;
+
+function calls(): SqliteWorker['calls'] {
+  if (!holder) {
+    throw new StorageError('closed');
+  }
+  return holder.calls;
+}
+
+/** Each try has a worker of its own, so that no failure outlasts it. */
+async function tryToClaim(onWait: () => void): Promise<boolean> {
+  const worker = unused ?? startWorker();
+  unused = null;
+  let isClaimed = false;
+  void worker.calls.waiting().then(onWait);
+  try {
+    isClaimed = await Promise.race([
+      worker.calls.claimed(),
+      worker.lost.then(() => Promise.reject(new StorageError('unknown'))),
+    ]);
+  } finally {
+    if (!isClaimed) {
+      worker.stop();
+    }
+  }
+  if (isClaimed) {
+    holder = worker;
+    // Not awaited: the browser may put the question to the user.
+    void navigator.storage.persist();
+  }
+  return isClaimed;
+}
 
 export const databaseHost: DatabaseHost = {
-  async claim(onWait) {
-    const isClaimed = await Promise.race([
-      sqliteWorker.claim(proxy(onWait)),
-      workerLost.then(() => Promise.reject(new StorageError('closed'))),
-    ]);
-    if (isClaimed) {
-      // Not awaited: the browser may put the question to the user.
-      void navigator.storage.persist();
-    }
-    return isClaimed;
-  },
-  list: () => sqliteWorker.list(),
-  mark: name => sqliteWorker.mark(name),
-  remove: name => sqliteWorker.remove(name),
+  claim: async onWait => holder !== null || tryToClaim(onWait),
+  list: async () => calls().list(),
+  mark: async name => calls().mark(name),
+  remove: async name => calls().remove(name),
 
   async share({ name }) {
-    download(await sqliteWorker.read(name), name);
+    download(await calls().read(name), name);
     return true;
   },
 
   async open(name) {
-    await sqliteWorker.open(name);
+    await calls().open(name);
     return {
-      execute: (statement, params) => sqliteWorker.execute(statement, params),
-      size: () => sqliteWorker.size(),
-      close: () => sqliteWorker.close(),
+      execute: (statement, params) => calls().execute(statement, params),
+      size: () => calls().size(),
+      close: () => calls().close(),
     };
   },
 };
