@@ -6,8 +6,8 @@ function inMemory() {
   const names = new Set();
   return {
     list: async () => [...names],
-    mark: async name => void names.add(name),
-    remove: async name => void names.delete(name),
+    mark: async name => names.add(name),
+    remove: async name => names.delete(name),
     read: () => Buffer.alloc(0),
     open(name) {
       names.add(name);

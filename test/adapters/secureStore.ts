@@ -13,8 +13,8 @@ export function createTestSecureStore(initial = {}) {
     values,
     failure: null,
     get: unlessFailing(key => values.get(key) ?? null),
-    set: unlessFailing((key, value) => void values.set(key, value)),
-    remove: unlessFailing(key => void values.delete(key)),
+    set: unlessFailing((key, value) => values.set(key, value)),
+    remove: unlessFailing(key => values.delete(key)),
   };
   return store;
 }

@@ -57,7 +57,7 @@ export function openStrictSqlite(path) {
         throw new Error(error.message);
       }
     },
-    close: () => void connection.close(),
+    close: () => connection.close(),
   };
 }
 

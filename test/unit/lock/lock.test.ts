@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { createLock } from '@/services/lock';
-import { createSignal } from '@/utils/signal';
+import { createTestAppActivity } from '../../adapters/appActivity';
 import { createTestAuthenticator } from '../../adapters/authenticator';
 import { createTestDatabaseHost } from '../../adapters/databaseHost';
 import { createTestSecureStore } from '../../adapters/secureStore';
@@ -16,10 +16,8 @@ const moveClock = ms => jest.setSystemTime(Date.now() + ms);
 
 async function launch() {
   const app = launchOn(createTestDatabaseHost(folder));
-  const changed = createSignal();
-  let presence = 'active';
-  const appActivity = { current: () => presence, subscribe: changed.subscribe };
-  const become = next => changed.emit((presence = next));
+  const appActivity = createTestAppActivity();
+  const { moveTo } = appActivity;
   const lock = createLock({ ...app, authenticator, secureStore, appActivity });
   const statuses = new Set();
   lock.state.subscribe(({ status }) => statuses.add(status));
@@ -30,13 +28,13 @@ async function launch() {
     ...app,
     lock,
     statuses,
-    become,
+    moveTo,
     now: lock.state.getState,
     leaveFor(ms) {
-      become('inactive');
-      become('background');
+      moveTo('inactive');
+      moveTo('background');
       moveClock(ms);
-      become('active');
+      moveTo('active');
     },
   };
 }
@@ -149,22 +147,22 @@ describe('leaving the app', () => {
   test('does nothing while the lock is off', async () => {
     const app = await launch();
     app.leaveFor(3_600_000);
-    app.become('inactive');
+    app.moveTo('inactive');
     expect(app.now()).toMatchObject({ status: 'unlocked', isCovered: false });
   });
 
   test('the app switcher covers it, but does not lock it', async () => {
     const app = await launchAndTurnOn();
-    app.become('inactive');
+    app.moveTo('inactive');
     expect(app.now().isCovered).toBe(true);
     moveClock(120_000);
-    app.become('active');
+    app.moveTo('active');
     expect(app.now()).toMatchObject({ status: 'unlocked', isCovered: false });
   });
 
   test('the cover is not lifted before it locks', async () => {
     const app = await launchAndTurnOn();
-    app.become('background');
+    app.moveTo('background');
     const exposed = [];
     app.lock.state.subscribe(s =>
       exposed.push(s.status === 'unlocked' && !s.isCovered),
@@ -178,10 +176,10 @@ describe('leaving the app', () => {
     const app = await launch();
     const answer = holdPrompt();
     void app.lock.unlock();
-    app.become('background');
+    app.moveTo('background');
     moveClock(90_000);
     await answer('verified');
-    app.become('active');
+    app.moveTo('active');
     expect(app.now()).toMatchObject({ status: 'unlocked', isCovered: false });
   });
 

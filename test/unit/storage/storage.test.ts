@@ -45,7 +45,7 @@ describe('opening', () => {
   test('neither reads a table nor writes to the file', async () => {
     const before = fs.readFileSync(file);
     const statements = [];
-    await launch(folder, statement => void statements.push(statement));
+    await launch(folder, statement => statements.push(statement));
     expect(
       statements.filter(s => !/pragma/i.test(s) || /check/.test(s)),
     ).toEqual([]);
