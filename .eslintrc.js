@@ -17,7 +17,7 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['App.tsx', 'index.*', 'src/**', 'web/**'],
+      files: ['App.tsx', './index.*', 'src/**', 'web/**'],
       rules: {
         'no-console': 'error',
         '@typescript-eslint/no-explicit-any': 'error',

@@ -1,4 +1,4 @@
-import { MARK, MARK_SIZE, MARK_STROKE } from '@/theme/mark';
+import { MARK, MARK_SIZE } from '@/theme/mark';
 import { darkPalette, lightPalette, type Palette } from '@/theme/palettes';
 import { DISC_SHARE, MARK_SHARE } from './artwork';
 
@@ -32,7 +32,7 @@ const wedges = (ink?: string): string =>
     MARK_SHARE,
     MARK.map(
       ({ path, color }) =>
-        `android:pathData="${path}" android:fillColor="${ink ?? color}" android:strokeColor="${ink ?? color}" android:strokeWidth="${MARK_STROKE}" android:strokeLineJoin="round"`,
+        `android:pathData="${path}" android:fillColor="${ink ?? color}"`,
     ),
   );
 

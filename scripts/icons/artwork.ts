@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { MARK, MARK_SIZE, MARK_STROKE } from '@/theme/mark';
+import { MARK, MARK_SIZE } from '@/theme/mark';
 import { lightPalette } from '@/theme/palettes';
 
 /** The widths of the mark and of the white disc behind it, as shares of an icon's. */
@@ -18,10 +18,9 @@ export const svg = (body: string): string =>
 export function mark(share: number, ink?: string): string {
   const margin = (CENTRE * (1 - share)).toFixed(2);
   const wedges = MARK.map(
-    ({ path: d, color }) =>
-      `<path d="${d}" fill="${ink ?? color}" stroke="${ink ?? color}"/>`,
+    ({ path: d, color }) => `<path d="${d}" fill="${ink ?? color}"/>`,
   );
-  return `<g transform="translate(${margin} ${margin}) scale(${share})" stroke-width="${MARK_STROKE}" stroke-linejoin="round">${wedges.join('')}</g>`;
+  return `<g transform="translate(${margin} ${margin}) scale(${share})">${wedges.join('')}</g>`;
 }
 
 /** The app's icon. Systems cut their own corners, so only ours are `rounded`. */
