@@ -17,7 +17,7 @@ let account;
 // Like Play services, it hands out a cached token until that one is cleared.
 NativeModules.RNGoogleSignin = {
   getConstants: () => ({ SIGN_IN_CANCELLED: '12501', SIGN_IN_REQUIRED: '4' }),
-  configure: async ({ scopes }) => void (account.asked = scopes),
+  configure: async ({ scopes }) => (account.asked = scopes),
   playServicesAvailable: async () => true,
   signIn: async () =>
     account.agrees

@@ -67,6 +67,6 @@ export function formatMoment(instant: number): string {
 
 export function describeLastBackup({ lastBackupAt }: BackupStatus): string {
   return lastBackupAt === null
-    ? 'No backup yet'
+    ? 'This journal has no backup yet'
     : `Last backup: ${formatMoment(lastBackupAt)}`;
 }

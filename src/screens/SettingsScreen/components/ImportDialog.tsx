@@ -10,8 +10,8 @@ function describe({ added, updated, tagsAdded }: MergeCounts): string {
   if (added + updated + tagsAdded === 0) {
     return 'It has nothing that your journal lacks, so nothing will change.';
   }
-  const tags = tagsAdded ? ` It brings ${countOf(tagsAdded, 'new tag')}.` : '';
-  return `This will add ${countEntries(added)} and update ${formatNumber(updated)}.${tags} Nothing is deleted.`;
+  const tags = tagsAdded ? `, ${countOf(tagsAdded, 'new tag')}` : '';
+  return `${countEntries(added)} to add, ${formatNumber(updated)} to update${tags}. Nothing will be deleted.`;
 }
 
 const stayOpen = (): void => {};
