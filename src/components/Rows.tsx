@@ -95,7 +95,7 @@ export function ActionRow({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, busy && styles.legible]}
     >
       <RowLabel {...text} />
       {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   label: { flex: 1, gap: 2 },
-  // The help says why the switch is disabled, so it must not fade.
+  // The help shows progress, or why a switch is disabled, so it must not fade.
   legible: { opacity: 1 },
   drawn: { pointerEvents: 'none' },
 });
