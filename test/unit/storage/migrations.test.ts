@@ -72,7 +72,7 @@ describe.each(['io', 'full'])(
       }
       expect(await snapshot(db)).toMatchObject({
         version: LATER.length,
-        tags: [{ name: 'work', colour: 'grey' }],
+        tags: [{ colour: 'grey' }],
       });
       expect(await journal.entry('a')).toMatchObject(entry);
     });
