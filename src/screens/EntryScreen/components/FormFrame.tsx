@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAwareScrollView,
@@ -37,7 +37,7 @@ export function FormFrame({
         bottomOffset={footerHeight + UNDER_CURSOR}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        style={styles.fill}
+        style={styles.scroller}
         contentContainerStyle={styles.body}
       >
         {children}
@@ -55,6 +55,10 @@ export function FormFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scroller: {
+    flex: 1,
+    ...Platform.select<object>({ web: { scrollPaddingBottom: UNDER_CURSOR } }),
+  },
   body: {
     flexGrow: 1,
     paddingHorizontal: space.lg,

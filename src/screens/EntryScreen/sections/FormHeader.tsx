@@ -14,6 +14,13 @@ interface Props {
   children: ReactNode;
 }
 
+function titleOf({ isEdit, isDraft }: Opening): string {
+  if (isDraft) {
+    return isEdit ? 'Unsaved edit' : 'Your draft';
+  }
+  return isEdit ? 'Edit entry' : 'New entry';
+}
+
 export function FormHeader({
   opening,
   onStopWriting,
@@ -35,8 +42,8 @@ export function FormHeader({
     />
   ) : (
     <Header
-      title={opening.isEdit ? 'Edit entry' : 'New entry'}
-      subtitle={opening.isDraft ? `Draft · ${day}` : day}
+      title={titleOf(opening)}
+      subtitle={day}
       icon="close"
       backLabel="Cancel"
       onBack={navigation.goBack}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableCard } from '@/components/Card';
 import { EmotionDot } from '@/components/EmotionDot';
 import { Icon } from '@/components/Icon';
-import { IconCircle } from '@/components/IconCircle';
 import { NotePreview } from '@/components/NotePreview';
 import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -27,18 +26,22 @@ function DraftCard({ draft }: { draft: Draft }): ReactNode {
       onPress={() => navigation.navigate('Entry', { entryId: draft.id })}
       style={styles.card}
     >
-      <IconCircle icon="pencil-outline" />
-      <View style={styles.body}>
-        <Text variant="title">Continue your entry</Text>
-        <View style={styles.facts}>
-          <EmotionDot emotionId={draft.emotionId} />
-          <Text variant="small" tone="textSecondary" style={styles.body}>
-            {facts.join(' · ')}
-          </Text>
-        </View>
-        <NotePreview note={draft.note} lines={2} />
+      <View style={styles.line}>
+        <Icon name="pencil-outline" tone="accent" />
+        <Text variant="title" tone="accent" style={styles.words}>
+          Continue your entry
+        </Text>
+        <Icon name="chevron-right" tone="textSecondary" />
       </View>
-      <Icon name="chevron-right" tone="textSecondary" />
+      <View style={styles.line}>
+        <View style={styles.dot}>
+          <EmotionDot emotionId={draft.emotionId} />
+        </View>
+        <Text variant="small" tone="textSecondary" style={styles.words}>
+          {facts.join(' · ')}
+        </Text>
+      </View>
+      <NotePreview note={draft.note} lines={2} />
     </TouchableCard>
   );
 }
@@ -50,12 +53,8 @@ export function DraftCards(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: 14,
-  },
-  body: { flex: 1, gap: 2 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  card: { gap: space.xs, padding: 14 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 20, alignItems: 'center' },
+  words: { flex: 1 },
 });
