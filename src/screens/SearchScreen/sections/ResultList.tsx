@@ -7,6 +7,7 @@ import { EntryRow } from '@/components/EntryRow';
 import { space } from '@/theme';
 import { parseKeywords } from '@/utils/keywords';
 import { DayHeading } from '../components/DayHeading';
+import { ListCell } from '../components/ListCell';
 import { usePaging } from '../hooks/usePaging';
 import type { Pages } from '../hooks/useResults';
 import { listItemsOf, type ListItem } from '../listItems';
@@ -60,6 +61,7 @@ export function ResultList({ pages, text }: Props): ReactNode {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={kindOf}
+        CellRendererComponent={ListCell}
         {...paging}
         onStartReachedThreshold={READ_AHEAD}
         onEndReachedThreshold={READ_AHEAD}
