@@ -1,6 +1,7 @@
 import {
   answer,
   button,
+  buttonStarting,
   entryRows,
   goToTab,
   importJournal,
@@ -59,22 +60,22 @@ const daysInView = page =>
 async function scrollToDay(page, day) {
   const seen = new Set();
   let days = await daysInView(page);
-  const way = day > days[0] ? 1 : -1;
+  const [edge, block] = day > days[0] ? [-1, 'start'] : [0, 'end'];
   for (;;) {
     days.forEach(each => seen.add(each));
     if (seen.has(day)) {
       return [...seen].sort((a, b) => a - b);
     }
-    const before = days;
-    await page
-      .getByTestId('results')
-      .evaluate(
-        (list, sign) => list.scrollBy(0, sign * list.clientHeight * 0.9),
-        way,
-      );
+    const reached = days.at(edge);
+    await row(page, `Day ${reached}.`).evaluate(
+      (each, side) => each.scrollIntoView({ block: side }),
+      block,
+    );
     await expect
-      .poll(async () => (days = await daysInView(page)), { intervals: [10] })
-      .not.toEqual(before);
+      .poll(async () => (days = await daysInView(page)).at(edge), {
+        intervals: [10],
+      })
+      .not.toBe(reached);
   }
 }
 
@@ -121,16 +122,12 @@ test('acceptance 6: a tag filter shows only tagged entries, and filters combine'
     { emotionId: 'calm', occurredAt: at('2025-03-01'), note: 'no work today' },
   ]);
   const expectRows = (...leaves) =>
-    expect
-      .poll(async () =>
-        (await entryRows(page).allInnerTexts())
-          .map(text => text.split(/\s/)[0])
-          .sort(),
-      )
-      .toEqual(leaves);
+    expect(entryRows(page)).toHaveText(
+      leaves.map(leaf => new RegExp(`^${leaf}`)),
+    );
 
   await tick(page, 'Tag filter', 'work');
-  await expectRows('Drained', 'Furious', 'Lonely');
+  await expectRows('Lonely', 'Furious', 'Drained');
   await expect(count(page)).toHaveText('3 entries');
   await button(page, 'Feelings in these entries: Sadness 2, Anger 1').click();
   await expect(page.getByRole('dialog')).toContainText('Sadness2 · 67%');
@@ -148,9 +145,9 @@ test('acceptance 6: a tag filter shows only tagged entries, and filters combine'
     page.getByText('These filters are on: Sadness · work · Café'),
   ).toBeVisible();
   await button(page, 'Remove Café').click();
-  await expectRows('Drained', 'Lonely');
+  await expectRows('Lonely', 'Drained');
   await tick(page, 'Emotion filter', 'Lonely', 'Heated');
-  await expectRows('Drained', 'Furious');
+  await expectRows('Furious', 'Drained');
 
   await button(page, 'Date filter').click();
   await page.getByRole('radio', { name: 'Last year' }).click();
@@ -168,7 +165,7 @@ test('acceptance 6: a tag filter shows only tagged entries, and filters combine'
   await expect(
     button(page, 'Remove Dec 31, 2025 to Jun 8, 2026'),
   ).toBeVisible();
-  await expectRows('Drained', 'Furious');
+  await expectRows('Furious', 'Drained');
 });
 
 test('a result shows why it matched, in the text as written', async ({
@@ -222,6 +219,11 @@ test('the history scrolls both ways from a jump, and never blinks as you type', 
   await expect(count(page)).toHaveText('400 entries');
 
   await scrollToDay(page, 30);
+  const inPageOrder = (await entryRows(page).allTextContents()).map(text =>
+    Number(/Day (\d+)/.exec(text)[1]),
+  );
+  expect(inPageOrder).toEqual(range(inPageOrder[0], inPageOrder.at(-1)));
+
   const frames = await page.evaluateHandle(() => {
     const tally = { drawn: 0, blank: 0 };
     const look = () => {
@@ -287,4 +289,46 @@ test('coming back finds the search as it was, with the change showing', async ({
   await logEntry(page, ['Peace', 'Restful', 'Calm'], { note: 'Just now' });
   await goToTab(page, 'Search');
   await expect(row(page, 'Just now')).toBeInViewport({ ratio: 1 });
+});
+
+test('another screen can open Search on a filter, and while hidden it reads nothing', async ({
+  page,
+}) => {
+  await openSearchOn(page, [
+    { emotionId: 'lonely', occurredAt: at('2026-06-09'), tags: ['work'] },
+    { emotionId: 'calm', occurredAt: at('2026-06-08') },
+  ]);
+  await field(page).fill('calm');
+  await expect(entryRows(page)).toHaveText([/^Calm/]);
+  await goToTab(page, 'Settings');
+  await button(page, 'Tags').click();
+  await buttonStarting(page, 'work').click();
+  await expect(entryRows(page)).toHaveText([/^Lonely/]);
+  await expect(field(page)).toHaveValue('');
+
+  await button(page, 'Clear filters').click();
+  await goToTab(page, 'Settings');
+  await buttonStarting(page, 'work').click();
+  await expect(button(page, 'Remove work')).toBeVisible();
+  await expect(count(page)).toHaveText('1 entry');
+
+  await goToTab(page, 'Settings');
+  const searches = await page.workers()[0].evaluateHandle(() => {
+    const heard = [];
+    globalThis.addEventListener('message', ({ data }) => {
+      if (JSON.stringify(data).includes('AS candidate')) {
+        heard.push(data);
+      }
+    });
+    return heard;
+  });
+  await button(page, 'Delete work').click();
+  await answer(page, 'Delete');
+  await expect(page.getByTestId('tag-row')).toHaveCount(0);
+  expect(await searches.jsonValue()).toEqual([]);
+
+  await goToTab(page, 'Search');
+  await expect(count(page)).toHaveText('2 entries');
+  await expect(button(page, /^Remove/)).toHaveCount(0);
+  expect(await searches.jsonValue()).not.toEqual([]);
 });
