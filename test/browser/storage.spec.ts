@@ -85,6 +85,7 @@ test('a second tab waits, and takes over when the first closes', async ({
   const second = await context.newPage();
   await second.goto('/');
   await expect(heading(second, 'open in another tab')).toBeVisible();
+  await page.bringToFront();
   await logEntry(page, LONELY);
   await page.close();
   await expect(entryRows(second)).toHaveCount(1);
