@@ -19,7 +19,14 @@ export function DayTile({ cell, isAhead = false, ...shape }: Props): ReactNode {
     width: toPixel(shape.width, pixelRatio),
     height: toPixel(shape.height, pixelRatio),
   };
-  const box = { ...extent, x: 0, y: 0, radius: shape.radius, pixelRatio };
+  const box = {
+    ...extent,
+    x: 0,
+    y: 0,
+    radius: shape.radius,
+    pixelRatio,
+    seam: toPixel(1, pixelRatio),
+  };
   return (
     <View aria-hidden style={extent}>
       <Patches

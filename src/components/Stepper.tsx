@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius } from '@/theme';
 import type { DateRange } from '@/types/time';
 import { IconButton } from './IconButton';
 
 interface Props {
   unit: 'day' | 'month' | 'year';
+  /** What is shown, in words. */
+  name: string;
   shown: DateRange;
   reachable: DateRange;
   onStep: (step: -1 | 1) => void;
@@ -17,12 +20,14 @@ interface Props {
 /** Previous and next, for a header. */
 export function Stepper({
   unit,
+  name,
   shown,
   reachable,
   onStep,
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(name);
   return (
     <View style={[styles.pill, { backgroundColor: colors.card }]}>
       <IconButton

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { size } from '@/theme';
+import type { LayoutChangeEvent } from 'react-native';
+import { useAppWidth } from './useAppWidth';
 
 /**
  * A view's width, and the `onLayout` that measures it. So that the first frame
@@ -9,7 +9,7 @@ import { size } from '@/theme';
 export function useMeasuredWidth(
   margins: number,
 ): [number, (event: LayoutChangeEvent) => void] {
-  const guess = Math.min(useWindowDimensions().width, size.column) - margins;
+  const guess = useAppWidth() - margins;
   const [measured, setMeasured] = useState(0);
   return [
     measured || guess,

@@ -11,6 +11,8 @@ export interface CellBox {
   radius: number;
   /** Pixels to a point. Edges inside the cell fall on whole pixels, to keep colours pure. */
   pixelRatio: number;
+  /** The gap between neighbouring stripes of one colour, in a cell with room for it. */
+  seam?: number;
 }
 
 /** `empty` is a day without entries, and `ahead` one that has yet to come. */
@@ -86,16 +88,17 @@ function band(ink: Ink, box: CellBox, top = 0, bottom = box.height): Patch {
 
 /** Each is as wide as its share, but none is lost for being under a pixel. */
 function stripes(segments: Share[], box: CellBox, bottom: number): Patch[] {
-  const { width, pixelRatio } = box;
+  const { width, pixelRatio, seam = 0 } = box;
   const total = segments.reduce((sum, { count }) => sum + count, 0);
   const least = Math.min(1 / pixelRatio, width / segments.length);
   let counted = 0;
   let right = 0;
   return segments.map(({ primaryId, count }, index) => {
-    const left = right;
+    const isRepeat = segments[index - 1]?.primaryId === primaryId;
+    const left = isRepeat ? right + seam : right;
     counted += count;
     right = clamp(
-      toPixel((width * counted) / total, pixelRatio),
+      counted < total ? toPixel((width * counted) / total, pixelRatio) : width,
       left + least,
       width - least * (segments.length - 1 - index),
     );

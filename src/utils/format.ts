@@ -1,4 +1,4 @@
-import { getWeekStartByLocale } from 'weekstart/full';
+import { getWeekStartByLocale } from 'weekstart';
 import type { LocalDate, LocalMonth, Stamp } from '@/types/time';
 
 const STYLES = {
@@ -10,6 +10,8 @@ const STYLES = {
   heading: { weekday: 'short', year: 'numeric', month: 'long', day: 'numeric' },
   /** Thu, January 7 */
   day: { weekday: 'short', month: 'long', day: 'numeric' },
+  /** Thu, Jan 7 */
+  dayShort: { weekday: 'short', month: 'short', day: 'numeric' },
   /** Thu, Jan 7, 2027 */
   dayAndYear: {
     weekday: 'short',

@@ -12,7 +12,7 @@ import {
 } from './cellShapes';
 
 export const COLUMNS = 31;
-const ROWS = 12;
+export const ROWS = 12;
 
 const ROW_GAP = 3;
 const COLUMN_GAP = 0.14;

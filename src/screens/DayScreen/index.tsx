@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
@@ -6,6 +7,7 @@ import { Stepper } from '@/components/Stepper';
 import { useJournal } from '@/hooks/useJournal';
 import { useReachableDates } from '@/hooks/useReachableDates';
 import { useToday } from '@/hooks/useToday';
+import { useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 import { shiftDay, yearOf } from '@/utils/calendar';
 import { dayCell } from '@/utils/dayCell';
@@ -13,6 +15,9 @@ import { describeDay } from '@/utils/describeDays';
 import { formatDate } from '@/utils/format';
 import { subtitleOf } from '@/utils/subtitleOf';
 import { DayEntries } from './sections/DayEntries';
+
+/** The narrowest screen on which a long month's name fits the title. */
+const ROOMY = 375;
 
 export function DayScreen({
   navigation,
@@ -25,16 +30,19 @@ export function DayScreen({
   const leafIds = query.data?.map(entry => entry.emotionId) ?? [];
   const cell = leafIds.length > 0 ? dayCell(date, leafIds) : undefined;
   const isThisYear = yearOf(date) === yearOf(today);
+  const dayStyle =
+    useWindowDimensions().width < ROOMY * useTextScale() ? 'dayShort' : 'day';
 
   return (
     <Screen>
       <Header
-        title={formatDate(date, isThisYear ? 'day' : 'dayAndYear')}
+        title={formatDate(date, isThisYear ? dayStyle : 'dayAndYear')}
         subtitle={subtitleOf(query, () => describeDay(cell).join(' · '))}
         onBack={navigation.goBack}
       >
         <Stepper
           unit="day"
+          name={formatDate(date, 'long')}
           shown={{ from: date, to: date }}
           reachable={reachable}
           onStep={step => navigation.setParams({ date: shiftDay(date, step) })}

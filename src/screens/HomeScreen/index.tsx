@@ -1,23 +1,23 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
-import { useCells } from '@/hooks/useCells';
-import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { size, space } from '@/theme';
+import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
-import { yearRange } from '@/utils/calendar';
 import { describeDays } from '@/utils/describeDays';
 import { subtitleOf } from '@/utils/subtitleOf';
 import { NewEntryButton } from './components/NewEntryButton';
+import { YearGrid } from './components/YearGrid';
 import { YearSwitcher } from './components/YearSwitcher';
+import { useHomeJournal } from './hooks/useHomeJournal';
+import { COVERED, useHomeScroll } from './hooks/useHomeScroll';
+import { useIsShort } from './hooks/useIsShort';
 import { useYearView } from './hooks/useYearView';
 import { BackupOffer } from './sections/BackupOffer';
 import { DraftCards } from './sections/DraftCards';
+import { FirstRun } from './sections/FirstRun';
 import { LogAgain } from './sections/LogAgain';
 import { TodayEntries } from './sections/TodayEntries';
 import { YearCard } from './sections/YearCard';
@@ -26,23 +26,17 @@ export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
   const saved = route.params?.saved;
   const today = useToday();
   const shown = useYearView(today, saved);
-  const cells = useCells(yearRange(shown.year));
-  const overview = useJournal('overview', []);
-  const familiar = useJournal('familiarLeaves', []);
-  const day = useJournal('day', [today]);
-  const failed = [cells.query, overview, familiar, day].filter(
-    query => query.isError,
-  );
-  const isFirstRun = overview.data?.entryCount === 0;
-  const hasEntries = Boolean(overview.data?.entryCount);
+  const { cells, entryCount, familiarLeaves, todaysEntries, failure } =
+    useHomeJournal(shown.year, today);
+  const scroll = useHomeScroll(saved);
+  const isShort = useIsShort();
 
-  const body = useRef<ScrollView>(null);
-  useScrollToTop(body);
-  useEffect(() => {
-    if (saved) {
-      body.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [saved]);
+  const invitation =
+    entryCount === 0 ? (
+      <FirstRun isCompact={isShort} />
+    ) : (
+      <LogAgain leafIds={familiarLeaves} />
+    );
 
   return (
     <Screen>
@@ -61,36 +55,37 @@ export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
       </Header>
       {/* Before the body, so that a keyboard or a screen reader soon reaches it. */}
       <NewEntryButton />
-      <ScreenBody ref={body} contentContainerStyle={styles.body}>
-        {failed[0] ? (
-          <LoadFailed
-            query={{
-              error: failed[0].error,
-              refetch: () => failed.map(query => query.refetch()),
-            }}
-          />
+      <ScreenBody
+        ref={scroll.body}
+        onLayout={scroll.onBodyLayout}
+        contentContainerStyle={styles.body}
+      >
+        {failure ? (
+          <LoadFailed query={failure} />
         ) : (
-          <>
+          <View ref={scroll.content} collapsable={false} style={styles.content}>
             <DraftCards />
+            {isShort && invitation}
             <YearCard
               shown={shown}
-              cells={cells}
-              today={today}
-              saved={saved}
-              hasEntries={hasEntries}
-            />
-            {isFirstRun && (
-              <EmptyState
-                title="Log your first feeling"
-                help="Tap + and name it on the wheel. There is no account, and it stays on this device."
+              cells={cells.query.data}
+              hasEntries={Boolean(entryCount)}
+            >
+              <YearGrid
+                ref={scroll.grid}
+                year={shown.year}
+                today={today}
+                cells={cells.byDate}
+                view={shown.view}
+                saved={saved}
               />
-            )}
-            <LogAgain leafIds={familiar.data ?? []} />
-            {hasEntries && day.data && (
-              <TodayEntries today={today} entries={day.data} />
+            </YearCard>
+            {!isShort && invitation}
+            {Boolean(entryCount) && todaysEntries && (
+              <TodayEntries today={today} entries={todaysEntries} />
             )}
             <BackupOffer />
-          </>
+          </View>
         )}
       </ScreenBody>
     </Screen>
@@ -98,5 +93,6 @@ export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingBottom: size.fab + 2 * space.lg },
+  body: { paddingBottom: COVERED },
+  content: { flexGrow: 1, gap: space.md },
 });

@@ -12,6 +12,7 @@ import { monthRange, shiftMonth } from '@/utils/calendar';
 import { describeDays } from '@/utils/describeDays';
 import { formatDate } from '@/utils/format';
 import { subtitleOf } from '@/utils/subtitleOf';
+import { useCalendarGutters } from './hooks/useCalendarGutters';
 import { Calendar } from './sections/Calendar';
 import { MonthMix } from './sections/MonthMix';
 
@@ -20,20 +21,23 @@ export function MonthScreen({
   route,
 }: ScreenProps<'Month'>): ReactNode {
   const { month } = route.params;
+  const name = formatDate(month, 'month');
   const range = monthRange(month);
   const today = useToday();
   const reachable = useReachableDates(today);
   const { query, byDate } = useCells(range);
+  const gutters = useCalendarGutters();
 
   return (
     <Screen>
       <Header
-        title={formatDate(month, 'month')}
+        title={name}
         subtitle={subtitleOf(query, describeDays)}
         onBack={navigation.goBack}
       >
         <Stepper
           unit="month"
+          name={name}
           shown={range}
           reachable={reachable}
           onStep={step =>
@@ -41,11 +45,11 @@ export function MonthScreen({
           }
         />
       </Header>
-      <ScreenBody>
+      <ScreenBody contentContainerStyle={{ paddingHorizontal: gutters.margin }}>
         {query.isError ? (
           <LoadFailed query={query} />
         ) : (
-          <Calendar month={month} today={today} cells={byDate} />
+          <Calendar month={month} today={today} cells={byDate} {...gutters} />
         )}
         {query.isSuccess &&
           (query.data.length > 0 ? (

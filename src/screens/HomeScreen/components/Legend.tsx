@@ -62,19 +62,20 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     margin: space.xs,
     marginTop: space.sm,
   },
   key: {
+    flexGrow: 1,
     minWidth: size.touch,
     minHeight: size.touch,
     alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radius.control,
   },
-  stacked: { flexGrow: 1, gap: 2, paddingVertical: space.xs },
+  stacked: { gap: 2, paddingVertical: space.xs },
   inline: { flexDirection: 'row', gap: space.xs, paddingHorizontal: 3 },
   faded: { opacity: 0.35 },
 });

@@ -4,7 +4,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { space } from '@/theme';
 import { boxOf, type GridLayout, type YearPicture } from '@/utils/yearGrid';
 import { usePointedDay, type PointedDay } from '../hooks/usePointedDay';
-import { useTouchGuard } from '../hooks/useTouchGuard';
 import { Callout } from './Callout';
 import { CellRing } from './CellRing';
 
@@ -14,8 +13,7 @@ interface Props extends Omit<YearPicture, 'view'> {
 
 /** Lies over the cells and holds all that a pointer changes, so that they are never redrawn. */
 export function PointerLayer({ year, today, cells, layout }: Props): ReactNode {
-  const [pointed, gesture] = usePointedDay(year, layout);
-  const surface = useTouchGuard(pointed !== null);
+  const { pointed, gesture, surface } = usePointedDay(year, layout);
   const { width, height } = layout;
 
   const highlight = ({ date, gridTop, byFinger }: PointedDay): ReactNode => {

@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import { shareOf, type CellView } from '@/utils/cellShapes';
@@ -24,7 +25,7 @@ function wordsFor({ year, cells, view, hasEntries }: Props): string[] {
     return [
       isSplit ? tally : `Mostly ${tally}`,
       isSplit && days.length > 0
-        ? 'The fuller a cell, the more of that day.'
+        ? 'The taller the bar, the more of the day.'
         : 'Tap it again to see every colour.',
     ];
   }
@@ -36,13 +37,7 @@ function wordsFor({ year, cells, view, hasEntries }: Props): string[] {
 /** Says what the grid shows, when that is one primary or nothing. */
 export function YearNote(props: Props): ReactNode {
   const [title, help] = wordsFor(props);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (title && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View aria-live="polite">

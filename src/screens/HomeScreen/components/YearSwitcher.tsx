@@ -38,6 +38,7 @@ export function YearSwitcher({ year, today, onChange }: Props): ReactNode {
   return (
     <Stepper
       unit="year"
+      name={String(year)}
       shown={yearRange(year)}
       reachable={reachable}
       onStep={step => onChange(year + step)}

@@ -14,15 +14,20 @@ import type { Point } from '@/utils/yearGrid';
 
 const SLOP = 10;
 
-const HOLD: PanGestureConfig = { activateAfterLongPress: 220 };
+const HOLD: PanGestureConfig = {
+  testID: 'grid-hold',
+  activateAfterLongPress: 220,
+};
 const SIDEWAYS: PanGestureConfig = {
   activeOffsetX: [-SLOP, SLOP],
   failOffsetY: [-SLOP, SLOP],
 };
 
 /** A browser itself cancels a touch that scrolls, so a mouse may drag as far and as long as it likes. */
-const TAP: TapGestureConfig =
-  Platform.OS === 'web' ? { maxDuration: 60_000 } : { maxDistance: SLOP };
+const TAP: TapGestureConfig = {
+  testID: 'grid-tap',
+  ...(Platform.OS === 'web' ? { maxDuration: 60_000 } : { maxDistance: SLOP }),
+};
 
 /** The callbacks set React state, so they are not worklets. */
 function onJsThread<Config, Callbacks>(

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type Ref } from 'react';
+import type { View } from 'react-native';
 import {
   PointerType,
   type ComposedGesture,
@@ -8,6 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LocalDate } from '@/types/time';
 import { dateAt, type GridLayout } from '@/utils/yearGrid';
 import { useGridGesture } from './useGridGesture';
+import { useScrollGuard } from './useScrollGuard';
 
 export interface PointedDay {
   date: LocalDate;
@@ -16,14 +18,19 @@ export interface PointedDay {
   byFinger: boolean;
 }
 
+interface Pointing {
+  pointed: PointedDay | null;
+  gesture: ComposedGesture;
+  /** For the view that has the gesture. */
+  surface: Ref<View>;
+}
+
 /** The day under a finger or a mouse, and the gesture that follows it and opens it. */
-export function usePointedDay(
-  year: number,
-  layout: GridLayout,
-): [PointedDay | null, ComposedGesture] {
+export function usePointedDay(year: number, layout: GridLayout): Pointing {
   const navigation = useAppNavigation();
   const { haptics } = useServices();
   const [pointed, setPointed] = useState<PointedDay | null>(null);
+  const surface = useScrollGuard(pointed !== null, () => setPointed(null));
 
   useEffect(() => {
     if (pointed?.byFinger) {
@@ -54,5 +61,5 @@ export function usePointedDay(
     },
   });
 
-  return [pointed, gesture];
+  return { pointed, gesture, surface };
 }

@@ -3,46 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/Rows';
-import type { Cells } from '@/hooks/useCells';
 import { space } from '@/theme';
-import type { LocalDate } from '@/types/time';
+import type { DayCell } from '@/types/journal';
 import { Legend } from '../components/Legend';
-import { YearGrid } from '../components/YearGrid';
 import { YearNote } from '../components/YearNote';
-import type { SavedEntry, YearView } from '../hooks/useYearView';
+import type { YearView } from '../hooks/useYearView';
 
 interface Props {
   shown: YearView;
-  cells: Cells;
-  today: LocalDate;
-  saved: SavedEntry;
+  cells: DayCell[] | undefined;
   /** In any year. */
   hasEntries: boolean;
+  /** The grid. */
+  children: ReactNode;
 }
 
 export function YearCard({
   shown: { year, view, isolate, setSplit },
   cells,
-  today,
-  saved,
   hasEntries,
+  children,
 }: Props): ReactNode {
   return (
     <Card style={styles.card}>
-      <YearGrid
-        year={year}
-        today={today}
-        cells={cells.byDate}
-        view={view}
-        saved={saved}
-      />
+      {children}
       <Legend isolated={view.isolated} onIsolate={isolate} />
-      <YearNote
-        year={year}
-        cells={cells.query.data}
-        view={view}
-        hasEntries={hasEntries}
-      />
+      <YearNote year={year} cells={cells} view={view} hasEntries={hasEntries} />
       {hasEntries && (
         <View style={styles.footer}>
           <Divider />

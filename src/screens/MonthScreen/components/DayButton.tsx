@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
   day: {
     flex: 1,
     alignItems: 'center',
-    gap: 2,
-    paddingVertical: space.xs,
+    gap: 1,
+    paddingVertical: 5,
     borderRadius: radius.control,
     outlineOffset: 0,
   },

@@ -1,44 +1,44 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
-import { size, space, useTextScale } from '@/theme';
+import { useAppWidth } from '@/hooks/useAppWidth';
+import { space, useTextScale } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate, LocalMonth } from '@/types/time';
 import { monthOf, weeksOf } from '@/utils/calendar';
-import { clamp } from '@/utils/cellShapes';
 import { firstWeekday, formatDate } from '@/utils/format';
 import { DayButton } from '../components/DayButton';
+import type { CalendarGutters } from '../hooks/useCalendarGutters';
 
 const TILE_GAP = 7;
 
 /** Above this text size, a weekday's short name no longer fits its column. */
 const LARGEST_NAME_SCALE = 1.3;
 
-interface Props {
+interface Props extends CalendarGutters {
   month: LocalMonth;
   today: LocalDate;
   cells: Map<LocalDate, DayCell>;
 }
 
-export function Calendar({ month, today, cells }: Props): ReactNode {
+export function Calendar({
+  month,
+  today,
+  cells,
+  margin,
+  padding,
+}: Props): ReactNode {
   const weeks = useMemo(() => weeksOf(month, firstWeekday()), [month]);
   const naming =
     useTextScale() > LARGEST_NAME_SCALE ? 'weekdayInitial' : 'weekday';
-
-  // On a narrow screen the padding gives way, and then the margin, to keep each day a thumb wide.
-  const spare = (useWindowDimensions().width - 7 * size.touch) / 2 - space.lg;
-  const paddingHorizontal = clamp(spare, 0, space.sm);
-  const marginHorizontal = clamp(spare, -space.lg, 0);
-  const [width, onLayout] = useMeasuredWidth(
-    2 * (space.lg + marginHorizontal + paddingHorizontal),
-  );
+  // Not measured: the height follows the width, so a scroll bar could come and go for ever.
+  const width = useAppWidth() - 2 * (margin + padding);
   const side = Math.floor(width / 7 - TILE_GAP);
 
   return (
-    <Card style={[styles.card, { paddingHorizontal, marginHorizontal }]}>
-      <View aria-hidden style={styles.names} onLayout={onLayout}>
+    <Card style={[styles.card, { paddingHorizontal: padding }]}>
+      <View aria-hidden style={styles.names}>
         {weeks[0]?.map(date => (
           <Text
             key={date}
