@@ -60,16 +60,18 @@ export function* sampleDays(
       ? [pickSkewed(random, TRIP_ZONES), random.integer(4, 14)]
       : [HOME_ZONE, random.integer(20, 60)],
   );
-  const nextIsGap = inSpells(() =>
-    random.bool(0.35)
-      ? [true, pickSkewed(random, [1, 2, 3, 5, 12], 1.5)]
-      : [false, random.integer(3, 20)],
-  );
+  let isGap = true;
+  const nextIsGap = inSpells(() => {
+    isGap = !isGap;
+    return isGap
+      ? [true, pickSkewed(random, [1, 2, 3, 5, 9], 2)]
+      : [false, random.integer(3, 30)];
+  });
 
   for (let date = lastDate; date >= EARLIEST_DATE; date = shiftDay(date, -1)) {
     const mood = nextMood();
     const zone = nextZone();
-    if (date === lastDate || !nextIsGap()) {
+    if (!nextIsGap()) {
       const spread = random.real(0, 1.1) + random.real(0, 1.1);
       const length = Math.max(1, Math.round(perDay * spread));
       const feelings = Array.from({ length }, () =>
