@@ -33,6 +33,7 @@ export function SettingsScreen({
         </RowGroup>
         <TransferSection />
         <BackupSection />
+        <KeptFilesSection />
         <LockSection />
         <DiagnosticsSection />
         <ThemeSection />
@@ -45,7 +46,6 @@ export function SettingsScreen({
             onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
-        <KeptFilesSection />
         <EraseSection />
       </ScreenBody>
     </Screen>
