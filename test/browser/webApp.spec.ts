@@ -1,16 +1,14 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import {
   button,
-  buttonStarting,
   entryRows,
   goToTab,
   logEntry,
   openApp,
   startEntry,
 } from './support/app';
+import { draftCards, LONELY, noteField } from './support/form';
 import { expect, test } from './support/test';
-
-const LONELY = ['Sadness', 'Alone', 'Lonely'];
 
 const readyForOffline = page =>
   expect
@@ -58,7 +56,7 @@ test('a new version waits for the next visit, and the draft is still there', asy
     await page.goto(server.url);
     await readyForOffline(page);
     await startEntry(page, LONELY);
-    const note = page.getByRole('textbox', { name: 'Note' });
+    const note = noteField(page);
     await note.fill('Half a thought');
 
     server.close();
@@ -85,7 +83,7 @@ test('a new version waits for the next visit, and the draft is still there', asy
 
     await page.reload();
     await expect(page.locator('html')).toHaveAttribute('data-version', 'next');
-    await buttonStarting(page, 'Continue your entry').click();
+    await draftCards(page).click();
     await expect(note).toHaveValue('Half a thought');
   } finally {
     server.close();

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
-import { reactNative, read, ROOT, run, scratchFolder } from './project';
+import { reactNative, read, ROOT, run } from './project';
+import { scratchFolder } from '../support/scratchFolder';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${{ linux: 'linux64', darwin: 'osx', win32: 'win64' }[process.platform]}-bin/hermesc`;
 

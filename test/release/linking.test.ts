@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { manifest, reactNative, read, ROOT, scratchFolder } from './project';
+import { manifest, reactNative, read, ROOT } from './project';
+import { scratchFolder } from '../support/scratchFolder';
 
 const GOOGLE = '@react-native-google-signin/google-signin';
 const output = scratchFolder();

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { readdirSync, symlinkSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
-import { manifest, ROOT, run, scratchFolder } from './project';
+import { manifest, ROOT, run } from './project';
+import { scratchFolder } from '../support/scratchFolder';
 
 const folder = scratchFolder();
 const command = path.join(folder, 'package', manifest.bin.huefelt);

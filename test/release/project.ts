@@ -1,6 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -20,13 +19,6 @@ export const run = (program, args, cwd = ROOT) =>
 
 export const reactNative = (...args) =>
   run(process.execPath, ['node_modules/react-native/cli.js', ...args]);
-
-/** A folder that goes when the file's tests end. */
-export function scratchFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'huefelt-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
 
 /** The font families that the theme names. */
 export const FONT_FILES = read('src/theme/typography.ts')
