@@ -1,11 +1,12 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Divider, Switch } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { useTheme } from '@/contexts/ThemeContext';
 import { space, type IconName } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { SectionLabel } from './SectionLabel';
+import { SwitchFace } from './SwitchFace';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -110,9 +111,6 @@ interface SwitchProps extends RowText {
   disabled?: boolean;
 }
 
-/** Takes the drawn switch out of a browser's tab order. */
-const INERT = { inert: true };
-
 /** The whole row is the switch, which makes it an easy target. */
 export function SwitchRow({
   value,
@@ -131,9 +129,7 @@ export function SwitchRow({
       style={[styles.row, disabled && styles.legible]}
     >
       <RowLabel {...text} />
-      <View aria-hidden {...INERT} style={styles.drawn}>
-        <Switch value={value} disabled={disabled} />
-      </View>
+      <SwitchFace value={value} disabled={disabled} />
     </Touchable>
   );
 }
@@ -151,5 +147,4 @@ const styles = StyleSheet.create({
   label: { flex: 1, gap: 2 },
   // The help shows progress, or why a switch is disabled, so it must not fade.
   legible: { opacity: 1 },
-  drawn: { pointerEvents: 'none' },
 });
