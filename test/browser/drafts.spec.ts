@@ -63,7 +63,10 @@ test('a reload in the middle of a note gives all of it back', async ({
 
   await draftCards(page).last().click();
   await expect(feeling(page, 'Calm')).toBeVisible();
-  await expect(noteField(page)).toHaveValue(note);
+  await button(page, 'Write in full screen').click();
+  await page.keyboard.type('nce');
+  await page.keyboard.press('Escape');
+  await expect(noteField(page)).toHaveValue(`${note}nce`);
   await expect(dateField(page)).toHaveValue('2024-02-29');
   await expect(timeField(page)).toHaveValue('20:15');
   await expect(chip(page, 'sleep')).toBeChecked();

@@ -35,8 +35,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test.each(FAR_ZONES)(
   'the calendar shows and returns the day in %s',
-  async (zone, offset) => {
-    const noon = date => Date.parse(`${date}T12:00${offset}`);
+  async (zone, noon) => {
     flyTo(zone);
     const changes = drawField(DateField, {
       value: '2026-01-01',

@@ -4,10 +4,12 @@ import { ToastProvider } from '@/contexts/ToastContext';
 
 const { DateTimeFormat } = Intl;
 
+const noonAt = offset => date => Date.parse(`${date}T12:00${offset}`);
+
 /** The two ends of the world, where a day read in any other zone is the wrong one. */
 export const FAR_ZONES = [
-  ['Pacific/Kiritimati', '+14:00'],
-  ['Pacific/Pago_Pago', '-11:00'],
+  ['Pacific/Kiritimati', noonAt('+14:00')],
+  ['Pacific/Pago_Pago', noonAt('-11:00')],
 ];
 
 /** As on Hermes after a flight: a new `Intl.DateTimeFormat` sees the zone, and `Date` does not. */

@@ -29,6 +29,10 @@ export function NoteSection({
   const { colors } = useTheme();
   const { control, setFocus } = useFormContext<EntryValues>();
   const [focused, setFocused] = useState(false);
+  // A phone starts the cursor after the text, and a browser must be told to.
+  const [firstSelection] = useState(() =>
+    Platform.select({ web: { start: initial.length } }),
+  );
   const { field } = useController({
     control,
     name: 'note',
@@ -68,6 +72,7 @@ export function NoteSection({
           multiline
           scrollEnabled={false}
           defaultValue={initial}
+          selection={firstSelection}
           onChangeText={field.onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
