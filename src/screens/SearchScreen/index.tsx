@@ -9,6 +9,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useToday } from '@/hooks/useToday';
 import { space, useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
+import { RuleError } from '@/utils/errors';
 import { activeFilters, type FilterKind } from './filters';
 import { useResults } from './hooks/useResults';
 import { useSearchRequest } from './hooks/useSearchRequest';
@@ -35,6 +36,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
   const hasFailed = pages.isLoadingError || pages.isRefetchError;
+  const refusal = pages.error instanceof RuleError ? pages.error.message : null;
   const answer = hasFailed ? undefined : pages.data?.pages[0];
   const hasResults = pages.data?.pages.some(page => page.entries.length > 0);
 
@@ -66,6 +68,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
         <SearchField
           label="Search entries"
           value={query.text}
+          error={refusal}
           onChangeText={text => change({ text })}
         />
       </View>
@@ -80,17 +83,13 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
 
       {answer && (hasResults || span) && <ResultSummary summary={summary} />}
       {answer && hasResults ? (
-        <ResultList
-          key={answer.listKey}
-          pages={pages}
-          text={answer.query.text}
-        />
+        <ResultList pages={pages} answer={answer} />
       ) : (
         <ScreenBody>
           {pages.isPending && (
             <ActivityIndicator aria-label="Loading" color={colors.accent} />
           )}
-          {hasFailed && <LoadFailed query={pages} />}
+          {hasFailed && !refusal && <LoadFailed query={pages} />}
           {answer && (
             <NoResults
               text={answer.query.text}

@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** The most of the window that the filters which are on may take from the list. */
-const ACTIVE_SHARE = 0.14;
+const ACTIVE_SHARE = 0.18;
 
 /** The chips that open the filter sheets, then one for each filter that is on. */
 export function FilterBar({

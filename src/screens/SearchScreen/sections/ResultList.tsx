@@ -8,8 +8,9 @@ import { space } from '@/theme';
 import { parseKeywords } from '@/utils/keywords';
 import { DayHeading } from '../components/DayHeading';
 import { ListCell } from '../components/ListCell';
+import { useFreshStart } from '../hooks/useFreshStart';
 import { usePaging } from '../hooks/usePaging';
-import type { Pages } from '../hooks/useResults';
+import type { AnsweredPage, Pages } from '../hooks/useResults';
 import { listItemsOf, type ListItem } from '../listItems';
 
 /** How many screens from either end the next page is asked for. */
@@ -20,13 +21,15 @@ const kindOf = ({ kind }: ListItem): string => kind;
 
 interface Props {
   pages: Pages;
-  /** What these pages were found with. */
-  text: string;
+  /** The first of them. */
+  answer: AnsweredPage;
 }
 
-export function ResultList({ pages, text }: Props): ReactNode {
+export function ResultList({ pages, answer }: Props): ReactNode {
   const list = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(list);
+  const { text } = answer.query;
+  const { key, onScroll } = useFreshStart(answer);
   const paging = usePaging(pages);
   const items = useMemo(
     () => listItemsOf(pages.data?.pages ?? []),
@@ -55,6 +58,7 @@ export function ResultList({ pages, text }: Props): ReactNode {
   return (
     <>
       <FlashList
+        key={key}
         ref={list}
         testID="results"
         data={items}
@@ -62,6 +66,7 @@ export function ResultList({ pages, text }: Props): ReactNode {
         keyExtractor={keyOf}
         getItemType={kindOf}
         CellRendererComponent={ListCell}
+        onScroll={onScroll}
         {...paging}
         onStartReachedThreshold={READ_AHEAD}
         onEndReachedThreshold={READ_AHEAD}
