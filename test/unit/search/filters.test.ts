@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { datePresets, describeDates } from '@/screens/SearchScreen/filters';
+import { datePresets, describeDates } from '@/screens/SearchScreen/dateRanges';
 import { coverage, leafIdsOf, toggleEmotion } from '@/utils/emotionChoice';
 import { EMOTIONS } from '@/utils/emotions';
 import { formatDate } from '@/utils/format';

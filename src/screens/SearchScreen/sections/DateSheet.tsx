@@ -8,7 +8,8 @@ import { useToday } from '@/hooks/useToday';
 import { space, useTextScale } from '@/theme';
 import { withOrderedDates } from '@/utils/searchQuery';
 import { SheetBody } from '../components/SheetBody';
-import { ANY_DATE, datePresets, type FilterSheetProps } from '../filters';
+import { ANY_DATE, datePresets } from '../dateRanges';
+import type { FilterSheetProps } from '../filters';
 
 const ENDS = [
   { end: 'from', label: 'From' },

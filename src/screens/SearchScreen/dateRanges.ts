@@ -1,0 +1,37 @@
+import type { SearchFilters } from '@/types/search';
+import type { DateRange, LocalDate } from '@/types/time';
+import { lastDays, yearOf, yearRange } from '@/utils/calendar';
+import { formatDate } from '@/utils/format';
+
+export const ANY_DATE = { from: null, to: null };
+
+export function datePresets(
+  today: LocalDate,
+): (DateRange & { label: string })[] {
+  return [
+    { label: 'Last 7 days', ...lastDays(7, today) },
+    { label: 'Last 30 days', ...lastDays(30, today) },
+    { label: 'This year', ...yearRange(yearOf(today)) },
+    { label: 'Last year', ...yearRange(yearOf(today) - 1) },
+  ];
+}
+
+/** A preset's name, or the dates themselves. */
+export function describeDates(
+  { from, to }: Pick<SearchFilters, 'from' | 'to'>,
+  today: LocalDate,
+): string | null {
+  const [first, last] = [from, to].map(
+    date => date && formatDate(date, 'short'),
+  );
+  if (first && last) {
+    const preset = datePresets(today).find(
+      range => range.from === from && range.to === to,
+    );
+    return preset?.label ?? (from === to ? first : `${first} to ${last}`);
+  }
+  if (first) {
+    return `From ${first}`;
+  }
+  return last ? `Until ${last}` : null;
+}
