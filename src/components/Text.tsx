@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -11,8 +12,6 @@ export interface TextProps extends NativeTextProps {
   tone?: keyof Palette;
   centered?: boolean;
 }
-
-const CENTERED = { textAlign: 'center' } as const;
 
 export function Text({
   variant = 'body',
@@ -26,11 +25,18 @@ export function Text({
     <NativeText
       {...rest}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[tone] },
-        centered && CENTERED,
+        centered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a browser break a long word in a row, as a phone does.
+  text: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});
