@@ -26,6 +26,9 @@ const workerSafeGlobal = {
 const MAY_HOLD_WORKLETS =
   /^(?!.*node_modules)|react-native-(reanimated|worklets|gesture-handler)/;
 
+/** A browser runs a worklet as a plain function, and needs no copy of its source. */
+const worklets = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
+
 const rolldownOptions = { checks: { bundlerTimings: false } };
 
 export default defineConfig(({ mode }) => {
@@ -41,9 +44,7 @@ export default defineConfig(({ mode }) => {
       fonts(root),
       rnw({
         babel: id => ({
-          plugins: MAY_HOLD_WORKLETS.test(id)
-            ? ['react-native-worklets/plugin']
-            : [],
+          plugins: MAY_HOLD_WORKLETS.test(id) ? [worklets] : [],
         }),
       }),
       workerSafeGlobal,
