@@ -12,7 +12,7 @@ import * as z from 'zod';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const BUILD_FOLDERS = [
-  'dist',
+  'dist/web',
   'ios/build',
   'android/app/build/generated/sourcemaps',
 ];

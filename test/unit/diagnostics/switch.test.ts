@@ -113,3 +113,15 @@ test('on again, it knows nothing of before', async () => {
     { name: 'crash', trail: 'journal_erased' },
   ]);
 });
+
+test('a second tab adds to the first’s log, and obeys its switch', async () => {
+  const device = createDevice();
+  const [first, second] = [launch(device), launch(device)];
+  first.diagnostics.crash('render', errorAt([1]));
+  second.diagnostics.crash('render', errorAt([2]));
+  expect(await first.records('crash')).toHaveLength(2);
+
+  await first.diagnostics.setEnabled(false);
+  second.diagnostics.crash('render', errorAt([3]));
+  expect(device.host.stored).toBe(OFF);
+});

@@ -15,10 +15,10 @@ function Pair({
     : null;
   return (
     <View accessible style={styles.pair}>
-      <Text {...look} style={styles.words}>
+      <Text {...look} style={styles.label}>
         {label}
       </Text>
-      <Text {...look} style={styles.words}>
+      <Text {...look} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: space.md,
   },
-  words: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });
