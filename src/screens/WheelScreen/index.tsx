@@ -19,7 +19,8 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
   const wheel = useWheel(props);
   const { branch, options, focusId, choose } = wheel;
   const finder = useFinder();
-  const counts = useJournal('leafCounts', []).data;
+  // Read ahead for the leaf cards, without redrawing the ring as it opens.
+  useJournal('leafCounts', [], { notifyOnChangeProps: [] });
 
   return (
     <Screen>
@@ -31,7 +32,6 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
         {!branch && finder.found?.length ? (
           <Leaves
             leaves={finder.found}
-            counts={counts}
             onChoose={leafId => choose(leafId, 'finder')}
           />
         ) : (
@@ -43,7 +43,6 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
             {branch?.level === 2 ? (
               <Leaves
                 leaves={options.map(({ id }) => ({ leafId: id }))}
-                counts={counts}
                 focusId={focusId}
                 onChoose={choose}
               />

@@ -5,7 +5,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
+import { useTheme } from '@/contexts/ThemeContext';
 import { wedgePath, type Arc, type Ring } from '@/utils/ring';
+import { FOCUS_WIDTH } from '../ringLayout';
 
 const GAP = 5;
 const CORNER = 12;
@@ -20,6 +22,7 @@ interface Props {
   opening: SharedValue<number>;
   color: string;
   pressed: boolean;
+  focused: boolean;
 }
 
 export function Wedge({
@@ -29,7 +32,9 @@ export function Wedge({
   opening,
   color,
   pressed,
+  focused,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const shape = useAnimatedProps(() => {
     const arc = {
       middle: interpolate(opening.get(), [0, 1], [from.middle, to.middle]),
@@ -41,6 +46,8 @@ export function Wedge({
     <AnimatedPath
       animatedProps={shape}
       fill={color}
+      stroke={focused ? colors.text : 'none'}
+      strokeWidth={FOCUS_WIDTH}
       opacity={pressed ? 0.65 : 1}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { moveFocus } from './moveFocus';
+import { moveFocus } from '../focus';
 
 /** Each level replaces the control that had the focus, so one of the new ones takes it. */
 export function useArrivalFocus(wanted: boolean): RefObject<View | null> {

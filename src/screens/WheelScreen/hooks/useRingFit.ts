@@ -6,8 +6,8 @@ import { size, space, useTextScale } from '@/theme';
 const AROUND_RING = 232;
 
 /** The diameters that the longest names need at 100% text, in the usual type and in the small. */
-const ROOMY = 340;
-const LEAST = 288;
+const ROOMY = 350;
+const LEAST = 304;
 
 export interface RingFit {
   diameter: number;
@@ -20,10 +20,14 @@ export function useRingFit(): RingFit | null {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const scale = Math.max(1, useTextScale());
-  const across = Math.min(width, size.column) - 2 * space.lg;
+  const column = Math.min(width, size.column);
   const down = height - top - bottom - AROUND_RING * scale;
-  const diameter = Math.max(LEAST * scale, Math.min(across, down));
-  return diameter > across
+  // A ring takes from the margins, or scrolls, before it gets too small for its names.
+  const diameter = Math.max(
+    LEAST * scale,
+    Math.min(column - 2 * space.lg, down),
+  );
+  return diameter > column - space.sm
     ? null
     : { diameter, tight: diameter < ROOMY * scale };
 }

@@ -1,18 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { radius, space } from '@/theme';
-import type { Emotion } from '@/types/emotion';
-import { PRIMARIES } from '@/utils/emotions';
-import {
-  arcOf,
-  foldedArc,
-  pointAt,
-  type Arc,
-  type Point,
-  type RingPart,
-} from '@/utils/ring';
+import { radius } from '@/theme';
+import { arcOf, type RingPart } from '@/utils/ring';
 import {
   BranchButton,
   groundOf,
@@ -21,26 +12,11 @@ import {
 import { Moment, type Occasion } from '../components/Moment';
 import { RingSurface } from '../components/RingSurface';
 import { Wedge } from '../components/Wedge';
+import { isFromKeyboard } from '../focus';
 import { useOpening } from '../hooks/useOpening';
 import type { RingFit } from '../hooks/useRingFit';
 import type { Wheel } from '../hooks/useWheel';
-
-/** As parts of the radius: the hole, how far out the buttons sit, and the side of one that stays inside its wedge. */
-const OF_SEVEN = { hole: 0.39, reach: 0.7, button: 0.42 };
-const OF_THREE = { hole: 0.33, reach: 0.68, button: 0.5 };
-
-function squareAt({ x, y }: Point, side: number): ViewStyle {
-  return { left: x - side / 2, top: y - side / 2, width: side, height: side };
-}
-
-/** Primaries swell into place. Secondaries fan out from their primary's wedge. */
-function startOf(index: number, count: number, branch: Emotion | null): Arc {
-  if (!branch) {
-    return { middle: (index - 0.3) / count, span: 0.6 / count };
-  }
-  const parent = PRIMARIES.findIndex(({ id }) => id === branch.id);
-  return foldedArc(index, count, arcOf(parent, PRIMARIES.length));
-}
+import { layOutRing } from '../ringLayout';
 
 interface Props extends RingFit {
   wheel: Wheel;
@@ -54,16 +30,13 @@ export function BranchRing({
   tight,
 }: Props): ReactNode {
   const [held, setHeld] = useState<RingPart>(null);
+  const [focused, setFocused] = useState<number | null>(null);
   const opening = useOpening();
   const fadingIn = useAnimatedStyle(() => ({ opacity: opening.get() ** 3 }));
-  const growing = useAnimatedStyle(() => ({
-    transform: [{ scale: 0.7 + 0.3 * opening.get() }],
-  }));
 
-  const { hole, reach, button } = branch ? OF_THREE : OF_SEVEN;
   const count = options.length;
-  const outer = diameter / 2;
-  const ring = { outer, inner: outer * hole };
+  const layout = layOutRing(diameter, count, branch);
+  const { ring } = layout;
 
   const press = (part: RingPart): void => {
     const option = typeof part === 'number' && options[part];
@@ -76,27 +49,13 @@ export function BranchRing({
 
   return (
     <View style={[styles.ring, { width: diameter, height: diameter }]}>
-      <Svg aria-hidden width={diameter} height={diameter}>
-        {options.map((option, index) => (
-          <Wedge
-            key={option.id}
-            ring={ring}
-            from={startOf(index, count, branch)}
-            to={arcOf(index, count)}
-            opening={opening}
-            color={groundOf(option)}
-            pressed={held === index}
-          />
-        ))}
-      </Svg>
-      <Animated.View
+      <View
         style={[
           styles.placed,
           styles.hub,
-          squareAt({ x: outer, y: outer }, 2 * ring.inner - space.md),
+          layout.hub,
           branch && { backgroundColor: groundOf(branch) },
           branch && held === 'hub' && styles.held,
-          growing,
         ]}
       >
         {branch ? (
@@ -104,7 +63,26 @@ export function BranchRing({
         ) : (
           <Moment {...occasion} />
         )}
-      </Animated.View>
+      </View>
+      <Svg
+        aria-hidden
+        width={diameter}
+        height={diameter}
+        viewBox={layout.viewBox}
+      >
+        {options.map((option, index) => (
+          <Wedge
+            key={option.id}
+            ring={ring}
+            from={layout.startOf(index)}
+            to={arcOf(index, count)}
+            opening={opening}
+            color={groundOf(option)}
+            pressed={held === index}
+            focused={focused === index}
+          />
+        ))}
+      </Svg>
       <RingSurface ring={ring} count={count} onHold={setHeld} onPress={press} />
       <Animated.View
         pointerEvents="box-none"
@@ -116,18 +94,13 @@ export function BranchRing({
             emotion={option}
             tight={tight}
             takesFocus={option.id === focusId}
+            onFocus={event => setFocused(isFromKeyboard(event) ? index : null)}
+            onBlur={() => setFocused(null)}
             onPressIn={() => setHeld(index)}
             onPressOut={() => setHeld(null)}
             onPress={() => choose(option.id)}
-            labelStyle={{ width: outer * (1 - hole) }}
-            style={[
-              styles.placed,
-              styles.button,
-              squareAt(
-                pointAt(ring, index / count, outer * reach),
-                outer * button,
-              ),
-            ]}
+            labelStyle={{ width: ring.outer - ring.inner }}
+            style={[styles.placed, styles.button, layout.buttonOf(index)]}
           />
         ))}
       </Animated.View>
@@ -144,5 +117,6 @@ const styles = StyleSheet.create({
   },
   hub: { gap: 2, borderRadius: radius.pill },
   held: { opacity: 0.65 },
-  button: { borderRadius: radius.card },
+  // The wedge shows the focus.
+  button: { outlineWidth: 0 },
 });

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
+import { useSpokenOnIos } from '@/hooks/useSpokenOnIos';
 import { space, typography } from '@/theme';
 import { emotionOf } from '@/utils/emotions';
 import type { Finder } from '../hooks/useFinder';
@@ -29,13 +30,7 @@ export function FinderField({
   onFocus: () => void;
 }): ReactNode {
   const status = statusOf(finder);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (status && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(status);
-    }
-  }, [status]);
+  useSpokenOnIos(status);
 
   return (
     <View>

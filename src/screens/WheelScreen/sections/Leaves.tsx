@@ -1,24 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rise } from '@/components/Rise';
+import { useJournal } from '@/hooks/useJournal';
 import { space } from '@/theme';
-import type { LeafCounts } from '@/types/emotion';
 import { emotionOf } from '@/utils/emotions';
 import { LeafCard } from '../components/LeafCard';
 
 interface Props {
   leaves: { leafId: string; term?: string }[];
-  counts: LeafCounts | undefined;
   focusId?: string;
   onChoose: (leafId: string) => void;
 }
 
-export function Leaves({
-  leaves,
-  counts,
-  focusId,
-  onChoose,
-}: Props): ReactNode {
+export function Leaves({ leaves, focusId, onChoose }: Props): ReactNode {
+  const counts = useJournal('leafCounts', []).data;
   return (
     <View style={styles.cards}>
       {leaves.map(({ leafId, term }, index) => (

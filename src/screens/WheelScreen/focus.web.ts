@@ -4,3 +4,7 @@ import type { View } from 'react-native';
 export function moveFocus(control: View): void {
   control.focus();
 }
+
+export function isFromKeyboard(focus: { target: unknown }): boolean {
+  return (focus.target as Element).matches(':focus-visible');
+}
