@@ -20,7 +20,7 @@ function read(text: string): Term[] {
 function readUnfinished(words: string[]): Term[] {
   const typed = words.join(' ');
   const denied =
-    words[0] === NOT && words.length > 1
+    words[0] === NOT
       ? completionsOf(words.slice(1).join(' ')).map(key => `${NOT} ${key}`)
       : [];
   return [...completionsOf(typed), ...denied, ...slipsOf(typed)].flatMap(read);
@@ -67,7 +67,7 @@ function nearestLeaves(terms: Term[]): Found[] {
 /** Up to three leaves for whatever someone typed, the nearest first. */
 export function findFeelings(text: string): Found[] {
   const words = wordsOf(text).slice(0, MOST_WORDS);
-  for (const reading of words.length > 0 ? READINGS : []) {
+  for (const reading of words.some(word => word !== NOT) ? READINGS : []) {
     const terms = reading(words);
     if (terms.length > 0) {
       return nearestLeaves(terms);

@@ -15,7 +15,7 @@ export function termsIn(words: string[], index: TermIndex): Term[] {
   let readUpTo = 0;
   for (let start = 0; start < words.length; start++) {
     for (let end = words.length; end > start && start >= readUpTo; end--) {
-      const term = index.find(words.slice(start, end));
+      const term = index(words.slice(start, end));
       if (term) {
         found.push(words[start - 1] === NOT ? negated(term) : term);
         readUpTo = end;

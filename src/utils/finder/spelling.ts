@@ -1,10 +1,10 @@
 import Fuse from 'fuse.js/basic';
-import { BY_SPELLING } from './vocabulary';
+import { SPELLINGS } from './vocabulary';
 import { isFiller } from './words';
 
 /** The terms that begin with what has been typed. */
 export function completionsOf(typed: string): string[] {
-  return BY_SPELLING.keys.filter(key => key.startsWith(typed));
+  return SPELLINGS.filter(key => key.startsWith(typed));
 }
 
 /** The same for words that differ only by doubled letters or spaces. */
@@ -12,7 +12,7 @@ function outlineOf(text: string): string {
   return text.replace(/ /g, '').replace(/(.)\1+/g, '$1');
 }
 
-const BY_OUTLINE = new Map(BY_SPELLING.keys.map(key => [outlineOf(key), key]));
+const BY_OUTLINE = new Map(SPELLINGS.map(key => [outlineOf(key), key]));
 
 /** Held keys and swapped neighbours, which a fuzzy match counts as several mistakes each. */
 export function slipsOf(typed: string): string[] {
@@ -21,9 +21,8 @@ export function slipsOf(typed: string): string[] {
     (letter, at) =>
       typed.slice(0, at) + typed.charAt(at + 1) + letter + typed.slice(at + 2),
   );
-  return [typed, ...swaps].flatMap(
-    text => BY_OUTLINE.get(outlineOf(text)) ?? [],
-  );
+  const held = BY_OUTLINE.get(outlineOf(typed));
+  return SPELLINGS.filter(key => key === held || swaps.includes(key));
 }
 
 /** None in a short word, where one mistake makes another word. */
@@ -51,7 +50,10 @@ export function correctionOf(typed: string): string | undefined {
     .map(({ item, score = 1 }) => ({
       key: item.slice(1, -1),
       mistakes: Math.round(score * whole(typed).length),
+      misfit: Math.abs(item.length - whole(typed).length - 1),
     }))
+    // Between equals, a letter was more likely dropped than added.
+    .sort((a, b) => a.mistakes - b.mistakes || a.misfit - b.misfit)
     .find(
       ({ key, mistakes }) =>
         mistakes <= mistakesAllowedIn(key.slice(0, typed.length + 1)),

@@ -20,20 +20,26 @@ const everydayTerms = Object.entries(everyday)
   .map(([text, leafIds]): Term => ({ text, leafIds }))
   .sort((a, b) => a.text.length - b.text.length);
 
-export interface TermIndex {
-  /** The likeliest first: the wheel's own names, then short words before long. */
-  keys: string[];
-  find(words: string[]): Term | undefined;
-}
+/** The likeliest first: the wheel's own names, then short words before long. */
+const TERMS = [...wheelTerms, ...everydayTerms].map(term => ({
+  term,
+  words: wordsOf(term.text),
+}));
 
+/** Each term as `wordsOf` spells it. */
+export const SPELLINGS = [
+  ...new Set(TERMS.map(({ words }) => words.join(' '))),
+];
+
+export type TermIndex = (words: string[]) => Term | undefined;
+
+/** Spaces do not count, so "home sick" is "homesick". */
 function indexBy(formOf: (word: string) => string): TermIndex {
-  const keyOf = (words: string[]): string => words.map(formOf).join(' ');
-  const terms = new Map<string, Term>();
-  for (const term of [...wheelTerms, ...everydayTerms]) {
-    const key = keyOf(wordsOf(term.text));
-    terms.set(key, terms.get(key) ?? term);
-  }
-  return { keys: [...terms.keys()], find: words => terms.get(keyOf(words)) };
+  const keyOf = (words: string[]): string => words.map(formOf).join('');
+  const terms = new Map(
+    TERMS.map(({ term, words }) => [keyOf(words), term] as const).reverse(),
+  );
+  return words => terms.get(keyOf(words));
 }
 
 export const BY_SPELLING = indexBy(word => word);

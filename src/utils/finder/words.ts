@@ -8,7 +8,9 @@ const EMPHASIS =
   /\b(couldnt be|never been|never felt) (?=(so|this|more|better|worse|\w+ier)\b)/g;
 const NEGATION =
   /\b(no longer|no|never|cannot|hardly|barely|(ca|could|do|does|did|is|was|are|have|wo|ai)nt)\b/g;
-const HEDGE = /\b(kind of|sort of|at all|too(?! much))\b/g;
+/** To wish for a feeling is to lack it. */
+const WISH = /\b(want to|wanna|wish i) (be|feel|was|were|felt)\b/g;
+const HEDGE = /\b(low key|kind of|sort of|at all|too(?! much))\b/g;
 const WORD_OR_EMOJI = /\p{L}+|\p{So}/gu;
 
 const FILLERS = new Set(
@@ -29,6 +31,8 @@ export function wordsOf(text: string): string[] {
       .replace(/'/g, '')
       .replace(EMPHASIS, '')
       .replace(NEGATION, NOT)
+      .replace(WISH, NOT)
+      .replace(`${NOT} ${NOT} `, '')
       .replace(HEDGE, ' ')
       .match(WORD_OR_EMOJI) ?? [];
   const telling = words.filter(word => !isFiller(word));
