@@ -15,6 +15,7 @@ export function InsightsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const insights = useInsights();
   const { allTime } = insights;
+  const hasEntries = countNamed(allTime.data ?? {}) > 0;
   return (
     <Screen>
       <Header
@@ -22,10 +23,10 @@ export function InsightsScreen(): ReactNode {
         subtitle="Your emotional vocabulary"
         icon="chart-box"
       />
-      <ScreenBody>
+      <ScreenBody key={String(hasEntries)}>
         {allTime.isError && <LoadFailed query={allTime} />}
         {allTime.isSuccess &&
-          (countNamed(allTime.data) > 0 ? (
+          (hasEntries ? (
             <>
               <Vocabulary counts={allTime.data} />
               <MostNamed {...insights} />
@@ -38,7 +39,7 @@ export function InsightsScreen(): ReactNode {
             >
               <Button
                 icon="plus"
-                label="Name a feeling"
+                label="Log a feeling"
                 onPress={() => navigation.navigate('Wheel')}
               />
             </EmptyState>

@@ -8,7 +8,7 @@ import { Rect } from 'react-native-svg';
 import { lookOf } from '@/theme';
 import type { LeafTally } from '@/utils/insights';
 
-const THICKNESS = 12;
+const THICKNESS = 10;
 
 /** What the chart keeps clear around its plot, even with no labels. */
 const MARGIN = { top: 18, right: 14, bottom: 34, left: 10 };
@@ -51,6 +51,7 @@ export function Bars({ tallies, width, height }: Props): ReactNode {
         yDomain={[0, Math.max(...data.map(({ count }) => count))]}
         width={MARGIN.left + width + MARGIN.right}
         height={MARGIN.top + height + MARGIN.bottom}
+        barWidthRatio={1}
         theme={THEME}
         renderBar={renderBar}
         formatXLabel={noLabel}

@@ -1,13 +1,13 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { space, useTextScale } from '@/theme';
 import { countEntries, formatNumber } from '@/utils/format';
 import type { LeafTally } from '@/utils/insights';
-
-const Bars = lazy(async () => ({ default: (await import('./Bars')).Bars }));
+import { Bars } from './Bars';
 
 const LINE = 20;
 const ABOVE_LINE = 10;
@@ -20,21 +20,13 @@ interface Props {
 
 /** The chart is one picture, so a button with the name and the count lies over each bar. */
 export function LeafChart({ tallies, onOpen }: Props): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useMeasuredWidth(2 * (space.lg + space.card));
   const scale = useTextScale();
   const stacked = scale > 1.5;
   const height = ABOVE_LINE + LINE * scale * (stacked ? 2 : 1) + BELOW_LINE;
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Suspense>
-        {width > 0 && (
-          <Bars
-            tallies={tallies}
-            width={width}
-            height={height * tallies.length}
-          />
-        )}
-      </Suspense>
+    <View onLayout={onLayout}>
+      <Bars tallies={tallies} width={width} height={height * tallies.length} />
       {tallies.map(({ leaf, count }) => (
         <Touchable
           key={leaf.id}

@@ -3,22 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { PrimaryBadge } from '@/components/PrimaryBadge';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { lookOf, radius, space, tint } from '@/theme';
+import { radius, space, tint } from '@/theme';
 import type { Emotion, LeafCounts, Primary } from '@/types/emotion';
 import { LEAVES } from '@/utils/emotions';
 import { countNamed, neverNamed } from '@/utils/insights';
 
 function FamilyHeading({ primary }: { primary: Primary }): ReactNode {
-  const { color, onColor, icon } = lookOf(primary.id);
   return (
-    <View style={[styles.heading, { backgroundColor: tint(color, 0.16) }]}>
-      <View style={[styles.badge, { backgroundColor: color }]}>
-        <Icon name={icon} size={18} color={onColor} />
-      </View>
+    <View
+      style={[
+        styles.heading,
+        { backgroundColor: tint(primary.colorHex, 0.16) },
+      ]}
+    >
+      <PrimaryBadge id={primary.id} />
       <SectionLabel aria-level={3} variant="title" tone="text">
         {primary.name}
       </SectionLabel>
@@ -76,13 +79,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: space.card,
     paddingVertical: 10,
-  },
-  badge: {
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
   },
   leaf: {
     gap: 2,

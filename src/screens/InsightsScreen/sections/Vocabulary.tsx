@@ -7,7 +7,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { space, useTextScale } from '@/theme';
 import type { LeafCounts } from '@/types/emotion';
 import { LEAVES, PRIMARIES } from '@/utils/emotions';
-import { countOf } from '@/utils/format';
 import { countNamed } from '@/utils/insights';
 import { arcOf, wedgePath } from '@/utils/ring';
 
@@ -45,7 +44,7 @@ export function Vocabulary({ counts }: { counts: LeafCounts }): ReactNode {
         <Text variant="small" tone="textSecondary">
           {named === LEAVES.length
             ? 'You have named every feeling on the wheel.'
-            : `You have put a name to ${countOf(named, 'feeling')} since your journal began.`}
+            : 'Each new feeling fills in a piece of your wheel.'}
         </Text>
       </View>
     </Card>
