@@ -27,25 +27,26 @@ const NO_MATCH = {
   help: 'Try fewer letters, or make a tag with this name.',
 };
 
-type Task =
-  | TagTask
-  | { kind: 'create'; tag?: undefined }
-  | { kind: 'saved'; name: string };
+type Task = TagTask | { kind: 'create'; tag?: undefined };
 
 export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactNode {
   const query = useJournal('tagSummaries', [], { subscribed: useIsFocused() });
   const tags = query.data;
   const [filter, setFilter] = useState('');
   const [task, setTask] = useState<Task>();
+  const [newName, setNewName] = useState<string>();
   const shown = useMemo(() => tagsMatching(tags ?? [], filter), [tags, filter]);
   const hasTags = !!tags?.length;
 
   const create = (): void => setTask({ kind: 'create' });
   const close = (): void => setTask(undefined);
   const showSaved = (name: string): void => {
-    setTask({ kind: 'saved', name });
+    close();
+    if (task?.kind === 'create') {
+      setNewName(name);
+    }
     if (tagsMatching([{ name }], filter).length === 0) {
-      setFilter('');
+      setFilter(name);
     }
   };
 
@@ -71,7 +72,7 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactNode {
         <TagList
           tags={shown}
           filter={filter}
-          savedName={task?.kind === 'saved' ? task.name : undefined}
+          newName={newName}
           onTask={setTask}
         />
       ) : (

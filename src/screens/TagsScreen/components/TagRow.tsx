@@ -19,13 +19,13 @@ interface Props {
   onTask: (task: TagTask) => void;
 }
 
-function usageOf({ entryCount, lastUsedOn }: TagSummary): string {
+function usageOf({ entryCount, lastUsedOn }: TagSummary): string[] {
   return lastUsedOn
-    ? `${countEntries(entryCount)}, last on ${formatDate(lastUsedOn, 'short')}`
-    : 'No entries';
+    ? [countEntries(entryCount), `Last used ${formatDate(lastUsedOn, 'short')}`]
+    : ['No entries'];
 }
 
-export const TagRow = memo(function TagRow({ tag, onTask }: Props): ReactNode {
+export const TagRow = memo(({ tag, onTask }: Props): ReactNode => {
   const showInSearch = useShowInSearch();
   const flexBasis = LEAST_TEXT_WIDTH * useTextScale();
   const { id, name, mix } = tag;
@@ -33,7 +33,9 @@ export const TagRow = memo(function TagRow({ tag, onTask }: Props): ReactNode {
   return (
     <Card testID="tag-row" style={styles.card}>
       <Touchable
-        aria-label={[name, usage, describeMix(mix)].filter(Boolean).join(', ')}
+        aria-label={[name, ...usage, describeMix(mix)]
+          .filter(Boolean)
+          .join(', ')}
         accessibilityHint="Shows its entries in Search"
         onPress={() => showInSearch({ tagIds: [id] })}
         style={[styles.summary, { flexBasis }]}
@@ -41,10 +43,16 @@ export const TagRow = memo(function TagRow({ tag, onTask }: Props): ReactNode {
         <Text variant="title" style={styles.name}>
           {name}
         </Text>
-        <Text variant="small" tone="textSecondary">
-          {usage}
-        </Text>
-        <MixBar mix={mix} height={6} style={styles.mix} />
+        <View style={styles.usage}>
+          {usage.map(fact => (
+            <Text key={fact} variant="small" tone="textSecondary">
+              {fact}
+            </Text>
+          ))}
+        </View>
+        <View aria-hidden>
+          <MixBar mix={mix} height={6} style={styles.mix} />
+        </View>
       </Touchable>
       <View style={styles.actions}>
         <IconButton
@@ -83,6 +91,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   name: { alignSelf: 'flex-start', maxWidth: '100%' },
+  usage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   mix: { marginTop: space.sm, marginBottom: 2 },
   actions: { flexDirection: 'row', marginEnd: space.xs },
 });

@@ -59,13 +59,13 @@ export function MergeDialog({
   );
   const effect =
     entryCount === 0
-      ? `No entry has “${name}”, so merging just removes it.`
+      ? `No entry has “${name}”, so it will just be removed.`
       : `${countEntries(entryCount)} tagged “${name}” will be tagged “${into.name}” instead. This can't be undone.`;
   return (
     <Dialog
       icon="call-merge"
       title={`Merge into “${into.name}”?`}
-      message={`You already have a tag with that name. ${effect}`}
+      message={`That tag already exists. ${effect}`}
       confirm={{
         label: 'Merge',
         busy: isPending,

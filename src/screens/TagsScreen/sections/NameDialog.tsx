@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { Dialog } from '@/components/Dialog';
 import { Field } from '@/components/Field';
 import type { TagSummary } from '@/types/journal';
@@ -25,7 +26,7 @@ export function NameDialog({
   onCancel,
 }: Props): ReactNode {
   const [namesake, setNamesake] = useState<TagSummary>();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { name: startingName },
   });
   const { field, fieldState } = useController({
@@ -38,6 +39,12 @@ export function NameDialog({
       tag ? journal.renameTag(tag.id, name) : journal.createTag(name),
     tag ? 'Tag renamed' : 'Tag created',
   );
+
+  // A browser's dialog must first note where the focus was, to give it back.
+  useEffect(() => {
+    const timer = setTimeout(() => !namesake && setFocus('name'));
+    return () => clearTimeout(timer);
+  }, [namesake, setFocus]);
 
   const save = handleSubmit(({ name }) => {
     const holder = tags.find(other => tagKey(other.name) === tagKey(name));
@@ -78,7 +85,7 @@ export function NameDialog({
         onBlur={field.onBlur}
         onSubmitEditing={() => save()}
         blurOnSubmit={false}
-        autoFocus
+        autoFocus={Platform.OS !== 'web'}
         selectTextOnFocus
         autoCapitalize="none"
         enterKeyHint="done"

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import type { TagSummary } from '@/types/journal';
 import { TagRow, type TagTask } from '../components/TagRow';
@@ -8,32 +7,28 @@ import { TagRow, type TagTask } from '../components/TagRow';
 interface Props {
   tags: TagSummary[];
   filter: string;
-  /** The name that was just saved, to bring into view. */
-  savedName?: string;
+  /** The tag that was just created goes first, where it is seen. */
+  newName?: string;
   onTask: (task: TagTask) => void;
 }
 
-export function TagList({ tags, filter, savedName, onTask }: Props): ReactNode {
-  const list = useRef<FlashListRef<TagSummary>>(null);
-  const index = tags.findIndex(({ name }) => name === savedName);
+/** Its rows are not recycled, so a keyboard and a screen reader meet them in order. */
+export function TagList({ tags, filter, newName, onTask }: Props): ReactNode {
+  const list = useRef<FlatList<TagSummary>>(null);
 
   useEffect(() => {
-    list.current?.scrollToTop();
-  }, [filter]);
-
-  useEffect(() => {
-    if (index >= 0) {
-      void list.current?.scrollToIndex({ index, viewPosition: 0.4 });
-    }
-  }, [index]);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, newName]);
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
-      data={tags}
-      keyExtractor={({ id }) => id}
+      data={[
+        ...tags.filter(({ name }) => name === newName),
+        ...tags.filter(({ name }) => name !== newName),
+      ]}
       renderItem={({ item }) => <TagRow tag={item} onTask={onTask} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />
