@@ -116,6 +116,23 @@ test.describe('on a touch screen', () => {
     await openJournal(page);
     const restingTop = await gridTop();
 
+    await test.step('a tap opens the day, and no click follows it there', async () => {
+      const { x, y } = await pointOf(page, '2026-03-14');
+      const clicks = await page.evaluateHandle(() => {
+        const seen = [];
+        window.addEventListener(
+          'click',
+          ({ target }) => seen.push(target.closest('button')?.ariaLabel),
+          true,
+        );
+        return seen;
+      });
+      await page.touchscreen.tap(x, y);
+      await expect(entryRows(page)).toHaveCount(3);
+      await expectDayAndGoBack(page, 'Sat, March 14');
+      expect(await clicks.jsonValue()).toEqual(['Back']);
+    });
+
     await test.step('held, it slides any way and opens where it lifts', async () => {
       await touch('2026-09-14');
       await expect(callout(page)).toContainText('September 14');
@@ -135,13 +152,6 @@ test.describe('on a touch screen', () => {
       await expect(callout(page)).toContainText('Proud');
       await lift();
       await expectDayAndGoBack(page, 'Tue, June 2');
-    });
-
-    await test.step('a tap opens the day, and not the entry that comes under it', async () => {
-      const { x, y } = await pointOf(page, '2026-03-14');
-      await page.touchscreen.tap(x, y);
-      await expect(entryRows(page)).toHaveCount(3);
-      await expectDayAndGoBack(page, 'Sat, March 14');
     });
 
     await test.step('sliding off the grid opens nothing', async () => {
