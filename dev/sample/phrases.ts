@@ -11,7 +11,7 @@ export const FEELING_PHRASES: Record<PrimaryId, string[]> = {
     Good news about {task}!
     An hour of {pastime} and I can't stop smiling.
     Booked the trip to {town}.
-    The talk went better than I dared hope.
+    Got a round of applause, of all things.
     Woke up full of ideas for {task}.
     Danced round the kitchen while making {food}.
     Found the perfect {thing} near {place}.
@@ -45,7 +45,7 @@ export const FEELING_PHRASES: Record<PrimaryId, string[]> = {
     The light was like that evening in {town}.
   `),
   sadness: lines(`
-    Long commute, and everyone had left by the time I got in.
+    Another long commute back to a dark flat.
     Miss {person} today.
     No energy, not even for {pastime}.
     {person} cancelled again.
@@ -59,7 +59,7 @@ export const FEELING_PHRASES: Record<PrimaryId, string[]> = {
   anger: lines(`
     {person} talked over me in the meeting.
     Had to redo {task} from scratch.
-    Signal failure again, so the commute took ninety minutes.
+    Stood for the whole commute while a suitcase had a seat.
     Forty minutes on hold about the {thing}.
     Why is it always me who sorts out {task}?
     {person} said "calm down", which did not help.
@@ -70,7 +70,7 @@ export const FEELING_PHRASES: Record<PrimaryId, string[]> = {
   `),
   fear: lines(`
     Can't stop thinking about {task}.
-    Slept badly and kept rehearsing the opening in my head.
+    Awake since four, listing what could go wrong.
     Still no reply from {person}.
     Too much to do, and the deadline is Friday.
     Heart racing at {place}, no idea why.
@@ -96,7 +96,7 @@ export const FEELING_PHRASES: Record<PrimaryId, string[]> = {
 export const EVERYDAY_PHRASES = lines(`
   Spent the morning on {task}.
   Had {food} for lunch.
-  Call {person} tonight.
+  I owe {person} a message.
   Stopped at {place} on the way home.
   It was {weather} most of the day.
   Tomorrow: {task}, then {pastime}.
