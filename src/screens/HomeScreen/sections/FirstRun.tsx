@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { size, space } from '@/theme';
 
 const TITLE = 'Log your first feeling';
-const HELP = 'Tap + to name it. No account, and it stays on this device.';
+const HELP = 'Tap + to name it. Your journal lives on this device.';
 
 export function FirstRun({ isCompact }: { isCompact: boolean }): ReactNode {
   return isCompact ? (

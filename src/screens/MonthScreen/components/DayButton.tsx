@@ -59,8 +59,9 @@ const styles = StyleSheet.create({
   day: {
     flex: 1,
     alignItems: 'center',
-    gap: 1,
-    paddingVertical: 5,
+    gap: 2,
+    paddingTop: 2,
+    paddingBottom: space.xs,
     borderRadius: radius.control,
     outlineOffset: 0,
   },

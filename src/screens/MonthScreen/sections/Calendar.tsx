@@ -38,7 +38,7 @@ export function Calendar({
 
   return (
     <Card style={[styles.card, { paddingHorizontal: padding }]}>
-      <View aria-hidden style={styles.names}>
+      <View aria-hidden style={styles.week}>
         {weeks[0]?.map(date => (
           <Text
             key={date}
@@ -74,8 +74,7 @@ export function Calendar({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.md, paddingBottom: space.sm },
-  names: { flexDirection: 'row', marginBottom: space.xs },
+  card: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
 });
