@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -12,67 +12,74 @@ import type { GridLayout } from '@/utils/yearGrid';
 const NUMBERED_DAYS = [1, 5, 10, 15, 20, 25, 30];
 
 interface Props {
-  layout: GridLayout;
   /** Stands in for the user's text size, which the grid follows only so far. */
   scale: number;
 }
 
-export function DayNumbers({ layout, scale }: Props): ReactNode {
-  const { width, columnWidth } = layout;
-  const type = { fontSize: 10 * scale, lineHeight: 14 * scale };
-  return (
-    <View aria-hidden style={{ width, height: type.lineHeight + 2 }}>
-      {NUMBERED_DAYS.map(day => (
-        <Text
-          key={day}
-          tone="textSecondary"
-          centered
-          allowFontScaling={false}
-          style={[
-            styles.number,
-            type,
-            { left: (day - 2.5) * columnWidth, width: 4 * columnWidth },
-          ]}
-        >
-          {formatNumber(day)}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-export function MonthLabels({
-  year,
-  today,
-  layout,
-  scale,
-}: Props & { year: number; today: LocalDate }): ReactNode {
-  const navigation = useAppNavigation();
-  const type = { fontSize: 11 * scale, lineHeight: layout.rowHeight };
-  return (
-    <View style={styles.months}>
-      {monthsOf(year).map((month, row) => (
-        <Touchable
-          key={row}
-          aria-label={formatDate(month, 'month')}
-          accessibilityHint="Opens the month's calendar"
-          onPress={() => navigation.navigate('Month', { month })}
-          style={[styles.month, { height: layout.rowHeight }]}
-        >
+export const DayNumbers = memo(
+  ({ layout, scale }: Props & { layout: GridLayout }): ReactNode => {
+    const { width, columnWidth } = layout;
+    const type = { fontSize: 10 * scale, lineHeight: 14 * scale };
+    return (
+      <View aria-hidden style={{ width, height: type.lineHeight + 2 }}>
+        {NUMBERED_DAYS.map(day => (
           <Text
-            variant="captionStrong"
-            tone={month === monthOf(today) ? 'text' : 'accent'}
-            numberOfLines={1}
+            key={day}
+            tone="textSecondary"
+            centered
             allowFontScaling={false}
-            style={type}
+            style={[
+              styles.number,
+              type,
+              { left: (day - 2.5) * columnWidth, width: 4 * columnWidth },
+            ]}
           >
-            {formatDate(month, 'monthShort')}
+            {formatNumber(day)}
           </Text>
-        </Touchable>
-      ))}
-    </View>
-  );
-}
+        ))}
+      </View>
+    );
+  },
+);
+
+export const MonthLabels = memo(
+  ({
+    year,
+    today,
+    rowHeight,
+    scale,
+  }: Props & {
+    year: number;
+    today: LocalDate;
+    rowHeight: number;
+  }): ReactNode => {
+    const navigation = useAppNavigation();
+    const type = { fontSize: 11 * scale, lineHeight: rowHeight };
+    return (
+      <View style={styles.months}>
+        {monthsOf(year).map((month, row) => (
+          <Touchable
+            key={row}
+            aria-label={formatDate(month, 'month')}
+            accessibilityHint="Opens the month's calendar"
+            onPress={() => navigation.navigate('Month', { month })}
+            style={[styles.month, { height: rowHeight }]}
+          >
+            <Text
+              variant="captionStrong"
+              tone={month === monthOf(today) ? 'text' : 'accent'}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={type}
+            >
+              {formatDate(month, 'monthShort')}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   number: { position: 'absolute' },

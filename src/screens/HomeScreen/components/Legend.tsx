@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PrimaryBadge } from '@/components/PrimaryBadge';
 import { Text } from '@/components/Text';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The seven colours. Each is a toggle that shows its primary alone. */
-export function Legend({ isolated, onIsolate }: Props): ReactNode {
+export const Legend = memo(({ isolated, onIsolate }: Props): ReactNode => {
   const { colors } = useTheme();
   const [width, onLayout] = useMeasuredWidth(2 * (space.lg + space.xs));
   const isOneRow = width >= ONE_ROW * Math.max(1, useTextScale());
@@ -56,7 +56,7 @@ export function Legend({ isolated, onIsolate }: Props): ReactNode {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

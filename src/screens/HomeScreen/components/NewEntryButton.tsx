@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrandGradient } from '@/components/BrandGradient';
 import { Icon } from '@/components/Icon';
@@ -7,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { radius, size, space } from '@/theme';
 
-export function NewEntryButton(): ReactNode {
+export const NewEntryButton = memo((): ReactNode => {
   const { shadows } = useTheme();
   const navigation = useAppNavigation();
   return (
@@ -22,7 +22,7 @@ export function NewEntryButton(): ReactNode {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, type Ref } from 'react';
+import { memo, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Patches } from '@/components/Patches';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
@@ -49,7 +49,11 @@ export function YearGrid({
   const [room, onLayout] = useMeasuredWidth(USUAL_MARGINS);
   const scale = Math.min(useTextScale(), LARGEST_LABEL_SCALE);
   const rowHeight = Math.max(24, 16 * scale);
-  const layout = layOutGrid(room, rowHeight, useWindowDimensions().scale);
+  const pixelRatio = useWindowDimensions().scale;
+  const layout = useMemo(
+    () => layOutGrid(room, rowHeight, pixelRatio),
+    [room, rowHeight, pixelRatio],
+  );
   const { width, height } = layout;
   // Centred to a whole point, since an edge between two pixels would blur every stripe.
   const place = {
@@ -59,7 +63,12 @@ export function YearGrid({
 
   return (
     <View style={styles.frame}>
-      <MonthLabels year={year} today={today} layout={layout} scale={scale} />
+      <MonthLabels
+        year={year}
+        today={today}
+        rowHeight={layout.rowHeight}
+        scale={scale}
+      />
       <View style={styles.room} onLayout={onLayout}>
         <View style={place}>
           <DayNumbers layout={layout} scale={scale} />
