@@ -163,6 +163,11 @@ test('the finder leads to counted leaf cards, or back to the wheel, and Change k
   );
   await expect(options(page)).toHaveCount(0);
 
+  await finder(page).fill('suicidal');
+  await expect(
+    page.getByText(/emergency number or a crisis line/),
+  ).toBeVisible();
+
   await finder(page).fill('qwerty');
   await expect(page.getByRole('status')).toHaveText(
     'No match. Start from the wheel.',

@@ -5,6 +5,8 @@ import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
+import { speaksOfSelfHarm } from '@/utils/crisisWords';
+import { SupportNote } from './components/SupportNote';
 import { useFinder } from './hooks/useFinder';
 import { useWheel } from './hooks/useWheel';
 import { Branches } from './sections/Branches';
@@ -29,6 +31,7 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
         {!branch && (
           <FinderField finder={finder} onFocus={wheel.releaseFocus} />
         )}
+        {!branch && speaksOfSelfHarm(finder.text) && <SupportNote />}
         {!branch && finder.found?.length ? (
           <Leaves
             leaves={finder.found}

@@ -79,6 +79,8 @@ async function logging({ page, at }) {
   await at('wheel', searchbox(page, 'Find a feeling'));
   await searchbox(page, 'Find a feeling').fill('stressed');
   await at('finder', page.getByTestId('leaf-card').first());
+  await searchbox(page, 'Find a feeling').fill('suicidal');
+  await at('finder-support', text(page, /crisis line/));
   await searchbox(page, 'Find a feeling').fill('');
   await buttonStarting(page, 'Sadness').click();
   await at('wheel-branches', buttonStarting(page, 'Alone'));
