@@ -1,4 +1,5 @@
 import { fold } from './fold';
+import { nameHolds } from './tagList';
 import { tagKey } from './tagName';
 
 /** Offered to a journal with no tags. Each becomes a tag only once it is used. */
@@ -41,7 +42,7 @@ export function withChip(chips: string[], name: string): string[] {
 export function suggestNames(names: string[], typed: string): string[] {
   const same = findName(names, typed);
   const sought = fold(typed.trim());
-  const holding = names.filter(name => fold(name).includes(sought));
+  const holding = names.filter(name => nameHolds(name, typed));
   const starting = holding.filter(name => fold(name).startsWith(sought));
   return [...new Set([...(same ? [same] : []), ...starting, ...holding])];
 }

@@ -7,8 +7,8 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useJournal } from '@/hooks/useJournal';
 import { space } from '@/theme';
-import { fold } from '@/utils/fold';
 import { formatNumber } from '@/utils/format';
+import { nameHolds } from '@/utils/tagList';
 import { CheckRow } from '../components/CheckRow';
 import type { FilterSheetProps } from '../filters';
 
@@ -27,8 +27,7 @@ export function TagSheet({
 }: Props): ReactNode {
   const tags = useJournal('tagSummaries', []);
   const [text, setText] = useState('');
-  const wanted = fold(text).trim();
-  const shown = tags.data?.filter(({ name }) => fold(name).includes(wanted));
+  const shown = tags.data?.filter(({ name }) => nameHolds(name, text));
 
   const toggle = (id: string): void =>
     onChange({
@@ -37,7 +36,7 @@ export function TagSheet({
         : [...tagIds, id],
     });
 
-  const none = wanted ? (
+  const none = text.trim() ? (
     <Text tone="textSecondary" centered style={styles.none}>
       No tag has that in its name.
     </Text>
