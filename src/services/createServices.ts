@@ -48,7 +48,7 @@ export function createServices(adapters: Adapters): Services {
   const storage = createStorage(adapters);
   const settings = createSettings(storage);
   const journal = createJournal(storage);
-  const search = createSearch(storage);
+  const search = createSearch({ db: storage.db, journal });
 
   const base = { ...adapters, storage, settings, journal };
   const diagnostics = createDiagnostics(base);

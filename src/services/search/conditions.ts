@@ -1,6 +1,5 @@
 import { boundsOf } from '@/services/repos/position';
 import type { Condition } from '@/services/repos/searchSql';
-import type { TagRepo } from '@/services/repos/TagRepo';
 import type { SearchQuery } from '@/types/search';
 import { leafIdsOf } from '@/utils/emotionChoice';
 import { EMOTIONS } from '@/utils/emotions';
@@ -13,7 +12,12 @@ const MOST_KEYWORDS = 200;
 
 const EMOTION_NAMES = EMOTIONS.map(withFoldedName);
 
-function withFoldedName({ id, name }: { id: string; name: string }) {
+export interface Named {
+  id: string;
+  name: string;
+}
+
+export function withFoldedName({ id, name }: Named): Named {
   return { id, name: fold(name) };
 }
 
@@ -23,14 +27,13 @@ function withFoldedName({ id, name }: { id: string; name: string }) {
  */
 export async function conditionsOf(
   query: SearchQuery,
-  tagRepo: TagRepo,
+  tagNames: () => Promise<Named[]>,
 ): Promise<Condition[]> {
   const keywords = parseKeywords(query.text);
   if (keywords.length > MOST_KEYWORDS) {
     throw new RuleError(`Search for up to ${MOST_KEYWORDS} words at a time.`);
   }
-  const tags =
-    keywords.length > 0 ? (await tagRepo.all()).map(withFoldedName) : [];
+  const tags = keywords.length > 0 ? await tagNames() : [];
 
   const ofKeyword = (text: string): Condition => {
     const dates = datesNamedBy(text);

@@ -1,4 +1,5 @@
 import type { Database } from '@/services/db/types';
+import type { Journal } from '@/services/journal/types';
 import { boundsOf, type PositionBounds } from '@/services/repos/position';
 import {
   searchRepo,
@@ -7,11 +8,11 @@ import {
 } from '@/services/repos/SearchRepo';
 import type { Condition, Direction, Stretch } from '@/services/repos/searchSql';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
-import { tagRepo } from '@/services/repos/TagRepo';
 import type { LeafCounts } from '@/types/emotion';
 import type { SearchQuery } from '@/types/search';
 import { mixOf } from '@/utils/emotions';
 import { conditionsOf } from './conditions';
+import { rememberTagNames } from './tagNames';
 import type { Cursor, PageOptions, Search, SearchPage } from './types';
 
 export type * from './types';
@@ -35,9 +36,15 @@ function stretchFrom(
     : { direction, first: Math.max(first, position), last };
 }
 
-export function createSearch({ db }: { db: Database }): Search {
+export function createSearch({
+  db,
+  journal,
+}: {
+  db: Database;
+  journal: Journal;
+}): Search {
   const repo = searchRepo(db);
-  const tags = tagRepo(db);
+  const tags = rememberTagNames(journal);
 
   /** Hands ever larger slices to `visit`, until it has had enough or they run out. */
   async function walk(
@@ -49,6 +56,9 @@ export function createSearch({ db }: { db: Database }): Search {
     let stretch = whole;
     while (!signal?.aborted) {
       const slice = await repo.nextSlice(conditions, stretch, size);
+      if (signal?.aborted) {
+        break;
+      }
       if (
         slice.size === 0 ||
         (await visit(slice)) === 'enough' ||

@@ -72,7 +72,7 @@ export const namesOf = tags => tags.map(({ name }) => name);
 export async function openJournal(path?) {
   const db = await openTestDatabase(path);
   const journal = createJournal({ db });
-  const search = createSearch({ db });
+  const search = createSearch({ db, journal });
   const changes = [];
   journal.subscribe(change => changes.push(change));
 

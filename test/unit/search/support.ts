@@ -12,7 +12,7 @@ export const queryOf = query => ({
 export async function openSearch(path?) {
   const db = await openTestDatabase(path);
   const journal = createJournal({ db });
-  const search = createSearch({ db });
+  const search = createSearch({ db, journal });
   let logged = 0;
 
   /** Every page from `start` to the end, as one list, newest first. */
