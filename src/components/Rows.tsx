@@ -2,7 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useTheme } from '@/contexts/ThemeContext';
-import { space, type IconName } from '@/theme';
+import { LARGE_TEXT, space, useTextScale, type IconName } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { SectionLabel } from './SectionLabel';
@@ -41,9 +41,10 @@ export function RowGroup({
 }
 
 function RowLabel({ title, help, icon, danger }: RowText): ReactNode {
+  const hasRoom = useTextScale() <= LARGE_TEXT;
   return (
     <>
-      {icon && (
+      {icon && hasRoom && (
         <Icon name={icon} size={22} tone={danger ? 'error' : 'accent'} />
       )}
       <View style={styles.label}>

@@ -9,7 +9,6 @@ const either = {
   onBrand: WHITE,
   match: '#FFE082',
   onMatch: INK,
-  scrim: 'rgba(0, 0, 0, 0.55)',
 };
 
 export const lightPalette = {
@@ -32,7 +31,7 @@ export const lightPalette = {
   error: '#DC2626',
   onError: WHITE,
   errorSoft: '#FDE4E4',
-  pressed: 'rgba(26, 26, 26, 0.12)',
+  scrim: 'rgba(0, 0, 0, 0.55)',
   toast: '#2B2B33',
   onToast: '#F5F5F5',
   toastAction: '#C4B5FD',
@@ -58,7 +57,7 @@ export const darkPalette: Palette = {
   error: '#F87171',
   onError: INK,
   errorSoft: '#442626',
-  pressed: 'rgba(245, 245, 245, 0.16)',
+  scrim: 'rgba(0, 0, 0, 0.72)',
   toast: '#3D3D47',
   onToast: '#F5F5F5',
   toastAction: '#C4B5FD',

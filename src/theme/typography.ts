@@ -52,3 +52,6 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Above this text scale, layouts give up decoration and columns to make room for words. */
+export const LARGE_TEXT = 1.3;

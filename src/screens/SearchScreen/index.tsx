@@ -7,7 +7,7 @@ import { Screen, ScreenBody } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToday } from '@/hooks/useToday';
-import { space, useTextScale } from '@/theme';
+import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 import { RuleError } from '@/utils/errors';
 import { activeFilters, type FilterKind } from './filters';
@@ -32,7 +32,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const span = useSpan(query);
   const { colors } = useTheme();
   const today = useToday();
-  const hasLargeText = useTextScale() > 1.3;
+  const hasLargeText = useTextScale() > LARGE_TEXT;
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
   const hasFailed = pages.isLoadingError || pages.isRefetchError;

@@ -1,22 +1,40 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { space } from '@/theme';
+import { space, useTextScale } from '@/theme';
 import { emotionOf } from '@/utils/emotions';
+import { useIsShort } from '../hooks/useIsShort';
+
+/** Under this width six chips take three rows, which would push the year off a short screen. */
+const TWO_ROWS = 360;
+
+function OneRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      style={styles.toEdges}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** Familiar feelings, each of which skips the wheel. */
 export const LogAgain = memo(
   ({ leafIds }: { leafIds: string[] }): ReactNode => {
     const navigation = useAppNavigation();
+    const isNarrow = useWindowDimensions().width < TWO_ROWS * useTextScale();
+    const Chips = useIsShort() && isNarrow ? OneRow : ChipRow;
     return leafIds.length === 0 ? null : (
       <Card style={styles.card}>
         <SectionLabel variant="title" tone="text">
           Log again
         </SectionLabel>
-        <ChipRow>
+        <Chips>
           {leafIds.map(emotionOf).map(({ id, name }) => (
             <Chip
               key={id}
@@ -28,7 +46,7 @@ export const LogAgain = memo(
               }
             />
           ))}
-        </ChipRow>
+        </Chips>
       </Card>
     );
   },
@@ -36,4 +54,6 @@ export const LogAgain = memo(
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.md },
+  toEdges: { marginHorizontal: -space.card },
+  row: { gap: space.sm, paddingHorizontal: space.card },
 });

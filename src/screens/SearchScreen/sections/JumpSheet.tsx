@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
-import { space, useTextScale } from '@/theme';
+import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { DateRange, LocalDate } from '@/types/time';
 import { monthRange, shiftMonth, yearOf, yearRange } from '@/utils/calendar';
 import { formatDate } from '@/utils/format';
@@ -21,7 +21,7 @@ function Year({
   span,
   onJump,
 }: Omit<Props, 'onClose'> & { year: number }): ReactNode {
-  const columns = useTextScale() > 1.3 ? 3 : 4;
+  const columns = useTextScale() > LARGE_TEXT ? 3 : 4;
   const months = Array.from({ length: 12 }, (_, index) =>
     shiftMonth(`${year}-01`, index),
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableCard } from '@/components/Card';
 import { EmotionDot } from '@/components/EmotionDot';
 import { Text } from '@/components/Text';
-import { radius, space, tint, useTextScale } from '@/theme';
+import { LARGE_TEXT, radius, space, tint, useTextScale } from '@/theme';
 import type { Emotion } from '@/types/emotion';
 import { branchLabel } from '@/utils/emotions';
 import { countOf } from '@/utils/format';
@@ -32,7 +32,7 @@ export function LeafCard({
 }: Props): ReactNode {
   const tally = count === undefined ? '' : describeCount(count);
   // Any larger, and the longest name would break in two on a small phone.
-  const nameVariant = useTextScale() > 1.4 ? 'label' : 'h3';
+  const nameVariant = useTextScale() > LARGE_TEXT ? 'label' : 'h3';
   return (
     <TouchableCard
       ref={useArrivalFocus(takesFocus)}
