@@ -8,7 +8,7 @@ import { createRecorder } from './recorder';
 import { createSender } from './sender';
 import type { DiagnosticsHost, DiagnosticsService } from './types';
 
-export type { Diagnostics, DiagnosticsHost, DiagnosticsService } from './types';
+export type { DiagnosticsHost, DiagnosticsService } from './types';
 
 const REPORT_FILE = {
   name: 'huefelt-diagnostics.json',

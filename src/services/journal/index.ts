@@ -13,8 +13,6 @@ import { createSnapshots } from './snapshots';
 import { createTagWrites } from './tags';
 import type { Journal, JournalChange } from './types';
 
-export type { Journal, JournalChange, MergeCounts } from './types';
-
 function eraseAll(sql: Sql): Promise<void> {
   return withBulkIndexing(sql, async () => {
     await draftRepo(sql).removeAll();

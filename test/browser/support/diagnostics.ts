@@ -25,13 +25,15 @@ export async function crashWhileWriting(page, note, message = 'Broken') {
   const mend = await page.evaluateHandle(text => {
     const { prototype } = Intl.DateTimeFormat;
     const working = Object.getOwnPropertyDescriptor(prototype, 'format');
-    const get = () => {
-      throw new RangeError(text);
+    const broken = {
+      get() {
+        throw new RangeError(text);
+      },
     };
     // Broken only as the date changes, so that no earlier redraw can trip on it.
     addEventListener(
       'input',
-      () => Object.defineProperty(prototype, 'format', { get }),
+      () => Object.defineProperty(prototype, 'format', broken),
       { capture: true, once: true },
     );
     return () => {
