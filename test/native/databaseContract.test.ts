@@ -106,6 +106,25 @@ describe.each([
     expect(await read).toEqual([1, 2]);
   });
 
+  test('answers each read as of the moment it was asked', async () => {
+    const write = value => db.transaction(sql => add(sql, value));
+    const calls = [
+      values(),
+      values(),
+      write(1),
+      values(),
+      values(),
+      add(db, 2),
+    ];
+    expect((await Promise.all([...calls, values()])).filter(Boolean)).toEqual([
+      [],
+      [],
+      [1],
+      [1],
+      [1, 2],
+    ]);
+  });
+
   test("rolls back when the work throws, and passes on the work's error", async () => {
     const error = new Error('changed my mind');
     const work = sql => add(sql, 1).then(() => Promise.reject(error));

@@ -25,7 +25,8 @@ export function createDatabase(
   driver: Driver,
   onFailure?: (error: StorageError) => void,
 ): Connection {
-  let queue: Promise<unknown> = Promise.resolve();
+  let everyCall: Promise<void> = Promise.resolve();
+  let lastWrite = everyCall;
   let owesRollback = false;
 
   const execute: Execute = (statement, params) =>
@@ -44,11 +45,20 @@ export function createDatabase(
     owesRollback = false;
   }
 
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(() =>
+  function after<Result>(
+    earlier: Promise<void>,
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    const result = earlier.then(() =>
       owesRollback ? rollBack().then(task) : task(),
     );
-    queue = result.then(ignore, ignore);
+    everyCall = Promise.allSettled([everyCall, result]).then(ignore);
+    return result;
+  }
+
+  function alone<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = after(everyCall, task);
+    lastWrite = everyCall;
     return result;
   }
 
@@ -83,8 +93,10 @@ export function createDatabase(
   }
 
   return {
-    ...sqlOver((statement, params) => inTurn(() => execute(statement, params))),
-    transaction: work => inTurn(() => transact(work)),
-    close: () => inTurn(driver.close),
+    // Reads go to the driver together, so that a screen's answers arrive in one redraw.
+    all: sqlOver((...call) => after(lastWrite, () => execute(...call))).all,
+    run: sqlOver((...call) => alone(() => execute(...call))).run,
+    transaction: work => alone(() => transact(work)),
+    close: () => alone(driver.close),
   };
 }

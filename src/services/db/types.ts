@@ -7,8 +7,8 @@ export interface Sql {
 }
 
 /**
- * The journal's one connection. Calls wait while it opens and take turns, so a
- * read never sees half a transaction. A failure of SQLite is a `StorageError`.
+ * The journal's one connection. Calls wait while it opens, and a write runs alone,
+ * so a read never sees half a transaction. A failure of SQLite is a `StorageError`.
  */
 export interface Database extends Sql {
   /** All of `work` or none of it. Inside, use `sql`: the outer handle would wait forever. */
