@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
@@ -12,7 +12,7 @@ import { branchLabel, emotionOf } from '@/utils/emotions';
 import type { EntryValues } from '@/utils/entryForm';
 
 /** The chosen feeling. "Change" opens the wheel over the form, which answers through `params`. */
-export function EmotionSection({
+export const EmotionSection = memo(function Emotion({
   params,
 }: {
   params: AllParams['Entry'];
@@ -59,7 +59,7 @@ export function EmotionSection({
       <Text>{description}</Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: 14, borderRadius: radius.card },

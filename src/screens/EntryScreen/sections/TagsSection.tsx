@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -10,7 +10,11 @@ import type { EntryValues, Opening } from '@/utils/entryForm';
 import { formatNumber } from '@/utils/format';
 import { useTagPicker } from '../hooks/useTagPicker';
 
-export function TagsSection({ opening }: { opening: Opening }): ReactNode {
+export const TagsSection = memo(function Tags({
+  opening,
+}: {
+  opening: Opening;
+}): ReactNode {
   const { setFocus } = useFormContext<EntryValues>();
   const picker = useTagPicker(opening);
   const [hasField, setHasField] = useState(picker.typed !== '');
@@ -87,7 +91,7 @@ export function TagsSection({ opening }: { opening: Opening }): ReactNode {
       </ChipRow>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: space.xs },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/DateField';
@@ -13,7 +13,11 @@ import { wallDate } from '@/utils/stamps';
 
 const LEAST_WIDTH = { date: 146, time: 130 };
 
-export function WhenSection({ times }: { times: KnownTimes }): ReactNode {
+export const WhenSection = memo(function When({
+  times,
+}: {
+  times: KnownTimes;
+}): ReactNode {
   const scale = useTextScale();
   const today = useToday();
   const {
@@ -51,7 +55,7 @@ export function WhenSection({ times }: { times: KnownTimes }): ReactNode {
       <FieldError message={error?.message} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: {
