@@ -6,9 +6,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
-import { EntryScreen } from '@/screens/EntryScreen';
-import { WheelScreen } from '@/screens/WheelScreen';
 import type { AllParams } from '@/types/navigation';
+import { later, useLoadLaterScreens } from './later';
 import { linking } from './linking';
 import { stackOptions } from './options';
 import { screenLayout } from './screenLayout';
@@ -16,6 +15,9 @@ import { Tabs } from './Tabs';
 import { useUsageRecording } from './useUsageRecording';
 
 const Stack = createNativeStackNavigator<AllParams>();
+
+const EntryScreen = later('EntryScreen');
+const WheelScreen = later('WheelScreen');
 
 function useNavigationTheme(): Theme {
   const { dark, colors } = useTheme();
@@ -30,6 +32,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigator(): ReactNode {
+  useLoadLaterScreens();
   return (
     <NavigationContainer
       {...useUsageRecording()}

@@ -1,18 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { AboutScreen } from '@/screens/AboutScreen';
-import { DayScreen } from '@/screens/DayScreen';
-import { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
-import { MonthScreen } from '@/screens/MonthScreen';
-import { SearchScreen } from '@/screens/SearchScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
-import { TagsScreen } from '@/screens/TagsScreen';
 import type { AllParams } from '@/types/navigation';
+import { later } from './later';
 import { stackOptions } from './options';
 import { screenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<AllParams>();
+
+const AboutScreen = later('AboutScreen');
+const DayScreen = later('DayScreen');
+const DiagnosticsScreen = later('DiagnosticsScreen');
+const MonthScreen = later('MonthScreen');
+const SearchScreen = later('SearchScreen');
+const SettingsScreen = later('SettingsScreen');
+const TagsScreen = later('TagsScreen');
 
 export function HomeStack(): ReactNode {
   return (

@@ -5,15 +5,17 @@ import {
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
-import { InsightsScreen } from '@/screens/InsightsScreen';
 import { size } from '@/theme';
 import type { TabParams } from '@/types/navigation';
+import { later } from './later';
 import { tabBackBehavior } from './options';
 import { screenLayout } from './screenLayout';
 import { TabButton, type TabLook } from './TabButton';
 import { HomeStack, SearchStack, SettingsStack } from './TabStacks';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const InsightsScreen = later('InsightsScreen');
 
 function tab(look: TabLook): BottomTabNavigationOptions {
   return { tabBarButton: bar => <TabButton {...bar} {...look} /> };

@@ -1,0 +1,11 @@
+// The screens that the first paint does without.
+export { AboutScreen } from '@/screens/AboutScreen';
+export { DayScreen } from '@/screens/DayScreen';
+export { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
+export { EntryScreen } from '@/screens/EntryScreen';
+export { InsightsScreen } from '@/screens/InsightsScreen';
+export { MonthScreen } from '@/screens/MonthScreen';
+export { SearchScreen } from '@/screens/SearchScreen';
+export { SettingsScreen } from '@/screens/SettingsScreen';
+export { TagsScreen } from '@/screens/TagsScreen';
+export { WheelScreen } from '@/screens/WheelScreen';
