@@ -3,6 +3,7 @@ import { defineConfig, loadEnv } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 import { fonts } from './web/plugins/fonts.mjs';
+import { preload } from './web/plugins/preload.mjs';
 import { securityPolicy } from './web/plugins/securityPolicy.mjs';
 
 const root = import.meta.dirname;
@@ -13,7 +14,7 @@ const entry = file => ({
   transformIndexHtml: {
     order: 'pre',
     handler: html =>
-      html.replace('../index.web.tsx', `/@fs/${path.resolve(root, file)}`),
+      html.replace('./boot.ts', `/@fs/${path.resolve(root, file)}`),
   },
 });
 
@@ -40,7 +41,7 @@ export default defineConfig(({ mode }) => {
     cacheDir: path.join(root, '.cache/vite'),
     resolve: { alias: { '@': path.join(root, 'src') } },
     plugins: [
-      entry(env.HUEFELT_ENTRY ?? 'index.web.tsx'),
+      entry(env.HUEFELT_ENTRY ?? 'web/boot.ts'),
       fonts(root),
       rnw({
         babel: id => ({
@@ -48,6 +49,7 @@ export default defineConfig(({ mode }) => {
         }),
       }),
       workerSafeGlobal,
+      preload,
       securityPolicy(env.DIAGNOSTICS_URL),
       VitePWA({
         disable: !!env.HUEFELT_ENTRY,

@@ -22,6 +22,6 @@
   <body>
     <div id="root"></div>
     <noscript>Huefelt needs JavaScript. It runs on this device alone.</noscript>
-    <script type="module" src="../index.web.tsx"></script>
+    <script type="module" src="./boot.ts"></script>
   </body>
 </html>
