@@ -51,14 +51,19 @@ describe.each(['ios', 'android'])('on %s', system => {
     expect(fs.existsSync(document)).toBe(true);
   });
 
-  it('leaves nothing behind when the user backs out or writing fails', async () => {
+  it('leaves nothing behind when writing fails', async () => {
     await expect(files.share(LABEL, brokenWriter)).rejects.toThrow('broken');
     jest.spyOn(nativeFs, 'appendFile').mockRejectedValueOnce(Error('ENOSPC'));
     await expect(files.share(LABEL, writerOf(TEXT))).rejects.toThrow('ENOSPC');
     expect(offered).toEqual([]);
+    expect(cachedTexts()).toEqual([]);
+  });
 
+  it('deletes a cancelled share at once only where "cancelled" can be believed', async () => {
     sheet.open = async () => ({ success: false });
     expect(await files.share(LABEL, writerOf(TEXT))).toBe(false);
+    expect(cachedTexts()).toEqual(system === 'android' ? [TEXT] : []);
+    await files.sweep();
     expect(cachedTexts()).toEqual([]);
   });
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { copyFile } from 'react-native-fs';
 import Share from 'react-native-share';
 import type { FileLabel } from '@/types/files';
@@ -22,7 +23,8 @@ export function offerNewFile(
       });
       return success;
     },
-    shared => shared,
+    // On Android most apps answer "cancelled" after they have taken the file.
+    shared => shared || Platform.OS === 'android',
   );
 }
 
