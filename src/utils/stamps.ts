@@ -4,6 +4,15 @@ const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
 
 /**
+ * A phone takes `hourCycle` as a wish. An iPhone's 12-hour setting can outrank
+ * it, and Hermes asks Android for hours that run from 1 to 24.
+ */
+function hourOfDay(hour: number, clockText: string): number {
+  const half = /[ap]m/.exec(clockText.toLowerCase())?.[0];
+  return half ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour % 24;
+}
+
+/**
  * Reads the device zone's offset, in minutes, at any instant. On Hermes `Date`
  * keeps the old zone after a flight, while a new `Intl.DateTimeFormat` sees the
  * new one, so a reader is made for each question.
@@ -18,16 +27,10 @@ function offsetReader(): (instant: number) => number {
     minute: 'numeric',
   });
   return instant => {
-    const parts = clock.formatToParts(instant);
-    const part = (type: string): number =>
-      Number(parts.find(p => p.type === type)?.value);
-    const wall = Date.UTC(
-      part('year'),
-      part('month') - 1,
-      part('day'),
-      part('hour'),
-      part('minute'),
-    );
+    const text = clock.format(instant);
+    const [month = NaN, day, year = NaN, hour = NaN, minute] =
+      text.match(/\d+/g)?.map(Number) ?? [];
+    const wall = Date.UTC(year, month - 1, day, hourOfDay(hour, text), minute);
     return wall / MINUTE - Math.floor(instant / MINUTE);
   };
 }

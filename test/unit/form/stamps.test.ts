@@ -132,3 +132,21 @@ describe.each(Object.entries(ZONES))('in %s', (zone, changes) => {
     );
   });
 });
+
+test.each(['h11', 'h12', 'h24'])(
+  'every hour is read rightly where the system insists on the cycle %s',
+  hourCycle => {
+    const { DateTimeFormat } = Intl;
+    const imposed = { hourCycle, timeZone: 'Asia/Kathmandu' };
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) =>
+          new DateTimeFormat(locale, { ...options, ...imposed }),
+      );
+    for (let hour = 0; hour < 24; hour++) {
+      const stamp = `2026-03-14T${pad(hour)}:05:00.000+05:45`;
+      expect(stampAt(Date.parse(stamp))).toBe(stamp);
+    }
+  },
+);
