@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
-import {
-  Modal,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { KeyboardAvoidingView } from './keyboard';
+import { ModalLayer } from './ModalLayer';
 
 interface Props {
   label: string;
@@ -16,10 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/**
- * The dimmed layer under a dialog or a sheet. Unlike Paper's portal, a `Modal`
- * holds the focus and closes on Escape as well as on the hardware back button.
- */
+/** The dimmed layer under a dialog or a sheet. */
 export function Overlay({
   label,
   onDismiss,
@@ -28,13 +20,7 @@ export function Overlay({
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <ModalLayer label={label} onDismiss={onDismiss}>
       <View
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
@@ -48,12 +34,14 @@ export function Overlay({
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View
           style={[styles.layer, styles.centered, style]}
+          // A view that draws nothing is otherwise left out, and its gesture with it.
+          collapsable={false}
           onAccessibilityEscape={onDismiss}
         >
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
