@@ -62,7 +62,7 @@ export function Header({
         ) : (
           !isCrowded && <View style={styles.circle}>{circle}</View>
         )}
-        <View aria-live="polite" style={styles.titles}>
+        <View aria-live="polite" collapsable={false} style={styles.titles}>
           <Text
             variant="header"
             maxFontSizeMultiplier={HEADER_MAX_SCALE}

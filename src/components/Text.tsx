@@ -11,6 +11,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: keyof Palette;
   centered?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -23,6 +24,8 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      // Unlike a view, a phone's text does not read `aria-live` itself.
+      accessibilityLiveRegion={rest['aria-live']}
       {...rest}
       style={[
         styles.text,

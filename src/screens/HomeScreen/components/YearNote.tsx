@@ -40,7 +40,7 @@ export function YearNote(props: Props): ReactNode {
   useAnnouncement(title);
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" collapsable={false}>
       {title && (
         <View style={styles.note}>
           <Text variant="strong" centered>

@@ -33,7 +33,12 @@ function rowFor(status: BackupStatus): ComponentProps<typeof InfoRow> {
 
 export function BackupState({ status }: { status: BackupStatus }): ReactNode {
   return (
-    <View role="status" aria-live="polite" testID="backup-state">
+    <View
+      role="status"
+      aria-live="polite"
+      collapsable={false}
+      testID="backup-state"
+    >
       <InfoRow {...rowFor(status)} />
     </View>
   );
