@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { defineConfig, loadEnv } from 'vite';
+import { defineConfig, loadEnv, runnerImport } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 import { fonts } from './web/plugins/fonts.mjs';
@@ -32,8 +32,23 @@ const worklets = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
 
 const rolldownOptions = { checks: { bundlerTimings: false } };
 
-export default defineConfig(({ mode }) => {
+/** The app would ignore an unusable address, and report nothing. */
+async function checkCollector(url) {
+  const { module } = await runnerImport(
+    path.join(root, 'src/services/diagnostics/collector.ts'),
+  );
+  if (!module.collectorAt(url)) {
+    throw new Error(
+      'DIAGNOSTICS_URL must be an https:// address, or http:// on localhost, with no credentials or query.',
+    );
+  }
+}
+
+export default defineConfig(async ({ mode }) => {
   const env = loadEnv(mode, root, ['DIAGNOSTICS_URL', 'HUEFELT_']);
+  if (env.DIAGNOSTICS_URL) {
+    await checkCollector(env.DIAGNOSTICS_URL);
+  }
   return {
     root: path.join(root, 'web'),
     envDir: root,
