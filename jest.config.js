@@ -7,6 +7,20 @@ const shared = {
   moduleNameMapper: { '^jsonriver$': '<rootDir>/node_modules/jsonriver' },
 };
 
+const phone = {
+  ...shared,
+  preset: '@react-native/jest-preset',
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/seedProperties.js',
+    '<rootDir>/test/support/nativeSetup.js',
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -18,19 +32,16 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/seedProperties.js'],
     },
     {
-      ...shared,
+      ...phone,
       displayName: 'native',
-      preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-      transform: {
-        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-      },
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: [
-        '<rootDir>/test/support/seedProperties.js',
-        '<rootDir>/test/support/nativeSetup.js',
-      ],
+    },
+    {
+      ...phone,
+      displayName: 'android',
+      // The preset alone resolves files as iOS does.
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/test/native/tour.test.tsx'],
     },
     {
       ...shared,

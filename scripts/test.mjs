@@ -18,7 +18,7 @@ const CHECKS = {
   lint: { command: 'eslint --ext .js,.mjs,.ts,.tsx --max-warnings 0 .' },
   types: { command: 'tsc' },
   imports: { command: 'depcruise App.tsx index.js index.web.tsx src web' },
-  jest: jest('unit native'),
+  jest: jest('unit native android'),
   browser: {
     command: 'playwright test --reporter list,json',
     tally: ({ stats }) => [
