@@ -48,7 +48,7 @@ async function newcomer({ page, at }) {
   const journal = sampleJournal({
     entries: 3000,
     perDay: 1.7,
-    seed: 7,
+    seed: 15,
     lastDate: TODAY,
   });
   await chooseImport(page, JSON.stringify(journal));
