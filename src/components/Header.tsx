@@ -67,6 +67,7 @@ export function Header({
             variant="header"
             maxFontSizeMultiplier={HEADER_MAX_SCALE}
             role="heading"
+            style={styles.title}
           >
             {title}
           </Text>
@@ -74,6 +75,7 @@ export function Header({
             variant="subheader"
             maxFontSizeMultiplier={HEADER_MAX_SCALE}
             tone="textSecondary"
+            style={styles.title}
           >
             {subtitle}
           </Text>
@@ -111,4 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   titles: { flex: 1 },
+  // A date in Arabic or Hebrew would drift to the other side.
+  title: { textAlign: 'left' },
 });

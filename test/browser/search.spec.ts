@@ -128,6 +128,13 @@ test('acceptance 6: a tag filter shows only tagged entries, and filters combine'
 
   await tick(page, 'Tag filter', 'work');
   await expectRows('Lonely', 'Furious', 'Drained');
+
+  const upright = page.viewportSize();
+  await page.setViewportSize({ width: 740, height: 340 });
+  await entryRows(page).first().scrollIntoViewIfNeeded();
+  await expect(entryRows(page).first()).toBeInViewport({ ratio: 0.99 });
+  await page.setViewportSize(upright);
+
   await expect(count(page)).toHaveText('3 entries');
   await button(page, 'Feelings in these entries: Sadness 2, Anger 1').click();
   await expect(page.getByRole('dialog')).toContainText('Sadness2 · 67%');
@@ -219,10 +226,13 @@ test('the history scrolls both ways from a jump, and never blinks as you type', 
   await expect(count(page)).toHaveText('400 entries');
 
   await scrollToDay(page, 30);
-  const inPageOrder = (await entryRows(page).allTextContents()).map(text =>
-    Number(/Day (\d+)/.exec(text)[1]),
-  );
-  expect(inPageOrder).toEqual(range(inPageOrder[0], inPageOrder.at(-1)));
+  // A row can be recycled between being found and being read.
+  await expect(async () => {
+    const inPageOrder = (await entryRows(page).allTextContents()).map(text =>
+      Number(/Day (\d+)/.exec(text)[1]),
+    );
+    expect(inPageOrder).toEqual(range(inPageOrder[0], inPageOrder.at(-1)));
+  }).toPass();
 
   const frames = await page.evaluateHandle(() => {
     const tally = { drawn: 0, blank: 0 };

@@ -3,13 +3,14 @@ import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
-import { Screen, ScreenBody } from '@/components/Screen';
+import { ScreenBody } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useToday } from '@/hooks/useToday';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 import { RuleError } from '@/utils/errors';
+import { SearchFrame } from './components/SearchFrame';
 import { activeFilters, type FilterKind } from './filters';
 import { useResults } from './hooks/useResults';
 import { useSearchRequest } from './hooks/useSearchRequest';
@@ -56,7 +57,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   );
 
   return (
-    <Screen>
+    <SearchFrame>
       <Header
         title="Search"
         subtitle="Your whole history"
@@ -106,7 +107,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
       {sheet === 'jump' && span && (
         <JumpSheet span={span} onJump={jumpTo} onClose={onClose} />
       )}
-    </Screen>
+    </SearchFrame>
   );
 }
 

@@ -8,6 +8,9 @@ import type { DateRange, LocalDate } from '@/types/time';
 import { monthRange, shiftMonth, yearOf, yearRange } from '@/utils/calendar';
 import { formatDate } from '@/utils/format';
 
+/** The most letters that fit four abreast. Some languages do not shorten their months. */
+const SHORT_NAME = 4;
+
 interface Props {
   /** The days that the list can hold. */
   span: DateRange;
@@ -21,10 +24,13 @@ function Year({
   span,
   onJump,
 }: Omit<Props, 'onClose'> & { year: number }): ReactNode {
-  const columns = useTextScale() > LARGE_TEXT ? 3 : 4;
   const months = Array.from({ length: 12 }, (_, index) =>
     shiftMonth(`${year}-01`, index),
   );
+  const hasLongNames = months.some(
+    month => formatDate(month, 'monthShort').length > SHORT_NAME,
+  );
+  const columns = useTextScale() > LARGE_TEXT || hasLongNames ? 3 : 4;
   return (
     <View>
       <Button

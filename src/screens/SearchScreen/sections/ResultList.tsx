@@ -70,6 +70,7 @@ export function ResultList({ pages, answer }: Props): ReactNode {
         {...paging}
         onStartReachedThreshold={READ_AHEAD}
         onEndReachedThreshold={READ_AHEAD}
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.content}
