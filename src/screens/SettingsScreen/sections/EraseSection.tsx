@@ -14,6 +14,13 @@ function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { place } = useBackup();
   const { mutate, isPending } = useErase();
   const [typed, setTyped] = useState('');
+  const isConfirmed = typed.trim().toUpperCase() === WORD;
+
+  function erase(): void {
+    if (isConfirmed && !isPending) {
+      mutate(undefined, { onSettled: onClose });
+    }
+  }
 
   return (
     <Dialog
@@ -23,9 +30,9 @@ function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
       message="Every entry, tag and draft on this device will be deleted. This can't be undone."
       confirm={{
         label: 'Erase',
-        disabled: typed.trim().toUpperCase() !== WORD,
+        disabled: !isConfirmed,
         busy: isPending,
-        onPress: () => mutate(undefined, { onSettled: onClose }),
+        onPress: erase,
       }}
       cancelLabel={isPending ? null : 'Cancel'}
       onCancel={onClose}
@@ -39,6 +46,8 @@ function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
         label={PROMPT}
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={erase}
+        blurOnSubmit={false}
         autoCapitalize="characters"
         autoCorrect={false}
       />
