@@ -1,4 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {
   useEffect,
   useState,
@@ -7,6 +11,9 @@ import {
 } from 'react';
 import { DRAFTS_KEY, JOURNAL_KEY, SETTINGS_KEY } from '@/constants/queryKeys';
 import { useServices } from './ServicesContext';
+
+// An answer is shown as soon as it is read, without waiting for a timer.
+notifyManager.setScheduler(queueMicrotask);
 
 function createClient(): QueryClient {
   return new QueryClient({
