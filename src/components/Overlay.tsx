@@ -1,6 +1,14 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useSecondTapGuard } from '@/hooks/useSecondTapGuard';
 import { KeyboardAvoidingView } from './keyboard';
 import { ModalLayer } from './ModalLayer';
 
@@ -19,17 +27,27 @@ export function Overlay({
   children,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const screen = useContext(NavigationContext);
+  useSecondTapGuard();
+
+  // A browser's back button can change the screen under it.
+  useEffect(() => screen?.addListener('blur', onDismiss), [onDismiss, screen]);
+
+  // In a browser a touch is followed by a click, which must not land on what lies beneath.
+  const dismissal =
+    Platform.OS === 'web'
+      ? { onClick: onDismiss }
+      : {
+          onStartShouldSetResponder: () => true,
+          onResponderRelease: onDismiss,
+        };
+
   return (
     <ModalLayer label={label} onDismiss={onDismiss}>
       <View
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={event => {
-          // A browser would otherwise go on to click whatever lay beneath.
-          event.preventDefault();
-          onDismiss();
-        }}
+        {...dismissal}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View

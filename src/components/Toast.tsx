@@ -39,6 +39,7 @@ export function Toast({
       <Rise
         from={12}
         role="alert"
+        aria-label={text}
         pointerEvents="box-none"
         style={[styles.toast, { backgroundColor: colors.toast }]}
       >

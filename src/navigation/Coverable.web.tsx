@@ -6,11 +6,13 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSecondTapGuard } from '@/hooks/useSecondTapGuard';
 
 /** Keeps a covered screen out of sight and out of the tab order, and hands the focus back to it afterwards. */
 export function Coverable({ children }: PropsWithChildren): ReactNode {
   const isShown = useIsFocused();
   const lastFocused = useRef<HTMLElement>(null);
+  useSecondTapGuard(isShown);
 
   useEffect(() => {
     if (isShown && document.activeElement === document.body) {

@@ -15,6 +15,7 @@ import {
   draftCards,
   LONELY,
   noteField,
+  stallDatabase,
   tagField,
   timeField,
 } from './support/form';
@@ -29,13 +30,17 @@ test('an entry is saved once, moved in time, deleted and brought back', async ({
   await startEntry(page, LONELY);
   await expect(dateField(page)).toHaveValue('2026-03-10');
   await button(page, 'Save').dblclick();
-  await expect(toast(page, 'Entry saved')).toBeVisible();
+  await expect(page.getByRole('alert', { name: 'Entry saved' })).toBeVisible();
   // One more tap of the same burst, now that a tab lies under it.
   await page.mouse.down({ clickCount: 3 });
   await page.mouse.up({ clickCount: 3 });
   await expect(button(page, 'New entry')).toBeVisible();
   await goToTab(page, 'Search');
   await expect(page.getByTestId('result-count')).toHaveText('1 entry');
+
+  await button(page, 'Date filter').dblclick({ delay: 50 });
+  await button(page, 'Done').dblclick({ delay: 50 });
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await entryRows(page).click();
   for (const [date, time, message] of [
@@ -69,6 +74,22 @@ test('an entry is saved once, moved in time, deleted and brought back', async ({
   await expect(entryRows(page)).toHaveText([/11:59\sPM$/]);
   await goToTab(page, 'Home');
   await expect(draftCards(page)).toHaveText(/unsaved edit.*An afterthought/);
+});
+
+test('a Save under way cannot be discarded, and waits for no timer', async ({
+  page,
+}) => {
+  await openApp(page, '2026-03-10T09:30:00-07:00');
+  await page.clock.pauseAt('2026-03-10T10:00:00-07:00');
+  await startEntry(page, LONELY);
+  await noteField(page).fill('Said and done');
+  const resume = await stallDatabase(page);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await resume();
+  await expect(entryRows(page)).toContainText(['Said and done']);
 });
 
 test('300 tags take a few rows that keep still, and the rest are a search away', async ({

@@ -63,9 +63,9 @@ test('a new version waits for the next visit, and the draft is still there', asy
     rewrite('index.html', '<html', '<html data-version="next"');
     rewrite('sw.js', /(url:"index.html",revision:")/, '$1next');
     server = await serve(folder, Number(new URL(server.url).port));
-    await page.evaluate(
-      async () => void (await (await navigator.serviceWorker.ready).update()),
-    );
+    await page.evaluate(async () => {
+      await (await navigator.serviceWorker.ready).update();
+    });
     const isWaiting = () =>
       page.evaluate(
         async () => (await navigator.serviceWorker.ready).waiting !== null,
@@ -120,6 +120,10 @@ test('back retraces each step, no address or title holds the journal, and no oth
     page.getByRole('searchbox', { name: 'Search entries' }),
   ).toHaveValue('secret');
   await goToTab(page, 'Settings');
+  await button(page, 'Erase journal').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
   await button(page, 'About').click();
   await expect(page.getByText(/^Version \d/)).toBeVisible();
   for (const name of ['Settings', 'Search', 'Year in Pixels']) {

@@ -23,6 +23,9 @@ interface Props {
   params: AllParams['Entry'];
 }
 
+/** A Save or a Delete under way cannot be discarded, and leaves by itself. */
+const wait = (): void => {};
+
 /** Each section watches its own field, so a keystroke redraws nothing here. */
 export function EntryForm({ opening, params }: Props): ReactNode {
   const form = useForm<EntryValues>({
@@ -83,7 +86,11 @@ export function EntryForm({ opening, params }: Props): ReactNode {
         />
       </FormFrame>
       {!saving.isSuccess && !deleting.isSuccess && (
-        <LeaveGuard opening={opening} draft={draft} instead={stopWriting} />
+        <LeaveGuard
+          opening={opening}
+          draft={draft}
+          instead={saving.isPending || deleting.isPending ? wait : stopWriting}
+        />
       )}
     </FormProvider>
   );

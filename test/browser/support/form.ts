@@ -24,3 +24,19 @@ export function setDiskFull(page, isFull) {
       : prototype.roomyWrite;
   }, isFull);
 }
+
+/** Keeps every request from the database until the function that it gives is called. */
+export async function stallDatabase(page) {
+  const resume = await page.evaluateHandle(() => {
+    const { postMessage } = Worker.prototype;
+    const held = [];
+    Worker.prototype.postMessage = function (...message) {
+      held.push(() => postMessage.apply(this, message));
+    };
+    return () => {
+      Worker.prototype.postMessage = postMessage;
+      held.forEach(send => send());
+    };
+  });
+  return () => resume.evaluate(run => run());
+}

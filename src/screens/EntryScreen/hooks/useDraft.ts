@@ -9,7 +9,7 @@ import {
   type Opening,
 } from '@/utils/entryForm';
 import { explain } from '@/utils/errors';
-import { useUnloadWarning } from './pageGuards';
+import { useUnloadWarning } from './useUnloadWarning';
 
 const DRAFT_EVERY_MS = 300;
 

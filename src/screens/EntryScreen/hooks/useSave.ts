@@ -6,7 +6,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Entry } from '@/types/journal';
 import type { EntryRoute } from '@/types/navigation';
 import { toInput, type EntryValues, type Opening } from '@/utils/entryForm';
-import { ignoreSecondTap } from './pageGuards';
 
 /** Saves, then leaves: an edit for its list, and a new entry for its year on Home. */
 export function useSave(
@@ -32,7 +31,6 @@ export function useSave(
     diagnostics.record({ name: 'entry_saved', route });
     haptics.success();
     toast({ text: 'Entry saved' });
-    ignoreSecondTap();
     if (opening.isEdit) {
       navigation.goBack();
     } else {

@@ -13,12 +13,3 @@ export function useUnloadWarning(shouldWarn: () => boolean): void {
     return () => window.removeEventListener('beforeunload', warn);
   }, []);
 }
-
-/** The form goes at once, so the second half of a double tap on Save would press a tab. */
-export function ignoreSecondTap(): void {
-  window.addEventListener(
-    'click',
-    event => event.detail > 1 && event.stopPropagation(),
-    { capture: true, once: true },
-  );
-}
