@@ -30,7 +30,9 @@ function spaceBarProps(role: Role, onPress: () => void): object | null {
     onKeyDown(event: KeyboardEvent) {
       if (event.key === ' ') {
         event.preventDefault();
-        onPress();
+        if (!event.repeat) {
+          onPress();
+        }
       }
     },
   };

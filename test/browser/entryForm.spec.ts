@@ -29,6 +29,12 @@ test('an entry is saved once, moved in time, deleted and brought back', async ({
   await openApp(page, '2026-03-10T09:30:00-07:00');
   await startEntry(page, LONELY);
   await expect(dateField(page)).toHaveValue('2026-03-10');
+  // A space bar that is held repeats, and still counts once.
+  await chip(page, 'sleep').focus();
+  await page.keyboard.down('Space');
+  await page.keyboard.press('Space');
+  await expect(chip(page, 'sleep')).toBeChecked();
+  await page.keyboard.press('Space');
   await button(page, 'Save').dblclick();
   await expect(page.getByRole('alert', { name: 'Entry saved' })).toBeVisible();
   // One more tap of the same burst, now that a tab lies under it.
