@@ -27,7 +27,11 @@ export async function crashWhileWriting(page, note, message = 'Broken') {
     const working = Object.getOwnPropertyDescriptor(prototype, 'format');
     const broken = {
       get() {
-        throw new RangeError(text);
+        // Dates are drawn in UTC. Reading the device's clock goes on working.
+        if (this.resolvedOptions().timeZone === 'UTC') {
+          throw new RangeError(text);
+        }
+        return working.get.call(this);
       },
     };
     // Broken only as the date changes, so that no earlier redraw can trip on it.
