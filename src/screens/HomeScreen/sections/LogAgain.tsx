@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { space, useTextScale } from '@/theme';
+import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import { emotionOf } from '@/utils/emotions';
 import { useIsShort } from '../hooks/useIsShort';
 
@@ -27,8 +27,10 @@ function OneRow({ children }: PropsWithChildren): ReactNode {
 export const LogAgain = memo(
   ({ leafIds }: { leafIds: string[] }): ReactNode => {
     const navigation = useAppNavigation();
-    const isNarrow = useWindowDimensions().width < TWO_ROWS * useTextScale();
-    const Chips = useIsShort() && isNarrow ? OneRow : ChipRow;
+    const isNarrow = useWindowDimensions().width < TWO_ROWS;
+    // At large text the year cannot fit anyway, and nothing should scroll sideways.
+    const hasLargeText = useTextScale() > LARGE_TEXT;
+    const Chips = useIsShort() && isNarrow && !hasLargeText ? OneRow : ChipRow;
     return leafIds.length === 0 ? null : (
       <Card style={styles.card}>
         <SectionLabel variant="title" tone="text">
