@@ -4,7 +4,7 @@ import { ensureChromium } from './scripts/lib/chromium.mjs';
 export default defineConfig({
   testDir: 'test/browser',
   outputDir: '.cache/playwright',
-  globalSetup: './test/browser/support/build.mjs',
+  globalSetup: './test/browser/support/builds.ts',
   forbidOnly: !!process.env.CI,
   workers: '100%',
   timeout: 120_000,

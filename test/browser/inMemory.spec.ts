@@ -1,12 +1,8 @@
 import { entryRows, logEntry, openApp } from './support/app';
+import { IN_MEMORY } from './support/builds';
 import { expect, test } from './support/test';
 
-test.use({
-  build: {
-    name: 'in-memory',
-    settings: { HUEFELT_ENTRY: 'test/inMemory.web.tsx' },
-  },
-});
+test.use({ build: IN_MEMORY });
 
 test('a build setting picks the stand-ins, which keep nothing', async ({
   page,

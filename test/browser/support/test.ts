@@ -7,7 +7,7 @@ export { expect };
  * writes to the console or throws.
  */
 export const test = base.extend({
-  /** `test.use({ build: { name, settings } })` serves another build. Keep each to one file. */
+  /** `test.use({ build: { name, settings } })` serves another build. See builds.ts. */
   build: [{}, { option: true, scope: 'worker' }],
 
   server: [

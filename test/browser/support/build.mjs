@@ -1,5 +1,0 @@
-import { ensureWebBuild } from '../../../scripts/lib/webBuild.mjs';
-
-export default function buildRelease() {
-  ensureWebBuild();
-}
