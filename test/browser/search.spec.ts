@@ -342,3 +342,17 @@ test('another screen can open Search on a filter, and while hidden it reads noth
   await expect(button(page, /^Remove/)).toHaveCount(0);
   expect(await searches.jsonValue()).not.toEqual([]);
 });
+
+test('a row that is measured only after the results have shrunk throws nothing', async ({
+  page,
+}) => {
+  await openApp(page, NOW);
+  await importJournal(page, journalOf(DAILY.slice(0, 4)));
+  await page.clock.pauseAt(Date.parse(NOW) + 3_600_000);
+  await goToTab(page, 'Search');
+  await row(page, 'Day 3.').hover();
+  await page.getByRole('searchbox').fill('"Day 3"');
+  await expect(entryRows(page)).toHaveCount(1);
+  await page.clock.runFor(100);
+  await expect(row(page, 'Day 3.')).toBeInViewport();
+});

@@ -40,7 +40,7 @@ function sortCells(list: Element): void {
  * A recycled cell is drawn in a new place but keeps its old one in the page,
  * which Tab and screen readers follow. This one moves in the page too.
  */
-export function ListCell({ index, ref, ...rest }: Props): ReactNode {
+export function ListCell({ index, ref, onLayout, ...rest }: Props): ReactNode {
   const cell = useRef<View & HTMLElement>(null);
   useImperativeHandle<View | null, View | null>(ref, () => cell.current, []);
   useLayoutEffect(() => {
@@ -48,5 +48,19 @@ export function ListCell({ index, ref, ...rest }: Props): ReactNode {
       sortCells(cell.current.parentElement);
     }
   }, [index]);
-  return <View {...rest} {...{ dataSet: { index } }} ref={cell} />;
+
+  // A browser measures late, when the cell may hold another row and its old one be gone.
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+  }, [onLayout]);
+
+  return (
+    <View
+      {...rest}
+      onLayout={event => latest.current?.(event)}
+      {...{ dataSet: { index } }}
+      ref={cell}
+    />
+  );
 }
