@@ -44,17 +44,25 @@ const trimmed = text.check(z.trim());
 const word = trimmed.check(z.toLowerCase());
 const id = word.check(z.regex(/^[\w-]{1,64}$/, isNot('an id')));
 
-const stamp = trimmed.check(
-  z.refine(
-    value => readStamp(value) !== null,
-    isNot('a time with its UTC offset, such as 2026-03-14T20:00:00-07:00'),
-  ),
-  z.overwrite(value => readStamp(value) ?? value),
-  z.refine(
-    value => wallDate(value) >= EARLIEST_DATE && wallDate(value) <= LATEST_DATE,
-    isNot(`between ${yearOf(EARLIEST_DATE)} and ${yearOf(LATEST_DATE)}`),
-  ),
-);
+const stamp = z
+  .pipe(
+    trimmed,
+    z.transform((input, { issues }) => {
+      const value = readStamp(input);
+      if (value === null) {
+        const message = `${quoted(input)} is not a time with its UTC offset, such as 2026-03-14T20:00:00-07:00`;
+        issues.push({ code: 'custom', input, message });
+      }
+      return value ?? z.NEVER;
+    }),
+  )
+  .check(
+    z.refine(
+      value =>
+        wallDate(value) >= EARLIEST_DATE && wallDate(value) <= LATEST_DATE,
+      isNot(`between ${yearOf(EARLIEST_DATE)} and ${yearOf(LATEST_DATE)}`),
+    ),
+  );
 
 const utcTime = z.pipe(
   stamp,
