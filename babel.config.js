@@ -14,7 +14,10 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   env: {
-    production: { plugins: ['transform-remove-console'] },
+    production: {
+      // Metro keeps all that a package exports. Paper's plugin imports only what is used.
+      plugins: ['transform-remove-console', 'react-native-paper/babel'],
+    },
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
 };
