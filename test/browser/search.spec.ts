@@ -67,15 +67,17 @@ async function scrollToDay(page, day) {
       return [...seen].sort((a, b) => a - b);
     }
     const reached = days.at(edge);
-    await row(page, `Day ${reached}.`).evaluate(
-      (each, side) => each.scrollIntoView({ block: side }),
-      block,
-    );
-    await expect
-      .poll(async () => (days = await daysInView(page)).at(edge), {
-        intervals: [10],
-      })
-      .not.toBe(reached);
+    // Newer rows that arrive above can undo a scroll made at that moment.
+    await expect(async () => {
+      await row(page, `Day ${reached}.`).evaluate(
+        (each, side) => each.scrollIntoView({ block: side }),
+        block,
+      );
+      days = await daysInView(page);
+      expect(days).toContain(reached);
+      expect(days).toEqual(range(days[0], days.at(-1)));
+      expect(days.at(edge)).not.toBe(reached);
+    }).toPass({ intervals: [10], timeout: 15_000 });
   }
 }
 
