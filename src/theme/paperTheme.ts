@@ -1,7 +1,6 @@
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import type { Theme } from './themes';
@@ -9,9 +8,10 @@ import { fonts } from './typography';
 
 /** The app's theme in the shape that Paper's components read. */
 export function paperThemeOf({ dark, colors }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  // Importing `MD3DarkTheme` would put all of Paper in the phone bundles.
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({
       config: {
         fontFamily: fonts.regular,
@@ -20,7 +20,7 @@ export function paperThemeOf({ dark, colors }: Theme): MD3Theme {
       },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
