@@ -53,7 +53,8 @@ export default defineConfig(async ({ mode }) => {
     root: path.join(root, 'web'),
     envDir: root,
     envPrefix: 'DIAGNOSTICS_URL',
-    cacheDir: path.join(root, '.cache/vite'),
+    // Outside a `node_modules`, Babel would take pre-bundled libraries for source, and stall.
+    cacheDir: path.join(root, '.cache/node_modules/.vite'),
     resolve: { alias: { '@': path.join(root, 'src') } },
     plugins: [
       entry(env.HUEFELT_ENTRY ?? 'web/boot.ts'),
