@@ -8,7 +8,6 @@ import {
   toEntry,
   toListedEntry,
   type EntryRow,
-  type ListedEntryRow,
 } from './entryRows';
 import { gatherBySecond, insertPlaced } from './placement';
 import { boundsOf, placeInSecond } from './position';
@@ -47,7 +46,7 @@ export function entryRepo(sql: Sql): EntryRepo {
     remove,
 
     async get(id) {
-      const [row] = await sql.all<ListedEntryRow>(
+      const [row] = await sql.all<EntryRow>(
         `SELECT ${LISTED_ENTRY_COLUMNS} FROM entries WHERE id = ?`,
         [id],
       );
@@ -64,7 +63,7 @@ export function entryRepo(sql: Sql): EntryRepo {
 
     async onDay(date) {
       const { first, last } = boundsOf({ from: date, to: date });
-      const rows = await sql.all<ListedEntryRow>(
+      const rows = await sql.all<EntryRow>(
         `SELECT ${LISTED_ENTRY_COLUMNS} FROM entries
           WHERE position BETWEEN ? AND ? ORDER BY position`,
         [first, last],
@@ -80,7 +79,7 @@ export function entryRepo(sql: Sql): EntryRepo {
     },
 
     async versions(ids) {
-      const rows = await sql.all<Pick<EntryRow, 'id' | 'updated_at'>>(
+      const rows = await sql.all<{ id: string; updated_at: string }>(
         `SELECT id, updated_at FROM entries WHERE ${HAS_ID}`,
         [JSON.stringify(ids)],
       );

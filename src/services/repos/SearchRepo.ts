@@ -3,7 +3,7 @@ import type { ListedEntry } from '@/types/journal';
 import {
   LISTED_ENTRY_COLUMNS,
   toListedEntry,
-  type ListedEntryRow,
+  type EntryRow,
 } from './entryRows';
 import {
   meetsAll,
@@ -12,6 +12,7 @@ import {
   sourcesFor,
   type Bind,
   type Condition,
+  type Source,
   type Stretch,
 } from './searchSql';
 
@@ -66,24 +67,27 @@ export function searchRepo(sql: Sql): SearchRepo {
       const sources = sourcesFor(conditions);
       const [furthest, furthestFirst] =
         stretch.direction === 'older' ? ['min', 'ASC'] : ['max', 'DESC'];
-      const [slice] = await select<Slice>(
-        bind =>
-          `${(sources.length > 0 ? sources : [null])
-            .map(
-              source => `SELECT
-                json_group_array(DISTINCT position ORDER BY position ${ORDER[stretch.direction]}) AS positions,
-                count(*) AS size, ${furthest}(position) AS reach
-                FROM (${selectPositions(source, stretch, size, bind)})`,
-            )
-            .join(
-              ' UNION ALL ',
-            )} ORDER BY size, reach ${furthestFirst} LIMIT 1`,
-      );
+      const sliceOf = (source: Source | null, bind: Bind): string => {
+        // With no index to narrow them, entries are tested as they are listed.
+        const test = source
+          ? 'true'
+          : meetsAll(conditions, 'entries.position', bind);
+        return `SELECT count(*) AS size, ${furthest}(position) AS reach,
+            json_group_array(DISTINCT position ORDER BY position ${ORDER[stretch.direction]})
+              FILTER (WHERE ${test}) AS positions
+          FROM (${selectPositions(source, stretch, size, bind)}) AS entries`;
+      };
+      const [slice] = await select<Slice>(bind => {
+        const slices = (sources.length > 0 ? sources : [null]).map(source =>
+          sliceOf(source, bind),
+        );
+        return `${slices.join(' UNION ALL ')} ORDER BY size, reach ${furthestFirst} LIMIT 1`;
+      });
       return slice as Slice;
     },
 
     async matches(conditions, slice, limit) {
-      const rows = await select<ListedEntryRow>(
+      const rows = await select<EntryRow>(
         bind => `SELECT ${LISTED_ENTRY_COLUMNS}
           FROM ${matchesIn(slice, conditions, bind)}
           ORDER BY candidate.rowid LIMIT ${limit}`,

@@ -1,49 +1,61 @@
 import type { Entry, ListedEntry } from '@/types/journal';
 import { dateOf } from './position';
 
+/** An entry comes as one JSON array, since each column is a call into SQLite. */
 export interface EntryRow {
   position: number;
-  id: string;
-  emotion_id: string;
-  occurred_at: string;
-  created_at: string;
-  updated_at: string;
-  note_json: string;
-  tag_ids_json: string;
+  fields: string;
 }
 
-export interface ListedEntryRow extends EntryRow {
-  tag_names_json: string;
+const OWN_LINKS = 'link.position = entries.position ORDER BY ordinal';
+
+function columnsWith(tags: string): string {
+  return `entries.position, json_array(
+    entries.id, entries.emotion_id, entries.occurred_at,
+    json((SELECT note_json FROM notes WHERE notes.id = entries.note_id)),
+    json((${tags})), entries.created_at, entries.updated_at) AS fields`;
 }
 
-/** What to select from `entries` for an `EntryRow`. */
-export const ENTRY_COLUMNS = `
-  entries.position, entries.id, entries.emotion_id, entries.occurred_at,
-  entries.created_at, entries.updated_at,
-  (SELECT note_json FROM notes WHERE notes.id = entries.note_id) AS note_json,
-  (SELECT json_group_array(tag_id) FROM (
-     SELECT tag_id FROM entry_tags link
-      WHERE link.position = entries.position ORDER BY ordinal)) AS tag_ids_json`;
+/** What to select from `entries` for `toEntry`. */
+export const ENTRY_COLUMNS = columnsWith(
+  `SELECT json_group_array(json_array(tag_id))
+    FROM (SELECT tag_id FROM entry_tags link WHERE ${OWN_LINKS})`,
+);
 
-/** What to select from `entries` for a `ListedEntryRow`. */
-export const LISTED_ENTRY_COLUMNS = `${ENTRY_COLUMNS},
-  (SELECT json_group_array(name) FROM (
-     SELECT name FROM entry_tags link JOIN named_tags tag ON tag.id = link.tag_id
-      WHERE link.position = entries.position ORDER BY ordinal)) AS tag_names_json`;
+/** What to select from `entries` for `toListedEntry`. */
+export const LISTED_ENTRY_COLUMNS = columnsWith(
+  `SELECT json_group_array(json_array(tag_id, name))
+    FROM (SELECT tag_id, name FROM entry_tags link
+      JOIN named_tags tag ON tag.id = link.tag_id WHERE ${OWN_LINKS})`,
+);
+
+type Link = [tagId: string, name: string];
+
+function read({ position, fields }: EntryRow): [Entry, Link[]] {
+  const [id, emotionId, occurredAt, note, links, createdAt, updatedAt] =
+    JSON.parse(fields);
+  const localDate = dateOf(position);
+  const tagIds = links.map(([tagId]: Link) => tagId);
+  return [
+    {
+      id,
+      emotionId,
+      occurredAt,
+      localDate,
+      note,
+      tagIds,
+      createdAt,
+      updatedAt,
+    },
+    links,
+  ];
+}
 
 export function toEntry(row: EntryRow): Entry {
-  return {
-    id: row.id,
-    emotionId: row.emotion_id,
-    occurredAt: row.occurred_at,
-    localDate: dateOf(row.position),
-    note: JSON.parse(row.note_json),
-    tagIds: JSON.parse(row.tag_ids_json),
-    createdAt: row.created_at,
-    updatedAt: row.updated_at,
-  };
+  return read(row)[0];
 }
 
-export function toListedEntry(row: ListedEntryRow): ListedEntry {
-  return { ...toEntry(row), tagNames: JSON.parse(row.tag_names_json) };
+export function toListedEntry(row: EntryRow): ListedEntry {
+  const [entry, links] = read(row);
+  return Object.assign(entry, { tagNames: links.map(([, name]) => name) });
 }

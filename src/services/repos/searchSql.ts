@@ -26,7 +26,7 @@ export interface Source extends Omit<Condition, 'text'> {
 }
 
 /** Past these, one more look-up costs more than it narrows. */
-const MOST_TRIGRAMS = 16;
+const MOST_TRIGRAMS = 8;
 const MOST_SOURCES = 6;
 
 const FOLDED_NOTE =
@@ -68,18 +68,19 @@ function isWithin({ first, last }: PositionBounds, bind: Bind): string {
   return `BETWEEN ${bind(first)} AND ${bind(last)}`;
 }
 
-/** In quotes, nothing is FTS5 syntax. */
+/** Neighbouring runs overlap, so every other one is enough. In quotes, nothing is FTS5 syntax. */
 function matchAll(trigrams: string[]): string {
-  const step = Math.ceil(trigrams.length / MOST_TRIGRAMS);
+  const step = Math.max(2, Math.ceil(trigrams.length / MOST_TRIGRAMS));
   return trigrams
-    .filter((_, index) => index % step === 0)
+    .filter((_, index) => index % step === 0 || index === trigrams.length - 1)
     .map(trigram => `"${trigram.replaceAll('"', '""')}"`)
     .join(' ');
 }
 
 /**
  * Selects the first `size` positions that a source lists, or without one any
- * entry's. Repeats stay in: with DISTINCT, SQLite reads each list to its end.
+ * entries, with what `meetsAll` reads of them. Repeats stay in: with DISTINCT,
+ * SQLite reads each list to its end.
  */
 export function selectPositions(
   source: Source | null,
@@ -91,9 +92,9 @@ export function selectPositions(
   const inStretch = isWithin(stretch, bind);
   const from = (table: string, test: string): string =>
     `SELECT position FROM ${table} WHERE position ${inStretch} AND ${test}`;
-  const inTimeOrder = 'entries INDEXED BY entries_by_position';
   if (!source) {
-    return `${from(inTimeOrder, 'true')} ${firstFew}`;
+    return `SELECT position, note_id, emotion_id FROM entries
+      WHERE position ${inStretch} ${firstFew}`;
   }
 
   const { trigrams, tagIds, leafIds, span } = source;
@@ -108,7 +109,7 @@ export function selectPositions(
         `emotion_id ${isOneOf(leafIds, bind)}`,
       ),
     span &&
-      `SELECT position FROM ${inTimeOrder} WHERE position ${isWithin(
+      `SELECT position FROM entries INDEXED BY entries_by_position WHERE position ${isWithin(
         {
           first: Math.max(span.first, stretch.first),
           last: Math.min(span.last, stretch.last),
