@@ -15,9 +15,16 @@ function toDate(date: LocalDate): Date {
   return new Date(yearOf(date) + CYCLE, monthIndexOf(date), dayOf(date), 12);
 }
 
+export function dateFrom(
+  year: number,
+  monthIndex: number,
+  day: number,
+): LocalDate {
+  return `${year}-${twoDigits(monthIndex + 1)}-${twoDigits(day)}`;
+}
+
 function toLocalDate(date: Date): LocalDate {
-  const rest = [date.getMonth() + 1, date.getDate()].map(twoDigits);
-  return [date.getFullYear() - CYCLE, ...rest].join('-');
+  return dateFrom(date.getFullYear() - CYCLE, date.getMonth(), date.getDate());
 }
 
 export function yearOf(date: LocalDate | LocalMonth): number {

@@ -1,6 +1,7 @@
 import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
 import type { Entry } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
+import { dateFrom } from '@/utils/calendar';
 import { RuleError } from '@/utils/errors';
 
 // An entry's position is its rowid and its place in time order. From the top,
@@ -47,7 +48,8 @@ export function boundsOf(range: OpenRange): PositionBounds {
 
 export function dateOf(position: number): LocalDate {
   const day = Math.floor(position / DAY_SPAN);
-  return new Date(EPOCH + day * DAY_MS).toISOString().slice(0, 10);
+  const date = new Date(EPOCH + day * DAY_MS);
+  return dateFrom(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
 }
 
 /** The first position of the second that an entry belongs to. */
