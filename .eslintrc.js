@@ -17,6 +17,11 @@ module.exports = {
       env: { node: true },
     },
     {
+      // Playwright's fixtures have a `use` that is not React's.
+      files: ['test/browser/**'],
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
+    },
+    {
       files: ['App.tsx', './index.*', 'src/**', 'web/**'],
       rules: {
         'no-console': 'error',

@@ -56,8 +56,8 @@ const daysInView = page =>
       .map(([, text]) => Number(/Day (\d+)/.exec(text)?.[1]));
   });
 
-/** Scrolls a screen at a time until a day is in view, and gives the days seen on the way. */
-async function scrollToDay(page, day) {
+/** Scrolls a list of days `step` apart a screen at a time, until one is in view. Gives the days seen. */
+async function scrollToDay(page, day, step = 1) {
   const seen = new Set();
   let days = await daysInView(page);
   const [edge, block] = day > days[0] ? [-1, 'start'] : [0, 'end'];
@@ -75,7 +75,7 @@ async function scrollToDay(page, day) {
       );
       days = await daysInView(page);
       expect(days).toContain(reached);
-      expect(days).toEqual(range(days[0], days.at(-1)));
+      expect(days).toEqual(days.map((_, n) => days[0] + n * step));
       expect(days.at(edge)).not.toBe(reached);
     }).toPass({ intervals: [10], timeout: 15_000 });
   }
@@ -270,7 +270,7 @@ test('coming back finds the search as it was, with the change showing', async ({
   await field(page).fill('day');
   await tick(page, 'Emotion filter', 'Peace');
   await expect(count(page)).toHaveText('200 entries');
-  await scrollToDay(page, 101);
+  await scrollToDay(page, 101, 2);
   const opened = row(page, 'Day 101.');
   await opened.evaluate(each => each.scrollIntoView({ block: 'center' }));
   await opened.hover();
