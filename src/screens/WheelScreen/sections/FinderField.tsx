@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { useSpokenOnIos } from '@/hooks/useSpokenOnIos';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space, typography } from '@/theme';
 import { emotionOf } from '@/utils/emotions';
 import type { Finder } from '../hooks/useFinder';
@@ -30,7 +30,7 @@ export function FinderField({
   onFocus: () => void;
 }): ReactNode {
   const status = statusOf(finder);
-  useSpokenOnIos(status);
+  useAnnouncement(status);
 
   return (
     <View>
