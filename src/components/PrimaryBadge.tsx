@@ -1,23 +1,36 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lookOf, radius } from '@/theme';
-import type { PrimaryId } from '@/types/emotion';
 import { Icon } from './Icon';
 
+interface Props {
+  /** An emotion at any level. */
+  id: string;
+  diameter?: number;
+  iconSize?: number;
+}
+
 /** A primary's icon on its colour. */
-export function PrimaryBadge({ id }: { id: PrimaryId }): ReactNode {
+export function PrimaryBadge({
+  id,
+  diameter = 22,
+  iconSize = 14,
+}: Props): ReactNode {
   const { color, onColor, icon } = lookOf(id);
   return (
-    <View style={[styles.badge, { backgroundColor: color }]}>
-      <Icon name={icon} size={14} color={onColor} />
+    <View
+      style={[
+        styles.badge,
+        { width: diameter, height: diameter, backgroundColor: color },
+      ]}
+    >
+      <Icon name={icon} size={iconSize} color={onColor} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    width: 22,
-    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -2,7 +2,7 @@ import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { Icon } from '@/components/Icon';
+import { PrimaryBadge } from '@/components/PrimaryBadge';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -32,14 +32,16 @@ export const EmotionSection = memo(function Emotion({
   }, [firstParams, navigation, onChange, params]);
 
   const { name, description } = emotionOf(emotionId);
-  const { color, onColor, icon } = lookOf(emotionId);
+  const { color } = lookOf(emotionId);
   return (
     <View style={[styles.card, { backgroundColor: tint(color, 0.16) }]}>
       <View style={styles.top}>
         <View style={styles.identity}>
-          <View style={[styles.disc, { backgroundColor: color }]}>
-            <Icon name={icon} size={24} color={onColor} />
-          </View>
+          <PrimaryBadge
+            id={emotionId}
+            diameter={size.touch - space.xs}
+            iconSize={24}
+          />
           <View style={styles.names}>
             <SectionLabel variant="h3" tone="text">
               {name}
@@ -75,13 +77,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-  },
-  disc: {
-    width: size.touch - space.xs,
-    height: size.touch - space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
   },
   names: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { PrimaryBadge } from '@/components/PrimaryBadge';
 import { Touchable } from '@/components/Touchable';
-import { lookOf, radius, size, space } from '@/theme';
+import { radius, size, space } from '@/theme';
 import type { PrimaryId } from '@/types/emotion';
 import { PRIMARIES } from '@/utils/emotions';
 
@@ -14,21 +14,20 @@ interface Props {
 export function PrimaryIndex({ onPress }: Props): ReactNode {
   return (
     <View style={styles.index}>
-      {PRIMARIES.map(({ id, name }) => {
-        const { color, onColor, icon } = lookOf(id);
-        return (
-          <Touchable
-            key={id}
-            aria-label={`Go to ${name}`}
-            onPress={() => onPress(id)}
-            style={styles.target}
-          >
-            <View style={[styles.circle, { backgroundColor: color }]}>
-              <Icon name={icon} color={onColor} />
-            </View>
-          </Touchable>
-        );
-      })}
+      {PRIMARIES.map(({ id, name }) => (
+        <Touchable
+          key={id}
+          aria-label={`Go to ${name}`}
+          onPress={() => onPress(id)}
+          style={styles.target}
+        >
+          <PrimaryBadge
+            id={id}
+            diameter={size.touch - 2 * space.xs}
+            iconSize={20}
+          />
+        </Touchable>
+      ))}
     </View>
   );
 }
@@ -43,12 +42,6 @@ const styles = StyleSheet.create({
     width: size.touch,
     height: size.touch,
     padding: space.xs,
-    borderRadius: radius.pill,
-  },
-  circle: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.pill,
   },
 });
