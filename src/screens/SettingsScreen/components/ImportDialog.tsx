@@ -16,7 +16,7 @@ function describe({ added, updated, tagsAdded }: MergeCounts): string {
 
 const stayOpen = (): void => {};
 
-/** One dialog through every step, since iOS drops one that opens as another closes. */
+/** One dialog that stays open through every step. */
 export function ImportDialog({ flow }: { flow: ImportFlow }): ReactNode {
   const { step, close } = flow;
   if (!step) {
