@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useAppWidth } from '@/hooks/useAppWidth';
-import { space, useTextScale } from '@/theme';
+import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate, LocalMonth } from '@/types/time';
 import { monthOf, weeksOf } from '@/utils/calendar';
@@ -12,9 +12,6 @@ import { DayButton } from '../components/DayButton';
 import type { CalendarGutters } from '../hooks/useCalendarGutters';
 
 const TILE_GAP = 7;
-
-/** Above this text size, a weekday's short name no longer fits its column. */
-const LARGEST_NAME_SCALE = 1.3;
 
 interface Props extends CalendarGutters {
   month: LocalMonth;
@@ -30,8 +27,7 @@ export function Calendar({
   padding,
 }: Props): ReactNode {
   const weeks = useMemo(() => weeksOf(month, firstWeekday()), [month]);
-  const naming =
-    useTextScale() > LARGEST_NAME_SCALE ? 'weekdayInitial' : 'weekday';
+  const naming = useTextScale() > LARGE_TEXT ? 'weekdayInitial' : 'weekday';
   // Not measured: the height follows the width, so a scroll bar could come and go for ever.
   const width = useAppWidth() - 2 * (margin + padding);
   const side = Math.floor(width / 7 - TILE_GAP);

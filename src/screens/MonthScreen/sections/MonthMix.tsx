@@ -7,7 +7,7 @@ import { PrimaryBadge } from '@/components/PrimaryBadge';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useShowInSearch } from '@/hooks/useShowInSearch';
 import { size, space } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { DateRange } from '@/types/time';
@@ -22,7 +22,7 @@ interface Props {
 
 /** The month's primaries, the commonest first. Each leads to its entries. */
 export function MonthMix({ cells, range }: Props): ReactNode {
-  const navigation = useAppNavigation();
+  const showInSearch = useShowInSearch();
   const mix = mixOf(countLeaves(cells));
   return (
     <Card style={styles.card}>
@@ -36,13 +36,7 @@ export function MonthMix({ cells, range }: Props): ReactNode {
           aria-label={`${emotionOf(primaryId).name}, ${countEntries(count)}`}
           accessibilityHint="Lists them in Search"
           style={styles.row}
-          onPress={() =>
-            navigation.navigate('SearchTab', {
-              screen: 'Search',
-              params: { filters: { ...range, emotionIds: [primaryId] } },
-              pop: true,
-            })
-          }
+          onPress={() => showInSearch({ ...range, emotionIds: [primaryId] })}
         >
           <PrimaryBadge id={primaryId} />
           <View style={styles.words}>

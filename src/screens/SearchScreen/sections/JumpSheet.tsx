@@ -5,7 +5,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { DateRange, LocalDate } from '@/types/time';
-import { monthRange, shiftMonth, yearOf, yearRange } from '@/utils/calendar';
+import { monthRange, monthsOf, yearOf, yearRange } from '@/utils/calendar';
 import { formatDate } from '@/utils/format';
 
 /** The most letters that fit four abreast. Some languages do not shorten their months. */
@@ -24,9 +24,7 @@ function Year({
   span,
   onJump,
 }: Omit<Props, 'onClose'> & { year: number }): ReactNode {
-  const months = Array.from({ length: 12 }, (_, index) =>
-    shiftMonth(`${year}-01`, index),
-  );
+  const months = monthsOf(year);
   const hasLongNames = months.some(
     month => formatDate(month, 'monthShort').length > SHORT_NAME,
   );

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, useTextScale } from '@/theme';
+import { useAppWidth } from '@/hooks/useAppWidth';
+import { space, useTextScale } from '@/theme';
 
 /** The header, the finder and the line under the ring. */
 const AROUND_RING = 232;
@@ -17,10 +18,10 @@ export interface RingFit {
 
 /** The ring that suits the window, or null if names at the user's text size would not fit in one. */
 export function useRingFit(): RingFit | null {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const scale = Math.max(1, useTextScale());
-  const column = Math.min(width, size.column);
+  const column = useAppWidth();
   const down = height - top - bottom - AROUND_RING * scale;
   // A ring takes from the margins, or scrolls, before it gets too small for its names.
   const diameter = Math.max(
