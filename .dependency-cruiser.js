@@ -1,7 +1,7 @@
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
 const RUNTIME = { dependencyTypesNot: ['type-only'] };
-const UI = '^src/(screens|components|navigation|hooks|contexts|theme)/';
+const UI = '^src/(screens|components|navigation|shell|hooks|contexts|theme)/';
 
 module.exports = {
   forbidden: [
@@ -23,9 +23,14 @@ module.exports = {
       { path: '^src/screens/', pathNot: '^src/screens/$1/' },
     ),
     forbid(
-      'only-navigation-imports-screens',
-      { path: '^src/', pathNot: '^src/(screens|navigation)/' },
-      { path: '^src/(screens|navigation)/' },
+      'only-navigation-and-the-shell-import-screens',
+      { path: '^src/', pathNot: '^src/(screens|navigation|shell)/' },
+      { path: '^src/(screens|navigation|shell)/' },
+    ),
+    forbid(
+      'contexts-know-no-components-or-hooks',
+      { path: '^src/contexts/' },
+      { path: '^src/(components|hooks)/' },
     ),
     forbid(
       'no-sql-in-the-ui',

@@ -69,7 +69,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/{screens,components,navigation}/**'],
+      files: ['src/{screens,components,navigation,shell}/**'],
       rules: {
         'no-restricted-syntax': [
           'error',

@@ -6,14 +6,14 @@ import {
 } from 'react-native-safe-area-context';
 import { Column } from '@/components/Column';
 import { KeyboardProvider } from '@/components/keyboard';
-import { QueryProvider } from '@/contexts/QueryProvider';
 import { ServicesContext } from '@/contexts/ServicesContext';
-import { ThemeProvider } from '@/contexts/ThemeProvider';
-import { ToastProvider } from '@/contexts/ToastContext';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import { CrashBoundary } from '@/navigation/CrashBoundary';
-import { Gate } from '@/navigation/Gate';
 import type { Services } from '@/services/createServices';
+import { CrashBoundary } from '@/shell/CrashBoundary';
+import { Gate } from '@/shell/Gate';
+import { QueryProvider } from '@/shell/QueryProvider';
+import { ThemeProvider } from '@/shell/ThemeProvider';
+import { ToastProvider } from '@/shell/ToastProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
   return (

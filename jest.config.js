@@ -1,7 +1,7 @@
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|react-error-boundary|uuid|jsonriver|@exodus/bytes)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|react-error-boundary|@gorhom|uuid|jsonriver|@exodus/bytes|p-retry|is-network-error|htmlparser2|entities|dom[a-z-]+)/)',
   ],
   // It exports itself for `import` only.
   moduleNameMapper: { '^jsonriver$': '<rootDir>/node_modules/jsonriver' },
@@ -41,7 +41,7 @@ module.exports = {
       displayName: 'android',
       // The preset alone resolves files as iOS does.
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['<rootDir>/test/native/tour.test.tsx'],
+      testMatch: ['<rootDir>/test/native/tour/*.test.tsx'],
     },
     {
       ...shared,

@@ -3,7 +3,7 @@ import {
   type Adapters,
   type Services,
 } from '@/services/createServices';
-import { today } from '@/utils/stamps';
+import { today } from '@/utils/time/stamps';
 import { sampleJournal } from './sample';
 
 const PREFIX = 'demo-';

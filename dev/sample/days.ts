@@ -1,7 +1,7 @@
 import { EARLIEST_DATE } from '@/constants/limits';
 import type { PrimaryId } from '@/types/emotion';
 import type { LocalDate } from '@/types/time';
-import { shiftDay } from '@/utils/calendar';
+import { shiftDay } from '@/utils/time/calendar';
 import { pickSkewed, type Random } from './random';
 
 export const HOME_ZONE = 'Europe/London';

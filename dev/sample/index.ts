@@ -1,9 +1,9 @@
 import { tzOffset } from '@date-fns/tz';
 import type { Entry, JournalData, Tag } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { isLocalDate } from '@/utils/calendar';
-import { leavesOf, PRIMARIES } from '@/utils/emotions';
-import { stampWithOffset } from '@/utils/stamps';
+import { isLocalDate } from '@/utils/time/calendar';
+import { leavesOf, PRIMARIES } from '@/utils/emotions/catalogue';
+import { stampWithOffset } from '@/utils/time/stamps';
 import { HOME_ZONE, sampleDays, type SampleDay } from './days';
 import { sampleNote } from './notes';
 import { pickSkewed, seeded, type Random } from './random';

@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { shiftDay } from '@/utils/calendar';
-import { countEntries } from '@/utils/format';
-import { today } from '@/utils/stamps';
+import { shiftDay } from '@/utils/time/calendar';
+import { countEntries } from '@/utils/time/format';
+import { today } from '@/utils/time/stamps';
 import { sampleJournal } from '.';
 
 const USAGE =

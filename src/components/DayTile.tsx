@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { DayCell } from '@/types/journal';
-import { paintBlank, paintCell, toPixel } from '@/utils/cellShapes';
+import { paintBlank, paintCell, toPixel } from '@/utils/grid/cellShapes';
 import { Patches } from './Patches';
 
 interface Props {

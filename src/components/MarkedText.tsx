@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { typography } from '@/theme';
-import type { TextRun } from '@/utils/highlights';
+import type { TextRun } from '@/utils/text/highlights';
 import { Text, type TextProps } from './Text';
 
 interface Props extends Omit<TextProps, 'children'> {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { lookOf, radius } from '@/theme';
 import type { Share } from '@/types/emotion';
-import { emotionOf } from '@/utils/emotions';
-import { formatNumber } from '@/utils/format';
+import { emotionOf } from '@/utils/emotions/catalogue';
+import { formatNumber } from '@/utils/time/format';
 
 interface Props {
   mix: Share[];

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTextScale } from '@/theme';
-import { preview } from '@/utils/highlights';
-import { directionOf } from '@/utils/textDirection';
+import { preview } from '@/utils/text/highlights';
+import { directionOf } from '@/utils/text/textDirection';
 import { MarkedText } from './MarkedText';
 
 /** Characters on a line of a narrow phone, at the usual text size. */

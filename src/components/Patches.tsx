@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
 import { lookOf, tint } from '@/theme';
-import { joinPatches, type Ink, type Patch } from '@/utils/cellShapes';
+import { joinPatches, type Ink, type Patch } from '@/utils/grid/cellShapes';
 
 interface Props {
   patches: Patch[];

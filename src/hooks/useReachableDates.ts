@@ -1,6 +1,6 @@
 import { EARLIEST_DATE } from '@/constants/limits';
 import type { DateRange, LocalDate } from '@/types/time';
-import { yearOf, yearRange } from '@/utils/calendar';
+import { yearOf, yearRange } from '@/utils/time/calendar';
 import { useJournal } from './useJournal';
 
 /** The days that can be browsed: to the end of this year, or of a later one that has entries. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { LocalDate } from '@/types/time';
-import { today } from '@/utils/stamps';
+import { today } from '@/utils/time/stamps';
 
 const MINUTE = 60_000;
 

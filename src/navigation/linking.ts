@@ -17,6 +17,10 @@ export const linking: LinkingOptions<AllParams> = {
   prefixes: [],
   getPathFromState(state) {
     const name = findFocusedRoute(state)?.name ?? 'Tabs';
+    if (name === 'Support') {
+      // That someone looked for support is recorded nowhere.
+      return '/settings';
+    }
     return HOME_ROUTES.includes(name)
       ? '/'
       : `/${name.replace(/Tab$/, '').toLowerCase()}`;

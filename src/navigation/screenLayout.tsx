@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Coverable } from './Coverable';
-import { CrashSource } from './CrashBoundary';
+import { Coverable } from '@/shell/Coverable';
+import { CrashSource } from '@/shell/CrashBoundary';
 
 /** What every navigator puts around each of its screens. */
 export function screenLayout({

@@ -20,6 +20,11 @@ function sinceLaunch(): number {
   return performance.now() - (rnStartupTiming?.startTime ?? 0);
 }
 
+/** Navigators are no screens, and that someone looked for support is recorded nowhere. */
+function isCounted(name: string): name is Exclude<ScreenName, 'Support'> {
+  return !/Tabs?$|^Support$/.test(name);
+}
+
 let hasLaunched = false;
 
 /** Props for the navigation container that count the screens opened and time the launch. */
@@ -30,11 +35,11 @@ export function useUsageRecording(): ContainerProps {
 
   const onStateChange = (): void => {
     const route = ref.getCurrentRoute();
-    if (route && route.key !== shownKey.current && !/Tabs?$/.test(route.name)) {
+    if (route && route.key !== shownKey.current && isCounted(route.name)) {
       shownKey.current = route.key;
       diagnostics.record({
         name: 'screen_opened',
-        screen: route.name as ScreenName,
+        screen: route.name,
       });
     }
   };

@@ -1,6 +1,6 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
 import type { PrimaryId } from '@/types/emotion';
-import { primaryOf } from '@/utils/emotions';
+import { primaryOf } from '@/utils/emotions/catalogue';
 import { lightPalette } from './palettes';
 
 export type IconName = MaterialDesignIconsIconName;

@@ -1,5 +1,5 @@
-import { PRIMARIES } from '@/utils/emotions';
-import { arcOf, wedgePath } from '@/utils/ring';
+import { PRIMARIES } from '@/utils/emotions/catalogue';
+import { arcOf, wedgePath } from '@/utils/wheel/ring';
 
 /** The side of the square that the mark is drawn in. */
 export const MARK_SIZE = 100;

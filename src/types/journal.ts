@@ -7,6 +7,8 @@ export interface Entry {
   emotionId: string;
   occurredAt: Stamp;
   localDate: LocalDate;
+  /** The user's own word for the feeling. Without one, the key is absent. */
+  word?: string;
   note: string;
   tagIds: string[];
   /** UTC, as `toISOString` writes it. */
@@ -24,9 +26,12 @@ export interface EntryInput {
   id: string;
   emotionId: string;
   occurredAt: Stamp;
+  word?: string;
   note: string;
   tagIds: string[];
   newTagNames: string[];
+  /** More feelings of the same moment. Save makes an entry of each. */
+  alsoFeeling?: Pick<Entry, 'id' | 'emotionId' | 'word'>[];
 }
 
 /** An edited, unsaved form. It may break the limits that Save enforces. */

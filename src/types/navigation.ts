@@ -4,7 +4,23 @@ import type { SearchFilters } from './search';
 import type { LocalDate, LocalMonth } from './time';
 
 /** How the feeling of a new entry was chosen. */
-export type EntryRoute = 'wheel' | 'finder' | 'again' | 'insights';
+export type EntryRoute =
+  'wheel' | 'finder' | 'again' | 'insights' | OutsideRoute;
+
+/** What can open the wheel from outside the app. A shortcut is a link. */
+export type OutsideRoute = 'reminder' | 'link';
+
+/**
+ * Why the screen underneath wants a leaf: to change an entry's feeling, to add
+ * one more, or to match another app's mood. With none, the leaf starts an entry.
+ */
+export type WheelPurpose = 'change' | 'add' | 'match';
+
+/** A leaf, and the user's word if one led the finder to it. */
+export interface ChosenFeeling {
+  emotionId: string;
+  word?: string;
+}
 
 export type HomeStackParams = {
   /** `saved` is the entry whose year to show and whose cell to fill. */
@@ -23,6 +39,7 @@ export type SettingsStackParams = {
   Settings: undefined;
   Tags: undefined;
   Diagnostics: undefined;
+  Support: undefined;
   About: undefined;
 };
 
@@ -35,21 +52,23 @@ export type TabParams = {
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /**
-   * `date` is the day to log for. With `changing`, the chosen leaf goes back to
-   * the form underneath.
-   */
-  Wheel: { date?: LocalDate; changing?: boolean } | undefined;
+  /** `date` is the day to log for. `from` is set if it was opened from outside the app. */
+  Wheel:
+    | { date?: LocalDate; purpose?: WheelPurpose; from?: OutsideRoute }
+    | undefined;
   /**
    * With `entryId`, the form opens that draft or else that entry. Without, it
-   * starts a new entry of `emotionId`. A later `emotionId` changes the feeling.
+   * starts a new entry of `emotionId`. The wheel answers in `changed` or `added`.
    */
-  Entry: {
+  Entry: Partial<ChosenFeeling> & {
     entryId?: string;
-    emotionId?: string;
     date?: LocalDate;
     via?: EntryRoute;
+    changed?: ChosenFeeling;
+    added?: ChosenFeeling;
   };
+  /** The wheel answers in `matched`. */
+  Import: { matched?: ChosenFeeling } | undefined;
 };
 
 /** Every route, since an action bubbles up to the navigator that knows it. */

@@ -12,3 +12,5 @@ export interface DateRange {
   from: LocalDate;
   to: LocalDate;
 }
+
+export type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night';

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dialog } from '@/components/Dialog';
-import { QueryProvider } from '@/contexts/QueryProvider';
+import { QueryProvider } from '@/shell/QueryProvider';
 import { ServicesContext } from '@/contexts/ServicesContext';
-import { Gate } from '@/navigation/Gate';
+import { Gate } from '@/shell/Gate';
 import { createServices } from '@/services/createServices';
 import { createStandIns } from '../adapters';
 

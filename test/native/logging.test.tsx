@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { createServices } from '@/services/createServices';
-import { today } from '@/utils/stamps';
+import { today } from '@/utils/time/stamps';
 import { App } from '../../App';
 import { createStandIns } from '../adapters';
 import { FAULTS } from '../support/database';

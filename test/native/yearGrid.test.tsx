@@ -3,12 +3,12 @@ import { AccessibilityInfo } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createServices } from '@/services/createServices';
-import { paintYear } from '@/utils/yearGrid';
+import { paintYear } from '@/utils/grid/yearGrid';
 import { App } from '../../App';
 import { createStandIns } from '../adapters';
 
-jest.mock('@/utils/yearGrid', () => {
-  const actual = jest.requireActual('@/utils/yearGrid');
+jest.mock('@/utils/grid/yearGrid', () => {
+  const actual = jest.requireActual('@/utils/grid/yearGrid');
   return { ...actual, paintYear: jest.fn(actual.paintYear) };
 });
 

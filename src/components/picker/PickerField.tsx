@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { size, space } from '@/theme';
-import { formatDate, formatTime } from '@/utils/format';
+import { formatDate, formatTime } from '@/utils/time/format';
 import { FieldBox } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';

@@ -1,6 +1,11 @@
 import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
 import type { LocalDate } from '@/types/time';
-import { stampAt, stampFromWall, wallDate, wallTime } from '@/utils/stamps';
+import {
+  stampAt,
+  stampFromWall,
+  wallDate,
+  wallTime,
+} from '@/utils/time/stamps';
 import type { PickerMode, PickerProps } from './types';
 
 // The system's pickers deal in instants. `Date`'s local getters are never used

@@ -9,11 +9,11 @@ import { useReachableDates } from '@/hooks/useReachableDates';
 import { useToday } from '@/hooks/useToday';
 import { useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
-import { shiftDay, yearOf } from '@/utils/calendar';
-import { dayCell } from '@/utils/dayCell';
-import { describeDay } from '@/utils/describeDays';
-import { formatDate } from '@/utils/format';
-import { subtitleOf } from '@/utils/subtitleOf';
+import { shiftDay, yearOf } from '@/utils/time/calendar';
+import { dayCell } from '@/utils/grid/dayCell';
+import { describeDay } from '@/utils/grid/describeDays';
+import { formatDate } from '@/utils/time/format';
+import { subtitleOf } from '@/utils/text/subtitleOf';
 import { DayEntries } from './sections/DayEntries';
 
 /** The narrowest screen on which a long month's name fits the title. */

@@ -2,7 +2,7 @@ import { COUNT_RANGES, rangeOf } from '@/services/diagnostics/ranges';
 import { identityOf, isCrash } from '@/services/diagnostics/tallies';
 import type { Crash, Fact, Tally } from '@/services/diagnostics/types';
 import type { LocalDate } from '@/types/time';
-import { countOf, formatDate } from '@/utils/format';
+import { countOf, formatDate } from '@/utils/time/format';
 import {
   CRASH_KINDS,
   PLATFORMS,

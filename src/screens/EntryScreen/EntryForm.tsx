@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from '@/components/keyboard';
 import { space } from '@/theme';
 import type { AllParams } from '@/types/navigation';
-import type { EntryValues, Opening } from '@/utils/entryForm';
+import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
 import { DeleteButton } from './components/DeleteButton';
 import { FormFrame } from './components/FormFrame';
 import { LeaveGuard } from './components/LeaveGuard';
@@ -19,7 +19,7 @@ import { TagsSection } from './sections/TagsSection';
 import { WhenSection } from './sections/WhenSection';
 
 interface Props {
-  opening: Opening;
+  initial: InitialForm;
   params: AllParams['Entry'];
 }
 
@@ -27,14 +27,14 @@ interface Props {
 const wait = (): void => {};
 
 /** Each section watches its own field, so a keystroke redraws nothing here. */
-export function EntryForm({ opening, params }: Props): ReactNode {
+export function EntryForm({ initial, params }: Props): ReactNode {
   const form = useForm<EntryValues>({
-    defaultValues: opening.values,
+    defaultValues: initial.values,
     mode: 'onChange',
   });
-  const draft = useDraft(form, opening);
-  const saving = useSave(opening, params.via);
-  const deleting = useDelete(opening);
+  const draft = useDraft(form, initial);
+  const saving = useSave(initial, params.via);
+  const deleting = useDelete(initial);
   const [isWriting, setWriting] = useState(false);
   const stopWriting = isWriting ? () => setWriting(false) : undefined;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
@@ -55,8 +55,8 @@ export function EntryForm({ opening, params }: Props): ReactNode {
       <FormFrame
         scroller={scroller}
         header={
-          <FormHeader opening={opening} onStopWriting={stopWriting}>
-            {opening.isEdit && (
+          <FormHeader initial={initial} onStopWriting={stopWriting}>
+            {initial.isEdit && (
               <DeleteButton
                 onDelete={() => deleting.mutate(form.getValues())}
               />
@@ -75,19 +75,19 @@ export function EntryForm({ opening, params }: Props): ReactNode {
         <View style={isWriting ? styles.hidden : styles.details}>
           <EmotionSection params={params} />
           <View onLayout={e => (whenTop.current = e.nativeEvent.layout.y)}>
-            <WhenSection times={opening.times} />
+            <WhenSection times={initial.times} />
           </View>
-          <TagsSection opening={opening} />
+          <TagsSection initial={initial} />
         </View>
         <NoteSection
-          initial={opening.values.note}
+          initial={initial.values.note}
           isWriting={isWriting}
           onWritingChange={setWriting}
         />
       </FormFrame>
       {!saving.isSuccess && !deleting.isSuccess && (
         <LeaveGuard
-          opening={opening}
+          initial={initial}
           draft={draft}
           instead={saving.isPending || deleting.isPending ? wait : stopWriting}
         />

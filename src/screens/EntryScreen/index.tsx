@@ -6,26 +6,26 @@ import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
 import type { ScreenProps } from '@/types/navigation';
 import { EntryForm } from './EntryForm';
-import { useOpening } from './hooks/useOpening';
+import { useInitialForm } from './hooks/useInitialForm';
 
 export function EntryScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Entry'>): ReactNode {
-  const opening = useOpening(params);
-  if (opening.data) {
-    return <EntryForm opening={opening.data} params={params} />;
+  const initial = useInitialForm(params);
+  if (initial.data) {
+    return <EntryForm initial={initial.data} params={params} />;
   }
   return (
     <Screen>
       <Header
         title={params.entryId ? 'Entry' : 'New entry'}
-        subtitle={opening.isPending ? 'Opening…' : 'Nothing to show'}
+        subtitle={initial.isPending ? 'InitialForm…' : 'Nothing to show'}
         onBack={navigation.goBack}
       />
       <ScreenBody>
-        {opening.isError && <LoadFailed query={opening} />}
-        {opening.data === null && (
+        {initial.isError && <LoadFailed query={initial} />}
+        {initial.data === null && (
           <EmptyState
             icon="file-hidden"
             title="This entry is no longer here"

@@ -6,13 +6,13 @@ import { Screen, ScreenBody } from '@/components/Screen';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
-import { describeDays } from '@/utils/describeDays';
-import { subtitleOf } from '@/utils/subtitleOf';
+import { describeDays } from '@/utils/grid/describeDays';
+import { subtitleOf } from '@/utils/text/subtitleOf';
 import { NewEntryButton } from './components/NewEntryButton';
 import { YearGrid } from './components/YearGrid';
 import { YearSwitcher } from './components/YearSwitcher';
 import { useHomeJournal } from './hooks/useHomeJournal';
-import { COVERED, useHomeScroll } from './hooks/useHomeScroll';
+import { COVERED, useScrollToSavedDay } from './hooks/useScrollToSavedDay';
 import { useIsShort } from './hooks/useIsShort';
 import { useYearView } from './hooks/useYearView';
 import { BackupOffer } from './sections/BackupOffer';
@@ -28,7 +28,7 @@ export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
   const shown = useYearView(today, saved);
   const { cells, entryCount, familiarLeaves, todaysEntries, failure } =
     useHomeJournal(shown.year, today);
-  const scroll = useHomeScroll(saved);
+  const scroll = useScrollToSavedDay(saved);
   const isShort = useIsShort();
 
   const invitation =

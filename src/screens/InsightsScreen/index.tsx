@@ -5,7 +5,7 @@ import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { countNamed } from '@/utils/insights';
+import { countNamed } from '@/utils/patterns/insights';
 import { useInsights } from './hooks/useInsights';
 import { MostNamed } from './sections/MostNamed';
 import { NeverNamed } from './sections/NeverNamed';

@@ -1,7 +1,7 @@
 import type { SearchFilters } from '@/types/search';
 import type { DateRange, LocalDate } from '@/types/time';
-import { lastDays, yearOf, yearRange } from '@/utils/calendar';
-import { formatDate } from '@/utils/format';
+import { lastDays, yearOf, yearRange } from '@/utils/time/calendar';
+import { formatDate } from '@/utils/time/format';
 
 export const ANY_DATE = { from: null, to: null };
 

@@ -2,7 +2,7 @@ import { lookOf, type IconName } from '@/theme';
 import type { Tag } from '@/types/journal';
 import type { SearchFilters } from '@/types/search';
 import type { LocalDate } from '@/types/time';
-import { emotionOf } from '@/utils/emotions';
+import { emotionOf } from '@/utils/emotions/catalogue';
 import { ANY_DATE, describeDates } from './dateRanges';
 
 export type FilterKind = 'emotion' | 'tag' | 'date';

@@ -1,6 +1,6 @@
 import type { BackupPlace, BackupStatus, Obstacle } from '@/services/backup';
-import { formatDate, formatTime } from '@/utils/format';
-import { stampAt, wallDate } from '@/utils/stamps';
+import { formatDate, formatTime } from '@/utils/time/format';
+import { stampAt, wallDate } from '@/utils/time/stamps';
 
 interface PlaceWords {
   on: string;

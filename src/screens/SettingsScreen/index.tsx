@@ -6,10 +6,11 @@ import type { ScreenProps } from '@/types/navigation';
 import { BackupSection } from './sections/BackupSection';
 import { DiagnosticsSection } from './sections/DiagnosticsSection';
 import { EraseSection } from './sections/EraseSection';
+import { ExportSection } from './sections/ExportSection';
+import { ImportSection } from './sections/ImportSection';
 import { KeptFilesSection } from './sections/KeptFilesSection';
 import { LockSection } from './sections/LockSection';
 import { ThemeSection } from './sections/ThemeSection';
-import { TransferSection } from './sections/TransferSection';
 
 export function SettingsScreen({
   navigation,
@@ -31,7 +32,8 @@ export function SettingsScreen({
             onPress={() => navigation.navigate('Tags')}
           />
         </RowGroup>
-        <TransferSection />
+        <ExportSection />
+        <ImportSection />
         <BackupSection />
         <KeptFilesSection />
         <LockSection />

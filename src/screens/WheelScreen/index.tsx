@@ -5,7 +5,7 @@ import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
-import { speaksOfSelfHarm } from '@/utils/crisisWords';
+import { speaksOfSelfHarm } from '@/utils/finder/crisisWords';
 import { SupportNote } from './components/SupportNote';
 import { useFinder } from './hooks/useFinder';
 import { useWheel } from './hooks/useWheel';
@@ -15,9 +15,12 @@ import { Leaves } from './sections/Leaves';
 import { questionOf, WheelHeader } from './sections/WheelHeader';
 
 export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
-  const { date, changing } = props.route.params ?? {};
+  const { date, purpose } = props.route.params ?? {};
   const today = useToday();
-  const occasion = { changing, pastDate: date === today ? undefined : date };
+  const occasion = {
+    changing: purpose === 'change',
+    pastDate: date === today ? undefined : date,
+  };
   const wheel = useWheel(props);
   const { branch, options, focusId, choose } = wheel;
   const finder = useFinder();

@@ -1,8 +1,14 @@
 import type { ViewStyle } from 'react-native';
 import { space } from '@/theme';
 import type { Emotion } from '@/types/emotion';
-import { PRIMARIES } from '@/utils/emotions';
-import { arcOf, foldedArc, pointAt, type Arc, type Ring } from '@/utils/ring';
+import { PRIMARIES } from '@/utils/emotions/catalogue';
+import {
+  arcOf,
+  foldedArc,
+  pointAt,
+  type Arc,
+  type Ring,
+} from '@/utils/wheel/ring';
 
 /** The line around the wedge that has the keyboard's focus. */
 export const FOCUS_WIDTH = 3;

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import type { SettingsService } from '@/services/settings';
-import type { Transfer } from '@/services/transfer/types';
+import type { Transfer } from '@/services/transfer';
 import { obstacleOf } from './CloudError';
 import { snapshotName } from './snapshotsIn';
 import type { BackupStatus } from './status';

@@ -1,12 +1,9 @@
 import type { Journal } from '@/services/journal/types';
 import type { Storage } from '@/services/storage/types';
-import { orSay } from '@/services/transfer/orSay';
+import { withUserMessage } from '@/utils/withUserMessage';
 import type { AppActivity } from '@/types/device';
-import {
-  DEFAULT_SETTINGS,
-  type Settings,
-  type SnapshotInfo,
-} from '@/types/settings';
+import type { SnapshotInfo } from '@/types/backup';
+import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 import { type RunnerNeeds, createRunner } from './runner';
 import type { Backup } from './types';
 
@@ -20,7 +17,7 @@ interface Needs extends RunnerNeeds {
   appActivity: AppActivity;
 }
 
-const blameCloud = orSay(
+const blameCloud = withUserMessage(
   'Cloud unavailable. Check your connection and try again.',
 );
 

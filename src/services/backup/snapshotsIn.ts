@@ -1,5 +1,5 @@
 import type { TextWriter } from '@/types/files';
-import type { SnapshotInfo } from '@/types/settings';
+import type { SnapshotInfo } from '@/types/backup';
 import type { BackupStore } from './types';
 
 /** The few file operations that a cloud has to provide. */

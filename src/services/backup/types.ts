@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ImportPlan, Progress } from '@/services/transfer/types';
 import type { ByteReader, TextWriter } from '@/types/files';
-import type { BackupClaim, SnapshotInfo } from '@/types/settings';
+import type { BackupClaim, SnapshotInfo } from '@/types/backup';
 import type { BackupStatus } from './status';
 
 export type BackupPlace = 'icloud' | 'drive' | 'folder';

@@ -27,6 +27,7 @@ export const screenSchema = z.enum([
   'Tags',
   'Diagnostics',
   'About',
+  'Import',
 ]);
 
 function named<Name extends string, Shape extends z.core.$ZodShape>(
@@ -40,7 +41,16 @@ const usageEvents = [
   named('app_opened', {}),
   named('screen_opened', { screen: screenSchema }),
   named('entry_saved', {
-    route: z.enum(['wheel', 'finder', 'again', 'insights', 'draft', 'edit']),
+    route: z.enum([
+      'wheel',
+      'finder',
+      'again',
+      'insights',
+      'reminder',
+      'link',
+      'draft',
+      'edit',
+    ]),
   }),
   named('entry_deleted', {}),
   named('entry_restored', {}),
@@ -48,13 +58,14 @@ const usageEvents = [
     action: z.enum(['created', 'renamed', 'merged', 'deleted']),
   }),
   named('search_run', { by: z.enum(['keyword', 'filters', 'both']) }),
+  named('patterns_opened', {}),
   named('export_run', {
     format: z.enum(['json', 'csv']),
     outcome: z.enum(['done', 'cancelled', 'failed']),
   }),
   named('import_run', {
     source: z.enum(['file', 'backup']),
-    outcome: z.enum(['done', 'refused', 'failed']),
+    outcome: z.enum(['done', 'cancelled', 'refused', 'failed']),
   }),
   named('backup_run', {
     outcome: z.enum(['done', 'offline', 'conflict', 'failed']),

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/types/time';
-import { shiftDay } from '@/utils/calendar';
-import { stampWithOffset, wallDate } from '@/utils/stamps';
+import { shiftDay } from '@/utils/time/calendar';
+import { stampWithOffset, wallDate } from '@/utils/time/stamps';
 import type { Tally } from './types';
 
 export const KEPT_DAYS = 14;

@@ -5,7 +5,7 @@ import { withBulkIndexing } from '@/services/repos/searchIndex';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
 import type { Entry, JournalData, Tag } from '@/types/journal';
-import { tagKey } from '@/utils/tagName';
+import { tagKey } from '@/utils/tags/tagName';
 import type { Commit } from './commit';
 import type { Snapshots } from './snapshots';
 import type { JournalMerge, MergeCounts } from './types';

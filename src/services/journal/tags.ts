@@ -4,7 +4,7 @@ import { draftRepo } from '@/services/repos/DraftRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
 import type { EntryInput, Tag } from '@/types/journal';
 import { RuleError } from '@/utils/errors';
-import { TAG_NAME_TAKEN, tagKey, tagNameProblem } from '@/utils/tagName';
+import { TAG_NAME_TAKEN, tagKey, tagNameProblem } from '@/utils/tags/tagName';
 import type { Commit } from './commit';
 import type { Snapshots } from './snapshots';
 import type { JournalWrites } from './types';

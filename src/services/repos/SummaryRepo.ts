@@ -2,7 +2,7 @@ import type { Sql } from '@/services/db/types';
 import type { LeafCounts } from '@/types/emotion';
 import type { DayCell, JournalOverview } from '@/types/journal';
 import type { DateRange } from '@/types/time';
-import { dayCell } from '@/utils/dayCell';
+import { dayCell } from '@/utils/grid/dayCell';
 import { boundsOf, dateOf, DAY_SPAN, type OpenRange } from './position';
 
 export interface SummaryRepo {

@@ -1,7 +1,7 @@
 import type { Sql } from '@/services/db/types';
 import type { Tag, TagSummary } from '@/types/journal';
-import { mixOf } from '@/utils/emotions';
-import { tagKey } from '@/utils/tagName';
+import { mixOf } from '@/utils/emotions/catalogue';
+import { tagKey } from '@/utils/tags/tagName';
 import { batchesOf } from './batches';
 import { appendRows, insertRows } from './insertRows';
 import { dateOf } from './position';

@@ -1,6 +1,6 @@
 import type { Sql } from '@/services/db/types';
 import type { Entry } from '@/types/journal';
-import { fold } from '@/utils/fold';
+import { fold } from '@/utils/text/fold';
 import { batchesOf } from './batches';
 import { ENTRY_COLUMNS, toEntry, type EntryRow } from './entryRows';
 import { appendRows, insertRows } from './insertRows';

@@ -1,7 +1,7 @@
 import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
 import type { Entry } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { dateFrom } from '@/utils/calendar';
+import { dateFrom } from '@/utils/time/calendar';
 import { RuleError } from '@/utils/errors';
 
 // An entry's position is its rowid and its place in time order. From the top,

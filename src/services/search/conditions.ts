@@ -1,11 +1,11 @@
 import { boundsOf } from '@/services/repos/position';
 import type { Condition } from '@/services/repos/searchSql';
 import type { SearchQuery } from '@/types/search';
-import { leafIdsOf } from '@/utils/emotionChoice';
-import { EMOTIONS } from '@/utils/emotions';
+import { leafIdsOf } from '@/utils/emotions/emotionChoice';
+import { EMOTIONS } from '@/utils/emotions/catalogue';
 import { RuleError } from '@/utils/errors';
-import { fold } from '@/utils/fold';
-import { datesNamedBy, parseKeywords } from '@/utils/keywords';
+import { fold } from '@/utils/text/fold';
+import { datesNamedBy, parseKeywords } from '@/utils/search/keywords';
 
 /** Well inside the depth of expression that SQLite accepts. */
 const MOST_KEYWORDS = 200;

@@ -10,7 +10,7 @@ import type { Condition, Direction, Stretch } from '@/services/repos/searchSql';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
 import type { LeafCounts } from '@/types/emotion';
 import type { SearchQuery } from '@/types/search';
-import { mixOf } from '@/utils/emotions';
+import { mixOf } from '@/utils/emotions/catalogue';
 import { conditionsOf } from './conditions';
 import { rememberTagNames } from './tagNames';
 import type { Cursor, PageOptions, Search, SearchPage } from './types';

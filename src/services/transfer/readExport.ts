@@ -1,9 +1,9 @@
 import type * as z from 'zod/mini';
 import type { ByteSource } from '@/types/files';
 import type { JournalData } from '@/types/journal';
-import { isLocalDate } from '@/utils/calendar';
+import { isLocalDate } from '@/utils/time/calendar';
 import { RuleError } from '@/utils/errors';
-import { formatNumber } from '@/utils/format';
+import { formatNumber } from '@/utils/time/format';
 import { IMPORT_LIMIT_MB, SCHEMA_VERSION } from './format';
 import { letScreenDraw } from './letScreenDraw';
 import { type JsonFault, parseJson } from './parseJson';

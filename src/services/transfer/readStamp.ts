@@ -1,5 +1,5 @@
 import type { Stamp } from '@/types/time';
-import { stampWithOffset } from '@/utils/stamps';
+import { stampWithOffset } from '@/utils/time/stamps';
 
 const ISO_TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)$/i;

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
 import type { Entry, Tag } from '@/types/journal';
-import { isLocalDate, yearOf } from '@/utils/calendar';
-import { isLeafId } from '@/utils/emotions';
-import { noteProblem } from '@/utils/entryRules';
-import { wallDate } from '@/utils/stamps';
-import { tagNameProblem } from '@/utils/tagName';
+import { isLocalDate, yearOf } from '@/utils/time/calendar';
+import { isLeafId } from '@/utils/emotions/catalogue';
+import { noteProblem } from '@/utils/entry/entryRules';
+import { wallDate } from '@/utils/time/stamps';
+import { tagNameProblem } from '@/utils/tags/tagName';
 import { readStamp } from './readStamp';
 
 // The entries and tags of an export. Each message follows the name of its field.

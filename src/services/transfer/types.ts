@@ -1,7 +1,5 @@
 import type { MergeCounts } from '@/services/journal/types';
-import type { ByteSource, TextWriter } from '@/types/files';
-
-export type ExportFormat = 'json' | 'csv';
+import type { ByteSource } from '@/types/files';
 
 /** Hears how much of a job is done, from 0 to 1. */
 export type Progress = (fraction: number) => void;
@@ -12,12 +10,7 @@ export interface ImportPlan {
   apply(onProgress?: Progress): Promise<MergeCounts>;
 }
 
-export interface Transfer {
-  start(): void;
-  /** Offers the journal to the share sheet. False if the user backed out. */
-  exportAs(format: ExportFormat, onProgress?: Progress): Promise<boolean>;
-  /** The JSON export, for a backup. */
-  writeSnapshot: TextWriter;
+export interface Importer {
   /**
    * Asks for a file and checks it, changing nothing. Null if the user backed
    * out. A file that cannot be imported rejects with a `RuleError`.

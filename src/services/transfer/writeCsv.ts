@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { JournalReads } from '@/services/journal/types';
 import type { TextWriter } from '@/types/files';
 import type { Entry, Tag } from '@/types/journal';
-import { lineageOf } from '@/utils/emotions';
+import { lineageOf } from '@/utils/emotions/catalogue';
 
 const COLUMNS = [
   'id',

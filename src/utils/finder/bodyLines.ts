@@ -1,5 +1,5 @@
 import { stem } from 'porter2';
-import { LEAVES } from '../emotions';
+import { LEAVES } from '@/utils/emotions/catalogue';
 import type { Term } from './vocabulary';
 import { wordsOf } from './words';
 

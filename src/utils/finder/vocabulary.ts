@@ -1,6 +1,6 @@
 import { stem } from 'porter2';
 import feelingWords from '@/assets/feelingWords.json';
-import { EMOTIONS, leavesOf } from '../emotions';
+import { EMOTIONS, leavesOf } from '@/utils/emotions/catalogue';
 import { wordsOf } from './words';
 
 /** A word or phrase, with the leaves nearest to it first. */

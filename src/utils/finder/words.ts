@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '@/utils/text/fold';
 
 /** Every way of saying no is read as this word. */
 export const NOT = 'not';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isUnsaved } from '@/utils/entryForm';
+import { isUnsaved } from '@/utils/entry/entryForm';
 import { openForms } from './support';
 
 let forms;

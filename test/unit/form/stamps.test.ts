@@ -6,7 +6,7 @@ import {
   today,
   wallDate,
   wallTime,
-} from '@/utils/stamps';
+} from '@/utils/time/stamps';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createJournal } from '@/services/journal';
-import { openNew, openStored, toInput } from '@/utils/entryForm';
-import { whenProblem } from '@/utils/entryTime';
-import { stampAt } from '@/utils/stamps';
+import { openNew, openStored, toInput } from '@/utils/entry/entryForm';
+import { whenProblem } from '@/utils/entry/entryTime';
+import { stampAt } from '@/utils/time/stamps';
 import { openTestDatabase } from '../../support/database';
 
 export function travelTo(zone, moment) {

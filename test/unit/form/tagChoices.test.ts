@@ -4,7 +4,7 @@ import {
   STARTER_TAGS,
   suggestNames,
   withChip,
-} from '@/utils/tagChoices';
+} from '@/utils/tags/tagChoices';
 
 test.each([
   ['Work', ' WORK '],

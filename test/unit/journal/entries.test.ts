@@ -1,5 +1,5 @@
 import { RuleError } from '@/utils/errors';
-import { stampAt } from '@/utils/stamps';
+import { stampAt } from '@/utils/time/stamps';
 import {
   edit,
   fileEntry,

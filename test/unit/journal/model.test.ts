@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { RuleError } from '@/utils/errors';
-import { stampWithOffset } from '@/utils/stamps';
+import { stampWithOffset } from '@/utils/time/stamps';
 import { byTime, form, idsOf, namesOf, openJournal } from './support';
 
 const WORDS = ['work', 'Work', 'home', 'HOME', 'gym', 'rain', 'homework'];

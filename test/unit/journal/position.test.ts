@@ -8,7 +8,7 @@ import {
   secondOf,
 } from '@/services/repos/position';
 import { RuleError } from '@/utils/errors';
-import { stampWithOffset } from '@/utils/stamps';
+import { stampWithOffset } from '@/utils/time/stamps';
 import { byTime, fileEntry, idsOf, openJournal } from './support';
 
 const anyEntry = fc

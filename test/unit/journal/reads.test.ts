@@ -1,5 +1,5 @@
-import { yearRange } from '@/utils/calendar';
-import { LEAVES } from '@/utils/emotions';
+import { yearRange } from '@/utils/time/calendar';
+import { LEAVES } from '@/utils/emotions/catalogue';
 import {
   edit,
   fileEntries,

@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createSettings } from '@/services/settings';
-import { fold } from '@/utils/fold';
-import { tagKey } from '@/utils/tagName';
+import { fold } from '@/utils/text/fold';
+import { tagKey } from '@/utils/tags/tagName';
 import { openTestDatabase } from '../../support/database';
 import { openJournal } from './support';
 

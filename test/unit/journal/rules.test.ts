@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { dayCell } from '@/utils/dayCell';
-import { LEAVES, leavesOf, primaryOf } from '@/utils/emotions';
-import { noteProblem, timeProblem } from '@/utils/entryRules';
-import { tagKey, tagNameProblem } from '@/utils/tagName';
-import { countCharacters, isStorable } from '@/utils/text';
+import { dayCell } from '@/utils/grid/dayCell';
+import { LEAVES, leavesOf, primaryOf } from '@/utils/emotions/catalogue';
+import { noteProblem, timeProblem } from '@/utils/entry/entryRules';
+import { tagKey, tagNameProblem } from '@/utils/tags/tagName';
+import { countCharacters, isStorable } from '@/utils/text/characters';
 import { setClock, ZONES } from './support';
 
 afterEach(() => jest.useRealTimers());

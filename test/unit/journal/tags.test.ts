@@ -1,5 +1,5 @@
 import { RuleError } from '@/utils/errors';
-import { TAG_NAME_TAKEN } from '@/utils/tagName';
+import { TAG_NAME_TAKEN } from '@/utils/tags/tagName';
 import { form, namesOf, openJournal } from './support';
 
 let journal, changes, find, expectSound, work, job;

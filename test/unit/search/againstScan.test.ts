@@ -1,8 +1,13 @@
 import fc from 'fast-check';
-import { EMOTIONS, LEAVES, lineageOf, primaryOf } from '@/utils/emotions';
+import {
+  EMOTIONS,
+  LEAVES,
+  lineageOf,
+  primaryOf,
+} from '@/utils/emotions/catalogue';
 import { RuleError } from '@/utils/errors';
-import { fold } from '@/utils/fold';
-import { parseKeywords } from '@/utils/keywords';
+import { fold } from '@/utils/text/fold';
+import { parseKeywords } from '@/utils/search/keywords';
 import { openSearch, queryOf } from './support';
 
 /** What search should find, worked out by reading every entry. */

@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 import { datePresets, describeDates } from '@/screens/SearchScreen/dateRanges';
-import { coverage, leafIdsOf, toggleEmotion } from '@/utils/emotionChoice';
-import { EMOTIONS } from '@/utils/emotions';
-import { formatDate } from '@/utils/format';
+import {
+  coverage,
+  leafIdsOf,
+  toggleEmotion,
+} from '@/utils/emotions/emotionChoice';
+import { EMOTIONS } from '@/utils/emotions/catalogue';
+import { formatDate } from '@/utils/time/format';
 
 describe('ticking an emotion', () => {
   test.each([

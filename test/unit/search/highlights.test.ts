@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { fold } from '@/utils/fold';
-import { highlight, highlightNames, preview } from '@/utils/highlights';
-import { parseKeywords } from '@/utils/keywords';
-import { directionOf } from '@/utils/textDirection';
+import { fold } from '@/utils/text/fold';
+import { highlight, highlightNames, preview } from '@/utils/text/highlights';
+import { parseKeywords } from '@/utils/search/keywords';
+import { directionOf } from '@/utils/text/textDirection';
 
 const previewOf = (note, keywords) => preview(note, keywords, 36);
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { fold } from '@/utils/fold';
-import { datesNamedBy, parseKeywords } from '@/utils/keywords';
-import { NO_FILTERS, withOrderedDates } from '@/utils/searchQuery';
+import { fold } from '@/utils/text/fold';
+import { datesNamedBy, parseKeywords } from '@/utils/search/keywords';
+import { NO_FILTERS, withOrderedDates } from '@/utils/search/searchQuery';
 
 describe('fold', () => {
   test.each([

@@ -1,6 +1,6 @@
 import { createJournal } from '@/services/journal';
 import { createSearch } from '@/services/search';
-import { NO_FILTERS } from '@/utils/searchQuery';
+import { NO_FILTERS } from '@/utils/search/searchQuery';
 import { openTestDatabase } from '../../support/database';
 
 export const queryOf = query => ({

@@ -1,9 +1,9 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { createTransfer } from '@/services/transfer';
-import { LEAVES } from '@/utils/emotions';
-import { stampWithOffset } from '@/utils/stamps';
-import { tagKey, tagNameProblem } from '@/utils/tagName';
+import { LEAVES } from '@/utils/emotions/catalogue';
+import { stampWithOffset } from '@/utils/time/stamps';
+import { tagKey, tagNameProblem } from '@/utils/tags/tagName';
 import { FAULTS } from '../../support/database';
 import { contentOf, fileOf, manyEntries, openTransfer } from './support';
 

@@ -1,4 +1,4 @@
-import { LEAVES } from '@/utils/emotions';
+import { LEAVES } from '@/utils/emotions/catalogue';
 import { FAULTS } from '../../support/database';
 import {
   ENTRY,

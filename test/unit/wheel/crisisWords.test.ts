@@ -1,4 +1,4 @@
-import { speaksOfSelfHarm } from '@/utils/crisisWords';
+import { speaksOfSelfHarm } from '@/utils/finder/crisisWords';
 
 test.each([
   'Suicidal',

@@ -8,7 +8,7 @@ import {
   leavesOf,
   PRIMARIES,
   primaryOf,
-} from '@/utils/emotions';
+} from '@/utils/emotions/catalogue';
 import { findFeelings } from '@/utils/finder';
 
 const leavesFor = text => findFeelings(text).map(({ leafId }) => leafId);

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
-import { LEAVES } from '@/utils/emotions';
-import { countNamed, neverNamed, rangeOf, topLeaves } from '@/utils/insights';
+import { LEAVES } from '@/utils/emotions/catalogue';
+import {
+  countNamed,
+  neverNamed,
+  rangeOf,
+  topLeaves,
+} from '@/utils/patterns/insights';
 
 const IDS = LEAVES.map(({ id }) => id);
 const anyCounts = fc.dictionary(

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { arcOf, foldedArc, partAt, pointAt, wedgePath } from '@/utils/ring';
+import {
+  arcOf,
+  foldedArc,
+  partAt,
+  pointAt,
+  wedgePath,
+} from '@/utils/wheel/ring';
 
 const RING = { outer: 150, inner: 60 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });

@@ -11,7 +11,7 @@ import {
   shiftMonth,
   weeksOf,
   yearRange,
-} from '@/utils/calendar';
+} from '@/utils/time/calendar';
 import { anyDate, ZONES } from './support';
 
 const DAY = 86_400_000;

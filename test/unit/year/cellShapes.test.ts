@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { FULL_VIEW, joinPatches, paintCell } from '@/utils/cellShapes';
-import { dayCell } from '@/utils/dayCell';
-import { LEAVES, PRIMARIES, primaryOf } from '@/utils/emotions';
+import { FULL_VIEW, joinPatches, paintCell } from '@/utils/grid/cellShapes';
+import { dayCell } from '@/utils/grid/dayCell';
+import { LEAVES, PRIMARIES, primaryOf } from '@/utils/emotions/catalogue';
 
 const BOX = { x: 0, y: 0, width: 60, height: 100, radius: 10, pixelRatio: 1 };
 const [JOY, FEAR, ANGER] = ['cheerful', 'anxious', 'annoyed'];

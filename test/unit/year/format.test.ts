@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { countEntries, countOf, firstWeekday } from '@/utils/format';
+import { countEntries, countOf, firstWeekday } from '@/utils/time/format';
 import { anyDate, ZONES } from './support';
 
 const { DateTimeFormat } = Intl;
@@ -12,7 +12,7 @@ function formatsFor(locale) {
       (asked, options) => new DateTimeFormat(asked ?? locale, options),
     );
   jest.resetModules();
-  return require('@/utils/format');
+  return require('@/utils/time/format');
 }
 
 afterEach(() => jest.restoreAllMocks());

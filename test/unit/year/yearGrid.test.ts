@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { yearOf } from '@/utils/calendar';
-import { FULL_VIEW } from '@/utils/cellShapes';
-import { dayCell } from '@/utils/dayCell';
-import { boxOf, dateAt, layOutGrid, paintYear } from '@/utils/yearGrid';
+import { yearOf } from '@/utils/time/calendar';
+import { FULL_VIEW } from '@/utils/grid/cellShapes';
+import { dayCell } from '@/utils/grid/dayCell';
+import { boxOf, dateAt, layOutGrid, paintYear } from '@/utils/grid/yearGrid';
 import { anyDate, ZONES } from './support';
 
 const LAYOUT = layOutGrid(310, 24, 2);

@@ -3,7 +3,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { KEPT_DAYS } from '@/services/diagnostics/tallies';
 import type { Tally } from '@/services/diagnostics/types';
-import { countOf, formatDate } from '@/utils/format';
+import { countOf, formatDate } from '@/utils/time/format';
 import { Fold } from '../components/Fold';
 import { Payload } from '../components/Payload';
 import { Topics } from '../components/Topics';

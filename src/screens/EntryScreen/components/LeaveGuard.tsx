@@ -9,24 +9,28 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { isUnsaved, type EntryValues, type Opening } from '@/utils/entryForm';
+import {
+  isUnsaved,
+  type EntryValues,
+  type InitialForm,
+} from '@/utils/entry/entryForm';
 import type { DraftKeeper } from '../hooks/useDraft';
 
 interface Props {
-  opening: Opening;
+  initial: InitialForm;
   draft: DraftKeeper;
   /** What going back does for now, in place of leaving. */
   instead?: () => void;
 }
 
 /** Asks before any way out of an edited form: Cancel, a back button or a swipe. */
-export function LeaveGuard({ opening, draft, instead }: Props): ReactNode {
+export function LeaveGuard({ initial, draft, instead }: Props): ReactNode {
   const navigation = useAppNavigation();
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const discarding = useAction(draft.discard);
   const keeping = useAction(draft.store);
   const hasEdits = useWatch({
-    compute: (values: EntryValues) => isUnsaved(values, opening),
+    compute: (values: EntryValues) => isUnsaved(values, initial),
   });
 
   usePreventRemove(hasEdits || !!instead, ({ data }) => {
@@ -53,9 +57,9 @@ export function LeaveGuard({ opening, draft, instead }: Props): ReactNode {
     <Dialog
       danger
       icon="pencil-off-outline"
-      title={opening.isEdit ? 'Discard your changes?' : 'Discard this entry?'}
+      title={initial.isEdit ? 'Discard your changes?' : 'Discard this entry?'}
       message={
-        opening.isEdit
+        initial.isEdit
           ? 'The entry will stay as it was last saved. To finish later, keep a draft on Home.'
           : "It isn't in your journal yet. To finish later, keep a draft on Home."
       }

@@ -9,13 +9,13 @@ import {
   isUnsaved,
   toInput,
   type EntryValues,
-  type Opening,
-} from '@/utils/entryForm';
+  type InitialForm,
+} from '@/utils/entry/entryForm';
 import { explain } from '@/utils/errors';
 
 /** Deletes the entry, then leaves. Undo brings it back, with any unsaved edits as its draft. */
 export function useDelete(
-  opening: Opening,
+  initial: InitialForm,
 ): UseMutationResult<void, Error, EntryValues> {
   const { journal } = useServices();
   const { goBack } = useAppNavigation();
@@ -27,8 +27,8 @@ export function useDelete(
       async onPress() {
         try {
           await journal.restoreEntry(entry);
-          if (isUnsaved(values, opening)) {
-            await journal.saveDraft(toInput(values, opening));
+          if (isUnsaved(values, initial)) {
+            await journal.saveDraft(toInput(values, initial));
           }
           toast({ text: 'Entry restored' });
         } catch (error) {
@@ -41,7 +41,7 @@ export function useDelete(
   }
 
   const deleting = useAction(async (values: EntryValues) => {
-    const entry = await journal.deleteEntry(opening.id);
+    const entry = await journal.deleteEntry(initial.id);
     toast({
       text: 'Entry deleted',
       action: entry ? undoOf(entry, values) : undefined,

@@ -6,8 +6,8 @@ import {
   isUnsaved,
   toInput,
   type EntryValues,
-  type Opening,
-} from '@/utils/entryForm';
+  type InitialForm,
+} from '@/utils/entry/entryForm';
 import { explain } from '@/utils/errors';
 import { useUnloadWarning } from './useUnloadWarning';
 
@@ -25,7 +25,7 @@ export interface DraftKeeper {
 /** Keeps the form's draft in step with it: while typing, on leaving the foreground and on unmount. */
 export function useDraft(
   { getValues, subscribe }: UseFormReturn<EntryValues>,
-  opening: Opening,
+  initial: InitialForm,
 ): DraftKeeper {
   const { appActivity, journal } = useServices();
   const [failure, setFailure] = useState<string | null>(null);
@@ -38,9 +38,9 @@ export function useDraft(
     }
     try {
       const values = getValues();
-      await (isUnsaved(values, opening)
-        ? journal.saveDraft(toInput(values, opening))
-        : journal.discardDraft(opening.id));
+      await (isUnsaved(values, initial)
+        ? journal.saveDraft(toInput(values, initial))
+        : journal.discardDraft(initial.id));
       edits.stored = made;
       setFailure(null);
       return true;
@@ -48,7 +48,7 @@ export function useDraft(
       setFailure(explain(error));
       return false;
     }
-  }, [edits, getValues, journal, opening]);
+  }, [edits, getValues, journal, initial]);
   const storeSoon = useThrottledCallback(store, DRAFT_EVERY_MS);
 
   useEffect(() => {
@@ -78,7 +78,7 @@ export function useDraft(
     store,
     discard() {
       edits.areWanted = false;
-      return journal.discardDraft(opening.id);
+      return journal.discardDraft(initial.id);
     },
   };
 }

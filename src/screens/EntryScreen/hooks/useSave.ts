@@ -5,11 +5,15 @@ import { useToast } from '@/contexts/ToastContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Entry } from '@/types/journal';
 import type { EntryRoute } from '@/types/navigation';
-import { toInput, type EntryValues, type Opening } from '@/utils/entryForm';
+import {
+  toInput,
+  type EntryValues,
+  type InitialForm,
+} from '@/utils/entry/entryForm';
 
 /** Saves, then leaves: an edit for its list, and a new entry for its year on Home. */
 export function useSave(
-  opening: Opening,
+  initial: InitialForm,
   via: EntryRoute = 'wheel',
 ): UseMutationResult<Entry, Error, EntryValues> {
   const { diagnostics, haptics, journal } = useServices();
@@ -19,19 +23,19 @@ export function useSave(
   const saving = useMutation({
     async mutationFn(values: EntryValues) {
       const started = Date.now();
-      const entry = await journal.saveEntry(toInput(values, opening));
+      const entry = await journal.saveEntry(toInput(values, initial));
       diagnostics.time('save', Date.now() - started);
       return entry;
     },
   });
 
   const leave = useEffectEvent(({ id, localDate }: Entry) => {
-    const newRoute = opening.isDraft ? 'draft' : via;
-    const route = opening.isEdit ? 'edit' : newRoute;
+    const newRoute = initial.isDraft ? 'draft' : via;
+    const route = initial.isEdit ? 'edit' : newRoute;
     diagnostics.record({ name: 'entry_saved', route });
     haptics.success();
     toast({ text: 'Entry saved' });
-    if (opening.isEdit) {
+    if (initial.isEdit) {
       navigation.goBack();
     } else {
       const params = { saved: { entryId: id, date: localDate } };

@@ -1,7 +1,7 @@
 import { useState, type RefCallback } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import type { EntryValues, Opening } from '@/utils/entryForm';
+import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
 import {
   fewRowsOf,
   findName,
@@ -9,8 +9,8 @@ import {
   suggestNames,
   withChip,
   withName,
-} from '@/utils/tagChoices';
-import { tagNameProblem } from '@/utils/tagName';
+} from '@/utils/tags/tagChoices';
+import { tagNameProblem } from '@/utils/tags/tagName';
 
 interface TagPicker {
   /** The usual chips, or while a name is being typed, the tags that match it. */
@@ -32,7 +32,7 @@ function typedProblem(text: string): string | undefined {
   return (text.trim() && tagNameProblem(text)) || undefined;
 }
 
-export function useTagPicker({ tags, values }: Opening): TagPicker {
+export function useTagPicker({ tags, values }: InitialForm): TagPicker {
   const { control } = useFormContext<EntryValues>();
   const { field: chosen } = useController({ control, name: 'tagNames' });
   const { field: typed } = useController({

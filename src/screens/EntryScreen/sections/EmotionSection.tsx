@@ -8,8 +8,8 @@ import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { lookOf, radius, size, space, tint } from '@/theme';
 import type { AllParams } from '@/types/navigation';
-import { branchLabel, emotionOf } from '@/utils/emotions';
-import type { EntryValues } from '@/utils/entryForm';
+import { branchLabel, emotionOf } from '@/utils/emotions/catalogue';
+import type { EntryValues } from '@/utils/entry/entryForm';
 
 /** The chosen feeling. "Change" opens the wheel over the form, which answers through `params`. */
 export const EmotionSection = memo(function Emotion({
@@ -26,8 +26,8 @@ export const EmotionSection = memo(function Emotion({
 
   // A browser's forward button brings back older params under the wheel. They are no answer.
   useEffect(() => {
-    if (params !== firstParams && params.emotionId && navigation.isFocused()) {
-      onChange(params.emotionId);
+    if (params !== firstParams && params.changed && navigation.isFocused()) {
+      onChange(params.changed.emotionId);
     }
   }, [firstParams, navigation, onChange, params]);
 
@@ -54,7 +54,7 @@ export const EmotionSection = memo(function Emotion({
           aria-label="Change emotion"
           onPress={() => {
             Keyboard.dismiss();
-            navigation.navigate('Wheel', { changing: true });
+            navigation.navigate('Wheel', { purpose: 'change' });
           }}
         />
       </View>

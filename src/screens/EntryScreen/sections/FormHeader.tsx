@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Header } from '@/components/Header';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { isLocalDate } from '@/utils/calendar';
-import { emotionOf } from '@/utils/emotions';
-import type { EntryValues, Opening } from '@/utils/entryForm';
-import { formatDate } from '@/utils/format';
+import { isLocalDate } from '@/utils/time/calendar';
+import { emotionOf } from '@/utils/emotions/catalogue';
+import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
+import { formatDate } from '@/utils/time/format';
 
 interface Props {
-  opening: Opening;
+  initial: InitialForm;
   /** Given while the note has the whole screen. */
   onStopWriting?: () => void;
   children: ReactNode;
 }
 
-function titleOf({ isEdit, isDraft }: Opening): string {
+function titleOf({ isEdit, isDraft }: InitialForm): string {
   if (isDraft) {
     return isEdit ? 'Unsaved edit' : 'Your draft';
   }
@@ -22,7 +22,7 @@ function titleOf({ isEdit, isDraft }: Opening): string {
 }
 
 export function FormHeader({
-  opening,
+  initial,
   onStopWriting,
   children,
 }: Props): ReactNode {
@@ -42,7 +42,7 @@ export function FormHeader({
     />
   ) : (
     <Header
-      title={titleOf(opening)}
+      title={titleOf(initial)}
       subtitle={day}
       icon="close"
       backLabel="Cancel"

@@ -6,9 +6,9 @@ import { IconButton } from '@/components/IconButton';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTheme } from '@/contexts/ThemeContext';
 import { space, typography } from '@/theme';
-import type { EntryValues } from '@/utils/entryForm';
-import { noteProblem } from '@/utils/entryRules';
-import { directionOf } from '@/utils/textDirection';
+import type { EntryValues } from '@/utils/entry/entryForm';
+import { noteProblem } from '@/utils/entry/entryRules';
+import { directionOf } from '@/utils/text/textDirection';
 
 interface Props {
   initial: string;

@@ -5,11 +5,11 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { NOTE_LIMIT } from '@/constants/limits';
 import { space } from '@/theme';
-import type { EntryValues } from '@/utils/entryForm';
-import { noteProblem } from '@/utils/entryRules';
+import type { EntryValues } from '@/utils/entry/entryForm';
+import { noteProblem } from '@/utils/entry/entryRules';
 import { explain } from '@/utils/errors';
-import { formatNumber } from '@/utils/format';
-import { countCharacters } from '@/utils/text';
+import { formatNumber } from '@/utils/time/format';
+import { countCharacters } from '@/utils/text/characters';
 import { Warning } from '../components/Warning';
 
 const COUNT_FROM = 0.9 * NOTE_LIMIT;

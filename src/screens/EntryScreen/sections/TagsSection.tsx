@@ -6,17 +6,17 @@ import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { SectionLabel } from '@/components/SectionLabel';
 import { space } from '@/theme';
-import type { EntryValues, Opening } from '@/utils/entryForm';
-import { formatNumber } from '@/utils/format';
+import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
+import { formatNumber } from '@/utils/time/format';
 import { useTagPicker } from '../hooks/useTagPicker';
 
 export const TagsSection = memo(function Tags({
-  opening,
+  initial,
 }: {
-  opening: Opening;
+  initial: InitialForm;
 }): ReactNode {
   const { setFocus } = useFormContext<EntryValues>();
-  const picker = useTagPicker(opening);
+  const picker = useTagPicker(initial);
   const [hasField, setHasField] = useState(picker.typed !== '');
 
   function openField(): void {

@@ -7,9 +7,9 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { TimeField } from '@/components/TimeField';
 import { useToday } from '@/hooks/useToday';
 import { space, useTextScale } from '@/theme';
-import type { EntryValues } from '@/utils/entryForm';
-import { whenProblem, type KnownTimes } from '@/utils/entryTime';
-import { wallDate } from '@/utils/stamps';
+import type { EntryValues } from '@/utils/entry/entryForm';
+import { whenProblem, type KnownTimes } from '@/utils/entry/entryTime';
+import { wallDate } from '@/utils/time/stamps';
 
 const LEAST_WIDTH = { date: 146, time: 130 };
 

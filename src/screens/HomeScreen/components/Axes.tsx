@@ -5,9 +5,9 @@ import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { space } from '@/theme';
 import type { LocalDate } from '@/types/time';
-import { monthOf, monthsOf } from '@/utils/calendar';
-import { formatDate, formatNumber } from '@/utils/format';
-import type { GridLayout } from '@/utils/yearGrid';
+import { monthOf, monthsOf } from '@/utils/time/calendar';
+import { formatDate, formatNumber } from '@/utils/time/format';
+import type { GridLayout } from '@/utils/grid/yearGrid';
 
 const NUMBERED_DAYS = [1, 5, 10, 15, 20, 25, 30];
 

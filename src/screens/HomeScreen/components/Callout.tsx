@@ -9,11 +9,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { radius, size, space } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { dayOf } from '@/utils/calendar';
-import { countLeaves } from '@/utils/describeDays';
-import { emotionOf } from '@/utils/emotions';
-import { formatDate, formatNumber } from '@/utils/format';
-import { COLUMNS } from '@/utils/yearGrid';
+import { dayOf } from '@/utils/time/calendar';
+import { countLeaves } from '@/utils/grid/describeDays';
+import { emotionOf } from '@/utils/emotions/catalogue';
+import { formatDate, formatNumber } from '@/utils/time/format';
+import { COLUMNS } from '@/utils/grid/yearGrid';
 
 const MOST_FEELINGS = 6;
 

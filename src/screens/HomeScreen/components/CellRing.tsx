@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { CellBox } from '@/utils/cellShapes';
+import type { CellBox } from '@/utils/grid/cellShapes';
 
 interface Props {
   box: CellBox;

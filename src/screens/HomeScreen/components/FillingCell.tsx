@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DayTile } from '@/components/DayTile';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DayCell } from '@/types/journal';
-import type { CellBox } from '@/utils/cellShapes';
+import type { CellBox } from '@/utils/grid/cellShapes';
 
 const ZOOM = 3;
 const DURATION_MS = 700;

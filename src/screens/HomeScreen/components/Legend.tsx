@@ -7,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { radius, size, space, useTextScale } from '@/theme';
 import type { PrimaryId } from '@/types/emotion';
-import { PRIMARIES } from '@/utils/emotions';
+import { PRIMARIES } from '@/utils/emotions/catalogue';
 
 /** What all seven need to stand side by side, at the usual text size. */
 const ONE_ROW = 320;

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { space } from '@/theme';
-import { boxOf, type GridLayout, type YearPicture } from '@/utils/yearGrid';
+import {
+  boxOf,
+  type GridLayout,
+  type YearPicture,
+} from '@/utils/grid/yearGrid';
 import { usePointedDay, type PointedDay } from '../hooks/usePointedDay';
 import { Callout } from './Callout';
 import { CellRing } from './CellRing';

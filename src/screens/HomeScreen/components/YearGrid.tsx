@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Patches } from '@/components/Patches';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { space, useTextScale } from '@/theme';
-import { yearOf } from '@/utils/calendar';
+import { yearOf } from '@/utils/time/calendar';
 import {
   boxOf,
   layOutGrid,
   paintYear,
   type GridLayout,
   type YearPicture,
-} from '@/utils/yearGrid';
+} from '@/utils/grid/yearGrid';
 import type { SavedEntry } from '../hooks/useYearView';
 import { DayNumbers, MonthLabels } from './Axes';
 import { CellRing } from './CellRing';

@@ -4,9 +4,9 @@ import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space } from '@/theme';
 import type { DayCell } from '@/types/journal';
-import { shareOf, type CellView } from '@/utils/cellShapes';
-import { emotionOf } from '@/utils/emotions';
-import { countOf } from '@/utils/format';
+import { shareOf, type CellView } from '@/utils/grid/cellShapes';
+import { emotionOf } from '@/utils/emotions/catalogue';
+import { countOf } from '@/utils/time/format';
 
 interface Props {
   year: number;

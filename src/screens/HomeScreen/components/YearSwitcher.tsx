@@ -9,7 +9,7 @@ import { useJournal } from '@/hooks/useJournal';
 import { useReachableDates } from '@/hooks/useReachableDates';
 import { radius, size, space } from '@/theme';
 import type { LocalDate } from '@/types/time';
-import { yearOf, yearRange } from '@/utils/calendar';
+import { yearOf, yearRange } from '@/utils/time/calendar';
 
 /** Listed before the journal's first, for filling in. */
 const EARLIER_YEARS = 4;

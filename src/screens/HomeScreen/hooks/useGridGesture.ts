@@ -10,7 +10,7 @@ import {
   type PanGestureConfig,
   type TapGestureConfig,
 } from 'react-native-gesture-handler';
-import type { Point } from '@/utils/yearGrid';
+import type { Point } from '@/utils/grid/yearGrid';
 
 const SLOP = 10;
 

@@ -2,7 +2,7 @@ import { useCells, type Cells } from '@/hooks/useCells';
 import { useJournal } from '@/hooks/useJournal';
 import type { ListedEntry } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { yearRange } from '@/utils/calendar';
+import { yearRange } from '@/utils/time/calendar';
 
 interface HomeJournal {
   cells: Cells;

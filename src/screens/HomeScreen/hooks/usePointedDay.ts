@@ -7,7 +7,7 @@ import {
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LocalDate } from '@/types/time';
-import { dateAt, type GridLayout } from '@/utils/yearGrid';
+import { dateAt, type GridLayout } from '@/utils/grid/yearGrid';
 import { useGridGesture } from './useGridGesture';
 import { useScrollGuard } from './useScrollGuard';
 

@@ -3,8 +3,8 @@ import { useSetting } from '@/hooks/useSetting';
 import type { PrimaryId } from '@/types/emotion';
 import type { HomeStackParams } from '@/types/navigation';
 import type { LocalDate } from '@/types/time';
-import { yearOf } from '@/utils/calendar';
-import type { CellView } from '@/utils/cellShapes';
+import { yearOf } from '@/utils/time/calendar';
+import type { CellView } from '@/utils/grid/cellShapes';
 
 export type SavedEntry = NonNullable<HomeStackParams['Year']>['saved'];
 

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useJournal } from '@/hooks/useJournal';
 import { useSetting } from '@/hooks/useSetting';
 import { space } from '@/theme';
-import { countEntries } from '@/utils/format';
+import { countEntries } from '@/utils/time/format';
 
 const DUE_AT = 10;
 

@@ -10,9 +10,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useJournal } from '@/hooks/useJournal';
 import { space } from '@/theme';
 import type { Draft } from '@/types/journal';
-import { emotionOf } from '@/utils/emotions';
-import { formatDate, formatTime } from '@/utils/format';
-import { wallDate } from '@/utils/stamps';
+import { emotionOf } from '@/utils/emotions/catalogue';
+import { formatDate, formatTime } from '@/utils/time/format';
+import { wallDate } from '@/utils/time/stamps';
 
 function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const navigation = useAppNavigation();

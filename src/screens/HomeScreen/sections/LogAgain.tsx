@@ -5,7 +5,7 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
-import { emotionOf } from '@/utils/emotions';
+import { emotionOf } from '@/utils/emotions/catalogue';
 import { useIsShort } from '../hooks/useIsShort';
 
 /** Under this width six chips take three rows, which would push the year off a short screen. */

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ListedEntry } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { countEntries } from '@/utils/format';
+import { countEntries } from '@/utils/time/format';
 
 const MOST_SHOWN = 12;
 

@@ -6,7 +6,7 @@ import {
 } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { lookOf } from '@/theme';
-import type { LeafTally } from '@/utils/insights';
+import type { LeafTally } from '@/utils/patterns/insights';
 
 const THICKNESS = 10;
 

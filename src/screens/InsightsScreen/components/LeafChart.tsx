@@ -5,8 +5,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { space, useTextScale } from '@/theme';
-import { countEntries, formatNumber } from '@/utils/format';
-import type { LeafTally } from '@/utils/insights';
+import { countEntries, formatNumber } from '@/utils/time/format';
+import type { LeafTally } from '@/utils/patterns/insights';
 import { Bars } from './Bars';
 
 const LINE = 20;

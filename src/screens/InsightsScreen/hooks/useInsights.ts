@@ -5,7 +5,7 @@ import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import type { LeafCounts } from '@/types/emotion';
 import type { DateRange } from '@/types/time';
-import { rangeOf, type Period } from '@/utils/insights';
+import { rangeOf, type Period } from '@/utils/patterns/insights';
 
 export interface Insights {
   period: Period;

@@ -7,7 +7,7 @@ import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
 import { useShowInSearch } from '@/hooks/useShowInSearch';
 import { space } from '@/theme';
-import { topLeaves } from '@/utils/insights';
+import { topLeaves } from '@/utils/patterns/insights';
 import { LeafChart } from '../components/LeafChart';
 import type { Insights } from '../hooks/useInsights';
 

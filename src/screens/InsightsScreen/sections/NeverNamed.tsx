@@ -10,8 +10,8 @@ import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { radius, space, tint } from '@/theme';
 import type { Emotion, LeafCounts, Primary } from '@/types/emotion';
-import { LEAVES } from '@/utils/emotions';
-import { countNamed, neverNamed } from '@/utils/insights';
+import { LEAVES } from '@/utils/emotions/catalogue';
+import { countNamed, neverNamed } from '@/utils/patterns/insights';
 
 function FamilyHeading({ primary }: { primary: Primary }): ReactNode {
   return (

@@ -6,9 +6,9 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { space, useTextScale } from '@/theme';
 import type { LeafCounts } from '@/types/emotion';
-import { LEAVES, PRIMARIES } from '@/utils/emotions';
-import { countNamed } from '@/utils/insights';
-import { arcOf, wedgePath } from '@/utils/ring';
+import { LEAVES, PRIMARIES } from '@/utils/emotions/catalogue';
+import { countNamed } from '@/utils/patterns/insights';
+import { arcOf, wedgePath } from '@/utils/wheel/ring';
 
 const RING = { outer: 48, inner: 26 };
 const LEAST_TEXT_WIDTH = 130;

@@ -8,9 +8,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { radius, space } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { dayOf } from '@/utils/calendar';
-import { describeDay } from '@/utils/describeDays';
-import { formatDate, formatNumber } from '@/utils/format';
+import { dayOf } from '@/utils/time/calendar';
+import { describeDay } from '@/utils/grid/describeDays';
+import { formatDate, formatNumber } from '@/utils/time/format';
 
 interface Props {
   date: LocalDate;

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { size, space } from '@/theme';
-import { clamp } from '@/utils/cellShapes';
+import { clamp } from '@/utils/grid/cellShapes';
 
 /** At each side, outside the calendar's card and inside it. */
 export interface CalendarGutters {

@@ -6,8 +6,8 @@ import { useAppWidth } from '@/hooks/useAppWidth';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate, LocalMonth } from '@/types/time';
-import { monthOf, weeksOf } from '@/utils/calendar';
-import { firstWeekday, formatDate } from '@/utils/format';
+import { monthOf, weeksOf } from '@/utils/time/calendar';
+import { firstWeekday, formatDate } from '@/utils/time/format';
 import { DayButton } from '../components/DayButton';
 import type { CalendarGutters } from '../hooks/useCalendarGutters';
 

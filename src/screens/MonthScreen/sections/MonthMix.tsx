@@ -11,9 +11,9 @@ import { useShowInSearch } from '@/hooks/useShowInSearch';
 import { size, space } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { DateRange } from '@/types/time';
-import { countLeaves } from '@/utils/describeDays';
-import { emotionOf, mixOf } from '@/utils/emotions';
-import { countEntries } from '@/utils/format';
+import { countLeaves } from '@/utils/grid/describeDays';
+import { emotionOf, mixOf } from '@/utils/emotions/catalogue';
+import { countEntries } from '@/utils/time/format';
 
 interface Props {
   cells: DayCell[];

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { radius, size, space } from '@/theme';
 import type { LocalDate } from '@/types/time';
-import { formatDate } from '@/utils/format';
+import { formatDate } from '@/utils/time/format';
 
 /** Opens its day. */
 export function DayHeading({ date }: { date: LocalDate }): ReactNode {

@@ -4,7 +4,7 @@ import { PrimaryBadge } from '@/components/PrimaryBadge';
 import { Touchable } from '@/components/Touchable';
 import { radius, size, space } from '@/theme';
 import type { PrimaryId } from '@/types/emotion';
-import { PRIMARIES } from '@/utils/emotions';
+import { PRIMARIES } from '@/utils/emotions/catalogue';
 
 interface Props {
   onPress: (id: PrimaryId) => void;

@@ -12,8 +12,8 @@ import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PageStart, SearchPage, SearchSummary } from '@/services/search';
 import type { SearchQuery } from '@/types/search';
-import { parseKeywords } from '@/utils/keywords';
-import { hasFilters, withOrderedDates } from '@/utils/searchQuery';
+import { parseKeywords } from '@/utils/search/keywords';
+import { hasFilters, withOrderedDates } from '@/utils/search/searchQuery';
 import type { SearchRequest } from './useSearchRequest';
 
 /** Longer than the first page, to stay ahead of a fling. */

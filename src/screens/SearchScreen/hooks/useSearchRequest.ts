@@ -5,7 +5,7 @@ import type { Tag } from '@/types/journal';
 import type { ScreenProps } from '@/types/navigation';
 import type { SearchFilters, SearchQuery } from '@/types/search';
 import type { LocalDate } from '@/types/time';
-import { NO_FILTERS } from '@/utils/searchQuery';
+import { NO_FILTERS } from '@/utils/search/searchQuery';
 
 export interface SearchRequest {
   query: SearchQuery;

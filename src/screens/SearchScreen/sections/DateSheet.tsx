@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
 import { space, useTextScale } from '@/theme';
-import { withOrderedDates } from '@/utils/searchQuery';
+import { withOrderedDates } from '@/utils/search/searchQuery';
 import { SheetBody } from '../components/SheetBody';
 import { ANY_DATE, datePresets } from '../dateRanges';
 import type { FilterSheetProps } from '../filters';

@@ -4,8 +4,12 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { lookOf, space, tint, useTextScale } from '@/theme';
 import type { Emotion } from '@/types/emotion';
-import { coverage, leafIdsOf, toggleEmotion } from '@/utils/emotionChoice';
-import { childrenOf, PRIMARIES } from '@/utils/emotions';
+import {
+  coverage,
+  leafIdsOf,
+  toggleEmotion,
+} from '@/utils/emotions/emotionChoice';
+import { childrenOf, PRIMARIES } from '@/utils/emotions/catalogue';
 import { CheckRow } from '../components/CheckRow';
 import { PrimaryIndex } from '../components/PrimaryIndex';
 import { SheetBody } from '../components/SheetBody';

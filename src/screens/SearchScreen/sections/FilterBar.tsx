@@ -8,7 +8,7 @@ import {
 import { Chip, ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { size, space } from '@/theme';
-import { NO_FILTERS } from '@/utils/searchQuery';
+import { NO_FILTERS } from '@/utils/search/searchQuery';
 import type { ActiveFilter, ChangeFilters, FilterKind } from '../filters';
 
 const OPENERS = [

@@ -5,8 +5,8 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { DateRange, LocalDate } from '@/types/time';
-import { monthRange, monthsOf, yearOf, yearRange } from '@/utils/calendar';
-import { formatDate } from '@/utils/format';
+import { monthRange, monthsOf, yearOf, yearRange } from '@/utils/time/calendar';
+import { formatDate } from '@/utils/time/format';
 
 /** The most letters that fit four abreast. Some languages do not shorten their months. */
 const SHORT_NAME = 4;

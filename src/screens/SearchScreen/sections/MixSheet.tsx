@@ -5,8 +5,8 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SearchSummary } from '@/services/search';
 import { lookOf, radius, space } from '@/theme';
-import { emotionOf } from '@/utils/emotions';
-import { countEntries, formatNumber } from '@/utils/format';
+import { emotionOf } from '@/utils/emotions/catalogue';
+import { countEntries, formatNumber } from '@/utils/time/format';
 import { SheetBody } from '../components/SheetBody';
 
 interface Props extends SearchSummary {

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { SearchQuery } from '@/types/search';
-import { NO_FILTERS } from '@/utils/searchQuery';
+import { NO_FILTERS } from '@/utils/search/searchQuery';
 import type { ActiveFilter } from '../filters';
 
 interface Props {

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/EntryRow';
 import { space } from '@/theme';
-import { parseKeywords } from '@/utils/keywords';
+import { parseKeywords } from '@/utils/search/keywords';
 import { DayHeading } from '../components/DayHeading';
 import { ListCell } from '../components/ListCell';
 import { useFreshStart } from '../hooks/useFreshStart';

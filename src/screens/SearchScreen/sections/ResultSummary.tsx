@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { SearchSummary } from '@/services/search';
 import { radius, size, space } from '@/theme';
-import { countEntries } from '@/utils/format';
+import { countEntries } from '@/utils/time/format';
 import { MixSheet } from './MixSheet';
 
 interface Props {

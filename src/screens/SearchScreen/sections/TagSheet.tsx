@@ -7,8 +7,8 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useJournal } from '@/hooks/useJournal';
 import { space } from '@/theme';
-import { formatNumber } from '@/utils/format';
-import { nameHolds } from '@/utils/tagList';
+import { formatNumber } from '@/utils/time/format';
+import { nameHolds } from '@/utils/tags/tagList';
 import { CheckRow } from '../components/CheckRow';
 import type { FilterSheetProps } from '../filters';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Dialog } from '@/components/Dialog';
 import { Text } from '@/components/Text';
 import type { MergeCounts } from '@/services/journal/types';
-import { countEntries, countOf, formatNumber } from '@/utils/format';
+import { countEntries, countOf, formatNumber } from '@/utils/time/format';
 import type { ImportFlow } from '../hooks/useImport';
 import { ProgressBar } from './ProgressBar';
 

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAction } from '@/hooks/useAction';
 import type { BackupPlace, BackupStatus } from '@/services/backup';
-import type { SnapshotInfo } from '@/types/settings';
+import type { SnapshotInfo } from '@/types/backup';
 import { type ImportFlow, useImport } from './useImport';
 
 interface BackupControls {

@@ -3,7 +3,7 @@ import { useToast } from '@/contexts/ToastContext';
 import type { MergeCounts } from '@/services/journal/types';
 import type { ImportPlan, Progress } from '@/services/transfer';
 import { explain } from '@/utils/errors';
-import { countEntries } from '@/utils/format';
+import { countEntries } from '@/utils/time/format';
 
 export type ImportStep =
   | { name: 'checking' | 'importing'; progress: number }

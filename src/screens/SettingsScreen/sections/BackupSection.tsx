@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Dialog } from '@/components/Dialog';
 import { ActionRow, RowGroup, SwitchRow } from '@/components/Rows';
-import type { SnapshotInfo } from '@/types/settings';
+import type { SnapshotInfo } from '@/types/backup';
 import {
   PLACES,
   REMEDIES,

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useShowInSearch } from '@/hooks/useShowInSearch';
 import { radius, space, useTextScale } from '@/theme';
 import type { TagSummary } from '@/types/journal';
-import { countEntries, formatDate } from '@/utils/format';
+import { countEntries, formatDate } from '@/utils/time/format';
 
 const LEAST_TEXT_WIDTH = 170;
 

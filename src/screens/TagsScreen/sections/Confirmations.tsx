@@ -3,7 +3,7 @@ import { Dialog } from '@/components/Dialog';
 import { FieldError } from '@/components/Field';
 import type { TagSummary } from '@/types/journal';
 import { explain } from '@/utils/errors';
-import { countEntries } from '@/utils/format';
+import { countEntries } from '@/utils/time/format';
 import { useTagWrite } from '../hooks/useTagWrite';
 
 interface Props {

@@ -5,7 +5,7 @@ import { Dialog } from '@/components/Dialog';
 import { Field } from '@/components/Field';
 import type { TagSummary } from '@/types/journal';
 import { explain } from '@/utils/errors';
-import { tagKey, tagNameProblem } from '@/utils/tagName';
+import { tagKey, tagNameProblem } from '@/utils/tags/tagName';
 import { useTagWrite } from '../hooks/useTagWrite';
 import { MergeDialog } from './Confirmations';
 

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { lookOf, tint } from '@/theme';
 import type { Emotion } from '@/types/emotion';
-import { childrenOf } from '@/utils/emotions';
+import { childrenOf } from '@/utils/emotions/catalogue';
 import { useArrivalFocus } from '../hooks/useArrivalFocus';
 
 /** What a branch's name is written on: a primary's own colour, or a wash of it for a secondary. */

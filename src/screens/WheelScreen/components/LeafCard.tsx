@@ -5,8 +5,8 @@ import { EmotionDot } from '@/components/EmotionDot';
 import { Text } from '@/components/Text';
 import { LARGE_TEXT, radius, space, tint, useTextScale } from '@/theme';
 import type { Emotion } from '@/types/emotion';
-import { branchLabel } from '@/utils/emotions';
-import { countOf } from '@/utils/format';
+import { branchLabel } from '@/utils/emotions/catalogue';
+import { countOf } from '@/utils/time/format';
 import { useArrivalFocus } from '../hooks/useArrivalFocus';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Text } from '@/components/Text';
 import type { LocalDate } from '@/types/time';
-import { formatDate, formatTime } from '@/utils/format';
-import { stampAt } from '@/utils/stamps';
+import { formatDate, formatTime } from '@/utils/time/format';
+import { stampAt } from '@/utils/time/stamps';
 
 const clockTime = (): string => formatTime(stampAt(Date.now()));
 

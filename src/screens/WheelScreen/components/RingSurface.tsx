@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { partAt, type Ring, type RingPart } from '@/utils/ring';
+import { partAt, type Ring, type RingPart } from '@/utils/wheel/ring';
 
 interface Props {
   ring: Ring;

@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
-import { wedgePath, type Arc, type Ring } from '@/utils/ring';
+import { wedgePath, type Arc, type Ring } from '@/utils/wheel/ring';
 import { FOCUS_WIDTH } from '../ringLayout';
 
 const GAP = 5;

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Emotion } from '@/types/emotion';
 import type { EntryRoute, ScreenProps } from '@/types/navigation';
-import { childrenOf, emotionOf, isLeafId, PRIMARIES } from '@/utils/emotions';
+import {
+  childrenOf,
+  emotionOf,
+  isLeafId,
+  PRIMARIES,
+} from '@/utils/emotions/catalogue';
 
 /** What the hardware button, the browser's button and the swipe send. */
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
@@ -53,15 +58,15 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
     releaseFocus: () => setPlace({ branchId }),
     back,
     choose(emotionId, via = 'wheel') {
-      const { date, changing } = route.params ?? {};
+      const { date, purpose } = route.params ?? {};
       haptics.selection();
       if (!isLeafId(emotionId)) {
         setPlace({
           branchId: emotionId,
           focusId: childrenOf(emotionId)[0]?.id,
         });
-      } else if (changing) {
-        navigation.popTo('Entry', { emotionId }, { merge: true });
+      } else if (purpose === 'change') {
+        navigation.popTo('Entry', { changed: { emotionId } }, { merge: true });
       } else {
         navigation.replace('Entry', { emotionId, date, via });
       }

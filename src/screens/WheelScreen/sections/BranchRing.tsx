@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { radius } from '@/theme';
-import { arcOf, type RingPart } from '@/utils/ring';
+import { arcOf, type RingPart } from '@/utils/wheel/ring';
 import {
   BranchButton,
   groundOf,
@@ -13,7 +13,7 @@ import { Moment, type Occasion } from '../components/Moment';
 import { RingSurface } from '../components/RingSurface';
 import { Wedge } from '../components/Wedge';
 import { isFromKeyboard } from '../focus';
-import { useOpening } from '../hooks/useOpening';
+import { useRingAnimation } from '../hooks/useRingAnimation';
 import type { RingFit } from '../hooks/useRingFit';
 import type { Wheel } from '../hooks/useWheel';
 import { layOutRing } from '../ringLayout';
@@ -31,7 +31,7 @@ export function BranchRing({
 }: Props): ReactNode {
   const [held, setHeld] = useState<RingPart>(null);
   const [focused, setFocused] = useState<number | null>(null);
-  const opening = useOpening();
+  const opening = useRingAnimation();
   const fadingIn = useAnimatedStyle(() => ({ opacity: opening.get() ** 3 }));
 
   const count = options.length;

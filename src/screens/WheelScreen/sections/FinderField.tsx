@@ -4,7 +4,7 @@ import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space, typography } from '@/theme';
-import { emotionOf } from '@/utils/emotions';
+import { emotionOf } from '@/utils/emotions/catalogue';
 import type { Finder } from '../hooks/useFinder';
 
 /** The field and its status line, at 100% text. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Rise } from '@/components/Rise';
 import { useJournal } from '@/hooks/useJournal';
 import { space } from '@/theme';
-import { emotionOf } from '@/utils/emotions';
+import { emotionOf } from '@/utils/emotions/catalogue';
 import { LeafCard } from '../components/LeafCard';
 
 interface Props {

@@ -4,7 +4,7 @@ import { Header } from '@/components/Header';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radius, space, tint } from '@/theme';
 import type { Emotion } from '@/types/emotion';
-import { branchLabel } from '@/utils/emotions';
+import { branchLabel } from '@/utils/emotions/catalogue';
 import type { Occasion } from '../components/Moment';
 import type { Wheel } from '../hooks/useWheel';
 

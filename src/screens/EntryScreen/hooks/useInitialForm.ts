@@ -1,0 +1,38 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useServices } from '@/contexts/ServicesContext';
+import type { AllParams } from '@/types/navigation';
+import { openNew, openStored, type InitialForm } from '@/utils/entry/entryForm';
+import { stampAt } from '@/utils/time/stamps';
+
+/**
+ * Reads what the form starts from, once and never from the cache: an older copy
+ * of a draft would be written back over the newer. Null if it has gone.
+ */
+export function useInitialForm({
+  entryId,
+  emotionId,
+  date,
+}: AllParams['Entry']): UseQueryResult<InitialForm | null> {
+  const { journal } = useServices();
+  const [start] = useState(() => ({ id: uuid(), now: stampAt(Date.now()) }));
+
+  return useQuery({
+    queryKey: ['initial', start.id],
+    gcTime: 0,
+    async queryFn() {
+      if (entryId) {
+        const stored = await Promise.all([
+          journal.draft(entryId),
+          journal.entry(entryId),
+          journal.tags(),
+        ]);
+        return openStored(...stored);
+      }
+      return emotionId
+        ? openNew({ ...start, emotionId, date }, await journal.tags())
+        : null;
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { fill, openApp, press, see } from '../../support/phoneTour';
+import { journal, openAndClosePicker, standIns } from './setUp';
+
+test('Search and Tags in an empty journal', async () => {
+  await openApp(standIns);
+  await press('Search');
+  see('Nothing to search yet');
+  await press('Settings', 'Tags');
+  see('No tags yet');
+});
+
+test('Search with its sheets', async () => {
+  await openApp(standIns, journal);
+  await press('Search');
+  see('14 entries');
+  for (const [opener, title] of [
+    ['Emotion filter', 'Emotions'],
+    ['Tag filter', 'Tags'],
+    ['Jump to', 'Newest'],
+    [/^Feelings in these entries/, 'How it felt'],
+  ]) {
+    await press(opener);
+    see(title);
+    await press('Done');
+  }
+  await press('Date filter');
+  see('Dates');
+  await openAndClosePicker('From', 'Date');
+  await press('Last year', 'Done');
+  see('No matching entries');
+});
+
+test('Tags', async () => {
+  const [{ name: first }, { name: second }] = journal.tags;
+  await openApp(standIns, journal);
+  await press('Settings', 'Tags');
+  await fill('Filter tags', first);
+  await press(`Rename ${first}`);
+  see(`Rename “${first}”`);
+  await fill('Tag name', second);
+  await press('Save');
+  see(`Merge into “${second}”?`);
+  await press('Merge', `Delete ${second}`);
+  see(`Delete “${second}”?`);
+});
