@@ -18,7 +18,7 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
   const { date, purpose } = props.route.params ?? {};
   const today = useToday();
   const occasion = {
-    changing: purpose === 'change',
+    purpose,
     pastDate: date === today ? undefined : date,
   };
   const wheel = useWheel(props);

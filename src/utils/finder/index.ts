@@ -75,3 +75,8 @@ export function findFeelings(text: string): Found[] {
   }
   return [];
 }
+
+/** The nearest leaf to a word or term that the finder knows as it is spelt, or null. */
+export function leafForWord(text: string): string | null {
+  return BY_SPELLING(wordsOf(text))?.leafIds[0] ?? null;
+}

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Text } from '@/components/Text';
+import type { WheelPurpose } from '@/types/navigation';
 import type { LocalDate } from '@/types/time';
 import { formatDate, formatTime } from '@/utils/time/format';
 import { stampAt } from '@/utils/time/stamps';
@@ -18,14 +19,20 @@ function Clock(): ReactNode {
 export interface Occasion {
   /** The day to log for, unless it is today. */
   pastDate?: LocalDate;
-  changing?: boolean;
+  purpose?: WheelPurpose;
 }
 
+const PURPOSE_LABELS: Record<WheelPurpose, string> = {
+  change: 'Choose\nagain',
+  add: 'One\nmore',
+  match: 'Closest\nmatch',
+};
+
 /** In the middle of the first ring: what the feeling is being named for. */
-export function Moment({ pastDate, changing }: Occasion): ReactNode {
-  return changing ? (
+export function Moment({ pastDate, purpose }: Occasion): ReactNode {
+  return purpose ? (
     <Text variant="title" centered>
-      {'Choose\nagain'}
+      {PURPOSE_LABELS[purpose]}
     </Text>
   ) : (
     <>

@@ -58,7 +58,7 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
     releaseFocus: () => setPlace({ branchId }),
     back,
     choose(emotionId, via = 'wheel') {
-      const { date, purpose } = route.params ?? {};
+      const { date, purpose, from } = route.params ?? {};
       haptics.selection();
       if (!isLeafId(emotionId)) {
         setPlace({
@@ -67,8 +67,12 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
         });
       } else if (purpose === 'change') {
         navigation.popTo('Entry', { changed: { emotionId } }, { merge: true });
+      } else if (purpose === 'add') {
+        navigation.popTo('Entry', { added: { emotionId } }, { merge: true });
+      } else if (purpose === 'match') {
+        navigation.popTo('Import', { matched: { emotionId } }, { merge: true });
       } else {
-        navigation.replace('Entry', { emotionId, date, via });
+        navigation.navigate('Entry', { emotionId, date, via: from ?? via });
       }
     },
   };

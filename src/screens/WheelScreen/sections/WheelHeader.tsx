@@ -4,20 +4,27 @@ import { Header } from '@/components/Header';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radius, space, tint } from '@/theme';
 import type { Emotion } from '@/types/emotion';
+import type { WheelPurpose } from '@/types/navigation';
 import { branchLabel } from '@/utils/emotions/catalogue';
 import type { Occasion } from '../components/Moment';
 import type { Wheel } from '../hooks/useWheel';
 
 const STEPS = [1, 2, 3];
 
+const PURPOSE_TITLES: Record<WheelPurpose, string> = {
+  change: 'Change the feeling',
+  add: 'Add another feeling',
+  match: 'Choose a feeling',
+};
+
 export function questionOf(
   branch: Emotion | null,
-  { pastDate, changing }: Occasion,
+  { pastDate, purpose }: Occasion,
 ): { title: string; subtitle: string } {
   if (!branch) {
     const question = pastDate ? 'How did you feel?' : 'How do you feel?';
     return {
-      title: changing ? 'Change the feeling' : question,
+      title: purpose ? PURPOSE_TITLES[purpose] : question,
       subtitle: 'Start with the closest family',
     };
   }
