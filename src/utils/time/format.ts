@@ -1,4 +1,5 @@
 import { getWeekStartByLocale } from 'weekstart';
+import type { DeviceLocale } from '@/types/locale';
 import type { LocalDate, LocalMonth, Stamp } from '@/types/time';
 
 const STYLES = {
@@ -29,6 +30,8 @@ const STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   /** 5:40 PM */
   time: { hour: 'numeric', minute: '2-digit' },
+  time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  time24: { hour: 'numeric', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type Style = keyof typeof STYLES;
@@ -47,14 +50,26 @@ function formatWall(wall: string, style: Style): string {
 
 export function formatDate(
   date: LocalDate | LocalMonth,
-  style: Exclude<Style, 'time'>,
+  style: Exclude<Style, `time${string}`>,
 ): string {
   return formatWall(date, style);
 }
 
+let uses24HourClock: DeviceLocale['uses24HourClock'] = () => null;
+
+/** Has every time follow the device's 24-hour switch, which `Intl` does not see on a phone. */
+export function followClockSetting(locale: DeviceLocale): void {
+  uses24HourClock = locale.uses24HourClock;
+}
+
 /** The time on the clock where it was logged. */
 export function formatTime(stamp: Stamp): string {
-  return formatWall(`${stamp.slice(0, 16)}:00Z`, 'time');
+  const is24 = uses24HourClock();
+  const style = is24 ? 'time24' : 'time12';
+  return formatWall(
+    `${stamp.slice(0, 16)}:00Z`,
+    is24 === null ? 'time' : style,
+  );
 }
 
 /** The day on which a locale's weeks begin, 0 for Sunday. The device's, unless one is given. */
