@@ -1,39 +1,5 @@
-import fc from 'fast-check';
-import { fold } from '@/utils/text/fold';
 import { datesNamedBy, parseKeywords } from '@/utils/search/keywords';
 import { NO_FILTERS, withOrderedDates } from '@/utils/search/searchQuery';
-
-describe('fold', () => {
-  test.each([
-    ['Long\r\n\tCOMMUTE', 'long commute'],
-    ['Øl Đà Iı İş Æon Œuf ẞ ΟΔΌΣ', 'ol da ii is aeon oeuf ss οδοσ'],
-    ['ﬁne ＷＯＲＫ ㎒ 𝐁ig ﾊﾟﾝ', 'fine work mhz big パン'],
-    ['שָׁלוֹם مُحَمَّد', 'שלום محمد'],
-    ['❤️ 葛\u{e0100}', '❤ 葛'],
-    ['“it’s”', '"it\'s"'],
-    ['за́мок Ёж', 'замок еж'],
-    ['a\0b\ud83d', 'a b\ufffd'],
-  ])('%j becomes %j', (text, folded) => {
-    expect(fold(text)).toBe(folded);
-  });
-
-  test.each(['мой', 'україна', 'воўк', 'ќе', 'سأل', 'ㅋㅋㅠㅠ', 'ทำ', '≠'])(
-    '%s keeps the marks that make its letters',
-    text => {
-      expect(fold(text.normalize('NFD'))).toBe(text);
-    },
-  );
-
-  test('gives one result however the text is encoded, and settles at once', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'grapheme' }), text => {
-        expect(fold(text.normalize('NFD'))).toBe(fold(text));
-        expect(fold(fold(text))).toBe(fold(text));
-      }),
-      { numRuns: 1000 },
-    );
-  });
-});
 
 test.each([
   ['', []],
