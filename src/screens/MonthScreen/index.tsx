@@ -12,7 +12,7 @@ import { monthRange, shiftMonth } from '@/utils/time/calendar';
 import { describeDays } from '@/utils/grid/describeDays';
 import { formatDate } from '@/utils/time/format';
 import { subtitleOf } from '@/utils/text/subtitleOf';
-import { useCalendarGutters } from './hooks/useCalendarGutters';
+import { useCalendarGutters } from '@/hooks/useCalendarGutters';
 import { Calendar } from './sections/Calendar';
 import { MonthMix } from './sections/MonthMix';
 

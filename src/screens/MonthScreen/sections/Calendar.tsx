@@ -9,7 +9,7 @@ import type { LocalDate, LocalMonth } from '@/types/time';
 import { monthOf, weeksOf } from '@/utils/time/calendar';
 import { firstWeekday, formatDate } from '@/utils/time/format';
 import { DayButton } from '../components/DayButton';
-import type { CalendarGutters } from '../hooks/useCalendarGutters';
+import type { CalendarGutters } from '@/hooks/useCalendarGutters';
 
 const TILE_GAP = 7;
 
