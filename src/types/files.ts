@@ -19,9 +19,14 @@ export interface ByteSource {
 export type ByteReader<Result> = (file: ByteSource) => Promise<Result>;
 
 export interface Files {
-  /** Writes a file and offers it to the share sheet. False if the user backed out. */
+  /** Writes a text file of any type and offers it to the share sheet. False if the user backed out. */
   share(label: FileLabel, write: TextWriter): Promise<boolean>;
-  /** Asks the user for a JSON file and reads it. Null if they backed out. */
+  /** The same for bytes, such as a picture's. */
+  shareBytes(
+    label: FileLabel,
+    bytes: Uint8Array<ArrayBuffer>,
+  ): Promise<boolean>;
+  /** Asks the user for a file of any type and reads it. Null if they backed out. */
   pick<Result>(read: ByteReader<Result>): Promise<Result | null>;
   /** Deletes the copies that sharing has left on the device. */
   sweep(): Promise<void>;

@@ -40,7 +40,7 @@ export async function readWhole(file: ByteSource): Promise<string> {
 export function createTestFiles() {
   const files = {
     /** Every file that the user accepted, oldest first. */
-    shared: [] as (FileLabel & { text: string })[],
+    shared: [] as (FileLabel & { text: string; bytes?: Uint8Array })[],
     /** The text of the copies still on the device. */
     cached: [] as string[],
     /** False backs out of the share sheet. */
@@ -49,6 +49,12 @@ export function createTestFiles() {
     chosen: null as string | Uint8Array | null,
     /** When set, sharing and picking reject with it. */
     failure: null as Error | null,
+
+    shareBytes: (label, bytes) =>
+      files.share(
+        { ...label, bytes },
+        writerOf(Buffer.from(bytes).toString('latin1')),
+      ),
 
     async share(label, write) {
       const text = await textOf(write);

@@ -19,6 +19,8 @@ export const cachedTexts = () =>
 
 export const nativeFs = {
   RNFSCachesDirectoryPath: caches,
+  // As on Android. On iOS it is a folder of its own.
+  RNFSTemporaryDirectoryPath: caches,
   addListener() {},
   removeListeners() {},
   mkdir: folder => fs.promises.mkdir(folder, { recursive: true }),

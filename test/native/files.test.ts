@@ -12,11 +12,21 @@ const sheet = (NativeModules.RNShare = {
 const picker = (NativeModules.RNDocumentPicker = {});
 
 const { files } = require('@/services/platform/files');
-const { offerFile } = require('@/services/platform/shareSheet');
+const {
+  offerFile,
+  offerLibraryFile,
+} = require('@/services/platform/shareSheet');
 
 const LABEL = { name: 'huefelt-2026-03-14.csv', mimeType: 'text/csv' };
 const TEXT = '\ufeffcafé 😭';
 const document = path.join(home, 'my journal.json');
+
+/** Writes to the temporary folder, as a PDF library does. */
+async function makeFile(baseName) {
+  const file = path.join(caches, `${baseName}123.pdf`);
+  fs.writeFileSync(file, TEXT);
+  return file;
+}
 
 describe.each(['ios', 'android'])('on %s', system => {
   let offered;
@@ -49,6 +59,25 @@ describe.each(['ios', 'android'])('on %s', system => {
     await files.sweep();
     expect(cachedTexts()).toEqual([]);
     expect(fs.existsSync(document)).toBe(true);
+  });
+
+  it("shares bytes and a library's file, and sweeps both", async () => {
+    const bytes = new Uint8Array(Buffer.from(TEXT));
+    expect(await files.shareBytes(LABEL, bytes)).toBe(true);
+    expect(await offerLibraryFile(LABEL, makeFile)).toBe(true);
+    expect(offered).toEqual(Array(2).fill({ ...LABEL, text: TEXT }));
+    expect(cachedTexts()).toEqual([TEXT, TEXT]);
+
+    await files.sweep();
+    expect(cachedTexts()).toEqual([]);
+  });
+
+  it('sweeps what a failed library left, and no other file in its folder', async () => {
+    fs.writeFileSync(path.join(caches, 'fonts.bin'), 'not ours');
+    const fail = name => makeFile(name).then(() => Promise.reject(Error('x')));
+    await expect(offerLibraryFile(LABEL, fail)).rejects.toThrow('x');
+    await files.sweep();
+    expect(cachedTexts()).toEqual(['not ours']);
   });
 
   it('leaves nothing behind when writing fails', async () => {

@@ -1,7 +1,9 @@
 import {
   CachesDirectoryPath,
+  TemporaryDirectoryPath,
   appendFile,
   mkdir,
+  moveFile,
   readDir,
   unlink,
   writeFile,
@@ -11,6 +13,9 @@ import type { TextWriter } from '@/types/files';
 
 // Every temporary copy of the journal is made under here, so one sweep finds all.
 const ROOT = `${CachesDirectoryPath}/huefelt`;
+
+/** Starts the name of a file that a library will write only to the temporary folder. */
+const LIBRARY_FILE = 'huefelt-made';
 
 const inUse = new Map<string, Promise<unknown>>();
 
@@ -53,6 +58,27 @@ export async function writeText(
   await write(text => appendFile(path, text, 'utf8'));
 }
 
+/** Has a library make its file, and moves that to `path`. */
+export async function adoptLibraryFile(
+  make: (baseName: string) => Promise<string>,
+  path: string,
+): Promise<void> {
+  await moveFile(await make(LIBRARY_FILE), path);
+}
+
+/** Deletes the files that were never adopted, because a library failed or the app was killed. */
+async function sweepLibraryFiles(): Promise<void> {
+  const files = await readDir(TemporaryDirectoryPath);
+  await Promise.all(
+    files
+      .filter(({ name }) => name.startsWith(LIBRARY_FILE))
+      .map(async ({ path }) => {
+        await Promise.allSettled(inUse.values());
+        await discard(path);
+      }),
+  );
+}
+
 /** Deletes every temporary file. One that is in use goes when its work ends. */
 export async function sweepCache(): Promise<void> {
   await mkdir(ROOT);
@@ -63,4 +89,5 @@ export async function sweepCache(): Promise<void> {
       await discard(path);
     }),
   );
+  await sweepLibraryFiles();
 }

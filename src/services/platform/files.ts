@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -6,21 +7,18 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
-import { moveFile } from 'react-native-fs';
+import { moveFile, writeFile } from 'react-native-fs';
 import type { ByteSource, Files } from '@/types/files';
 import { sweepCache, withCacheFile, writeText } from './cacheFolder';
 import { openLocalFile } from './localFile';
 import { offerNewFile } from './shareSheet';
 
-const COPY_NAME = 'import.json';
+const COPY_NAME = 'import';
 
 async function choose(): Promise<DocumentPickerResponse | null> {
   try {
-    // On Android, mail and chat apps often save JSON with another media type.
-    const [chosen] = await pick({
-      type: Platform.OS === 'ios' ? types.json : types.allFiles,
-    });
+    // Other apps' files have types of their own, and mail apps often change a file's.
+    const [chosen] = await pick({ type: types.allFiles });
     return chosen;
   } catch (error) {
     if (
@@ -47,6 +45,9 @@ async function openCopy(uri: string, path: string): Promise<ByteSource> {
 
 export const files: Files = {
   share: (label, write) => offerNewFile(label, path => writeText(path, write)),
+
+  shareBytes: (label, bytes) =>
+    offerNewFile(label, path => writeFile(path, toBase64(bytes), 'base64')),
 
   async pick(read) {
     const chosen = await choose();

@@ -5,7 +5,6 @@ import { download } from './download.web';
 function choose(): Promise<File | undefined> {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = '.json,application/json';
   input.hidden = true;
   // Safari sends no events to an input that is outside the page.
   document.body.append(input);
@@ -25,6 +24,11 @@ export const files: Files = {
       parts.push(new Blob([text]));
     });
     download(new Blob(parts, { type: mimeType }), name);
+    return true;
+  },
+
+  async shareBytes({ name, mimeType }, bytes) {
+    download(new Blob([bytes], { type: mimeType }), name);
     return true;
   },
 

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { copyFile } from 'react-native-fs';
 import Share from 'react-native-share';
 import type { FileLabel } from '@/types/files';
-import { withCacheFile } from './cacheFolder';
+import { adoptLibraryFile, withCacheFile } from './cacheFolder';
 
 /**
  * Offers the file that `create` makes. False if the user backed out. A shared
@@ -26,6 +26,17 @@ export function offerNewFile(
     // On Android most apps answer "cancelled" after they have taken the file.
     shared => shared || Platform.OS === 'android',
   );
+}
+
+/**
+ * Offers a file that a library writes to the system's temporary folder. `make`
+ * must start the file's name with `baseName`, and resolves to its path.
+ */
+export function offerLibraryFile(
+  label: FileLabel,
+  make: (baseName: string) => Promise<string>,
+): Promise<boolean> {
+  return offerNewFile(label, path => adoptLibraryFile(make, path));
 }
 
 /** Offers a copy of a file, since Android shares from the cache folder only. */
