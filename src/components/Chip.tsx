@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { radius, size, space, type IconName } from '@/theme';
+import { lookOf, radius, size, space, type IconName } from '@/theme';
 import { EmotionDot } from './EmotionDot';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,9 +13,12 @@ interface Props extends Omit<TouchableProps, 'children'> {
   selected?: boolean;
   /** A dashed chip invites adding one more. */
   dashed?: boolean;
+  /** Leads with a dot in this emotion's colour, or gives that colour to `icon`. */
   emotionId?: string;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Takes this share of its row, in place of its label's width. */
+  flex?: number;
 }
 
 /** A 36 pt pill in a 44 pt target. Paper's chip cannot tell a browser that it is checked. */
@@ -26,6 +29,7 @@ export function Chip({
   emotionId,
   icon,
   trailingIcon,
+  flex,
   style,
   ...rest
 }: Props): ReactNode {
@@ -34,23 +38,25 @@ export function Chip({
   const leading = checkable && selected ? 'check' : icon;
   const restingTone = dashed ? 'accent' : 'text';
   const tone = selected ? 'onAccent' : restingTone;
+  const hue = emotionId && !selected ? lookOf(emotionId).color : undefined;
   return (
     <Touchable
       aria-label={label}
       aria-checked={checkable ? selected : undefined}
       {...rest}
-      style={[styles.target, style]}
+      style={[styles.target, flex ? { flex } : null, style]}
     >
       <View
         style={[
           styles.pill,
+          !flex && styles.padded,
           { borderColor: selected || dashed ? colors.accent : colors.border },
           dashed
             ? styles.dashed
             : { backgroundColor: selected ? colors.accent : colors.surface },
         ]}
       >
-        {leading && <Icon name={leading} size={16} tone={tone} />}
+        {leading && <Icon name={leading} size={16} tone={tone} color={hue} />}
         {emotionId && !leading && <EmotionDot emotionId={emotionId} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
@@ -80,11 +86,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.dialog,
   },
+  padded: { paddingHorizontal: space.md },
   dashed: { borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

@@ -1,0 +1,26 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { JOURNAL_KEY } from '@/constants/queryKeys';
+import { useServices } from '@/contexts/ServicesContext';
+import { readLogAgain, type LogAgainOffer } from '@/services/logAgain';
+import { useAction } from './useAction';
+
+const queryKey = [JOURNAL_KEY, 'logAgain'];
+
+const NO_OFFER: LogAgainOffer = { places: [], pinned: [] };
+
+/** The feelings under "Log again". There are none until they are read. */
+export function useLogAgain(): LogAgainOffer {
+  const services = useServices();
+  const queryFn = (): Promise<LogAgainOffer> => readLogAgain(services);
+  return useQuery({ queryKey, queryFn }).data ?? NO_OFFER;
+}
+
+/** Stores which leaves are pinned. */
+export function useSetPinned(): (leafIds: string[]) => void {
+  const { settings } = useServices();
+  const client = useQueryClient();
+  return useAction(async (pinnedLeaves: string[]) => {
+    await settings.update({ pinnedLeaves });
+    await client.invalidateQueries({ queryKey });
+  }).mutate;
+}
