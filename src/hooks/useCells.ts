@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { DayCell } from '@/types/journal';
 import type { DateRange, LocalDate } from '@/types/time';
+import { cellsByDate } from '@/utils/grid/dayCell';
 import { useJournal } from './useJournal';
 
 export interface Cells {
@@ -12,9 +13,6 @@ export interface Cells {
 
 export function useCells(range: DateRange): Cells {
   const query = useJournal('cells', [range]);
-  const byDate = useMemo(
-    () => new Map(query.data?.map(cell => [cell.date, cell])),
-    [query.data],
-  );
+  const byDate = useMemo(() => cellsByDate(query.data ?? []), [query.data]);
   return { query, byDate };
 }

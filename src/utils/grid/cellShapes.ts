@@ -33,7 +33,9 @@ export interface CellView {
 
 export const FULL_VIEW: CellView = { isSplit: true, isolated: null };
 
+/** A split cell's foot, and the hairline above it, as fractions of the cell's height. */
 const FOOT = 1 / 5;
+const FOOT_GAP = 1 / 24;
 
 type Span = [from: number, to: number];
 
@@ -125,7 +127,7 @@ export function paintBlank(box: CellBox, isAhead: boolean): Patch[] {
   return [band(isAhead ? 'ahead' : 'empty', box)];
 }
 
-/** Patches that cover the box, with no overlap. */
+/** Patches that cover the box, but for the gap above a foot. None overlap. */
 export function paintCell(
   cell: DayCell,
   box: CellBox,
@@ -138,12 +140,16 @@ export function paintCell(
       ? [band(share ? isolated : 'empty', box)]
       : [band('empty', box, 0, level), band(isolated, box, level)];
   }
-  if (!isSplit || cell.segments.length === 1) {
+  if (shareOf(cell, cell.dominantPrimaryId, isSplit) === 1) {
     return [band(cell.dominantPrimaryId, box)];
   }
   const level = levelOf(box, FOOT);
+  const gap = Math.max(
+    1 / box.pixelRatio,
+    toPixel(box.height * FOOT_GAP, box.pixelRatio),
+  );
   return [
-    ...stripes(cell.segments, box, level),
+    ...stripes(cell.segments, box, level - gap),
     band(cell.dominantPrimaryId, box, level),
   ];
 }

@@ -6,8 +6,8 @@ import { primaryOf } from '@/utils/emotions/catalogue';
 /** Up to this many entries each have a stripe of their own. */
 const MOST_EQUAL_STRIPES = 4;
 
-/** The largest first. Of two that tie, the one with the later entry comes first. */
-function rank(primaries: PrimaryId[]): Share[] {
+/** Each primary's count, the largest first. Of two that tie, the one with the later entry comes first. */
+function rankPrimaries(primaries: PrimaryId[]): Share[] {
   const shares: Share[] = [];
   for (const primaryId of [...primaries].reverse()) {
     const share = shares.find(each => each.primaryId === primaryId);
@@ -23,7 +23,7 @@ function rank(primaries: PrimaryId[]): Share[] {
 /** A day's cell, from the leaf of each of its entries in time order. */
 export function dayCell(date: LocalDate, emotionIds: string[]): DayCell {
   const primaries = emotionIds.map(id => primaryOf(id).id);
-  const shares = rank(primaries);
+  const shares = rankPrimaries(primaries);
   if (!shares[0]) {
     throw new RangeError('A day without entries has no cell');
   }
@@ -36,4 +36,8 @@ export function dayCell(date: LocalDate, emotionIds: string[]): DayCell {
     dominantPrimaryId: shares[0].primaryId,
     emotionIds,
   };
+}
+
+export function cellsByDate(cells: DayCell[]): Map<LocalDate, DayCell> {
+  return new Map(cells.map(cell => [cell.date, cell]));
 }

@@ -1,16 +1,29 @@
 import type { LeafCounts } from '@/types/emotion';
 import type { DayCell } from '@/types/journal';
-import { emotionOf } from '@/utils/emotions/catalogue';
+import { primaryOf } from '@/utils/emotions/catalogue';
 import { countEntries, countOf } from '@/utils/time/format';
+
+/**
+ * A day's primaries in words: "Joy" if there is no other, "mostly Joy" for more
+ * than half, "Joy and Anger" for half each, and otherwise "mixed".
+ */
+export function describeFeelings({ emotionIds }: DayCell): string {
+  const names = emotionIds.map(id => primaryOf(id).name);
+  const distinct = [...new Set(names)];
+  const majority = distinct.find(
+    name => 2 * names.filter(each => each === name).length > names.length,
+  );
+  if (majority && distinct.length > 1) {
+    return `mostly ${majority}`;
+  }
+  return distinct.length > 2 ? 'mixed' : distinct.join(' and ');
+}
 
 /** A day in a phrase or two: "2 entries", "mostly Fear". */
 export function describeDay(cell: DayCell | undefined): string[] {
-  if (!cell) {
-    return ['No entries'];
-  }
-  const count = cell.emotionIds.length;
-  const { name } = emotionOf(cell.dominantPrimaryId);
-  return [countEntries(count), count === 1 ? name : `mostly ${name}`];
+  return cell
+    ? [countEntries(cell.emotionIds.length), describeFeelings(cell)]
+    : ['No entries'];
 }
 
 /** "259 days · 352 entries". */
