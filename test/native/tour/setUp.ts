@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { sampleJournal } from '../../../dev/sample';
@@ -7,25 +6,6 @@ import { press, see } from '../../support/phoneTour';
 
 // The tests in this folder visit every screen, sheet and dialog. Each runs twice:
 // with iOS's files, and with Android's.
-
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
-  () =>
-    require('../../adapters/pickerDialog').createPickerDialog('dateSetAction'),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker',
-  () =>
-    require('../../adapters/pickerDialog').createPickerDialog('timeSetAction'),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
 
 export let standIns;
 export let journal;
