@@ -50,7 +50,7 @@ module.exports = {
         ],
         'no-restricted-properties': [
           'error',
-          ...['toSorted', 'groupBy'].map(property => ({
+          ...['toSorted', 'groupBy', 'throwIfAborted'].map(property => ({
             property,
             message: NOT_IN_HERMES,
           })),

@@ -35,7 +35,7 @@ const logRecord = z
     attributes,
   })
   .transform(record => ({
-    day: new Date(Number(record.timeUnixNano.slice(0, -6)))
+    week: new Date(Number(record.timeUnixNano.slice(0, -6)))
       .toISOString()
       .slice(0, 10),
     name: record.body.stringValue,
@@ -136,7 +136,9 @@ function describeBuild({ resource, scopeLogs }, mapOf) {
   return [
     `Huefelt ${about['service.version']} on ${about['os.name']} ${about['os.version']}`,
     ...records.flatMap((record, index) => [
-      ...(record.day === records[index - 1]?.day ? [] : ['', record.day]),
+      ...(record.week === records[index - 1]?.week
+        ? []
+        : ['', `Week of ${record.week}`]),
       ...describeRecord(record, mapOf),
     ]),
   ].join('\n');

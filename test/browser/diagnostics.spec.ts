@@ -31,12 +31,16 @@ test('a crash loses nothing, maps back to its source line, and is sent nowhere',
     'scripts/diagnostics.mjs',
     file,
   ]).toString();
-  const source = fs.readFileSync('src/utils/format.ts', 'utf8').split('\n');
+  const source = fs
+    .readFileSync('src/utils/time/format.ts', 'utf8')
+    .split('\n');
   const line = source.findIndex(code => code.includes('.format(')) + 1;
   expect(printed).toContain(
     'crash kind=render exception.type=RangeError screen=Entry (1)',
   );
-  expect(/ at (.+):\d+$/m.exec(printed)[1]).toBe(`src/utils/format.ts:${line}`);
+  expect(/ at (.+):\d+$/m.exec(printed)[1]).toBe(
+    `src/utils/time/format.ts:${line}`,
+  );
 
   await button(page, 'Try again').click();
   await expect(entryRows(page)).toHaveText([/Calm/]);
@@ -44,14 +48,14 @@ test('a crash loses nothing, maps back to its source line, and is sent nowhere',
   await expect(noteField(page)).toHaveValue('Half a thought');
   await expect(dateField(page)).toHaveValue('2026-03-01');
 
-  await page.clock.fastForward('24:00:00');
+  await page.clock.fastForward('48:00:00');
   await openApp(page);
   await openDiagnostics(page);
   await expect(diagnosticsSwitch(page)).toBeChecked();
   await expect(page.getByText('It stays on this device')).toBeVisible();
   await button(page, '1 problem').click();
   await expect(page.getByText('A screen failed to draw')).toBeVisible();
-  await button(page, 'Sat, March 14').click();
+  await button(page, 'Week of Mar 9, 2026').click();
   await expect(page.getByText('From the wheel')).toBeVisible();
   await button(page, 'Exact payload').click();
   await expect(page.getByTestId('report-payload')).toHaveText(

@@ -85,7 +85,7 @@ test('after every screen and every kind of crash, nothing of the journal is stor
   expect(collector.requests).toEqual([]);
 
   await setVisibility(page, 'hidden');
-  await page.clock.fastForward('24:00:00');
+  await page.clock.fastForward('48:00:00');
   await page.reload();
   await expect.poll(collector.posts).toMatchObject([
     {
@@ -151,7 +151,7 @@ test('off aborts a send under way, and then nothing is recorded or requested', a
   await expect.poll(collector.posts).toMatchObject([{ isOver: true }]);
 
   collector.requests = [];
-  await page.clock.fastForward('24:00:00');
+  await page.clock.fastForward('48:00:00');
   await page.addInitScript(() => {
     const { setItem } = Storage.prototype;
     window.written = [];

@@ -23,6 +23,10 @@ export interface Topic extends Line {
   details: Line[];
 }
 
+export function weekName(monday: LocalDate): string {
+  return `Week of ${formatDate(monday, 'short')}`;
+}
+
 function timesOf({ count }: Tally): string {
   return count === 1 ? 'once' : `${rangeOf(count, COUNT_RANGES)} times`;
 }
@@ -40,10 +44,12 @@ function detailOf(fact: Fact): string {
         .join(' · ');
 }
 
-/** The days that have counts, newest first. */
-export function daysOf(tallies: Tally[]): LocalDate[] {
-  const days = tallies.filter(tally => !isCrash(tally)).map(({ day }) => day);
-  return [...new Set(days)].sort().reverse();
+/** The weeks that have counts, newest first. */
+export function countedWeeks(tallies: Tally[]): LocalDate[] {
+  const weeks = tallies
+    .filter(tally => !isCrash(tally))
+    .map(({ week }) => week);
+  return [...new Set(weeks)].sort().reverse();
 }
 
 /** For a timing, how long it usually took. For anything else, how many there were. */
@@ -57,10 +63,10 @@ function headlineOf(tallies: Tally[]): string {
       );
 }
 
-export function usageOn(date: LocalDate, tallies: Tally[]): Topic[] {
+export function usageIn(monday: LocalDate, tallies: Tally[]): Topic[] {
   return Object.entries(TITLES).flatMap(([key, label]) => {
     const own = tallies.filter(
-      ({ day, fact }) => day === date && topicOf(fact) === key,
+      ({ week, fact }) => week === monday && topicOf(fact) === key,
     );
     const details = own
       .map(tally => ({ label: detailOf(tally.fact), value: timesOf(tally) }))
@@ -71,10 +77,10 @@ export function usageOn(date: LocalDate, tallies: Tally[]): Topic[] {
   });
 }
 
-function crashDetails(day: LocalDate, crash: Crash): Line[] {
+function crashDetails(week: LocalDate, crash: Crash): Line[] {
   const { errorClass, code, screen, frames, trail } = crash;
   return Object.entries({
-    'First seen': formatDate(day, 'short'),
+    'First seen': weekName(week),
     'Kind of error': errorClass,
     Cause: code && STORAGE_CAUSES[code],
     Screen: screen && VALUES[screen],
@@ -93,7 +99,7 @@ export function crashesOf(tallies: Tally[]): Topic[] {
             key: identityOf(tally),
             label: CRASH_KINDS[tally.fact.kind],
             value: timesOf(tally),
-            details: crashDetails(tally.day, tally.fact),
+            details: crashDetails(tally.week, tally.fact),
           }
         : [],
     )

@@ -45,6 +45,7 @@ export const VALUES: Record<UsageValue, string> = {
   Diagnostics: 'Diagnostics',
   About: 'About',
   Import: 'Import',
+  Reminders: 'Reminders',
   wheel: 'From the wheel',
   finder: 'From “Find a feeling”',
   again: 'From “Log again”',

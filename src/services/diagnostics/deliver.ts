@@ -1,7 +1,8 @@
+import pRetry from 'p-retry';
+
 const SECOND = 1000;
 const HOUR = 3600 * SECOND;
 const TIMEOUT = 30 * SECOND;
-const FIRST_BACKOFF = 2 * SECOND;
 const RETRYABLE = [429, 502, 503, 504];
 
 export interface Delivery {
@@ -11,20 +12,11 @@ export interface Delivery {
   signal: AbortSignal;
 }
 
-/** Calls `then` after the delay or on an abort. The result calls it early. */
-function afterOrAborted(
-  delay: number,
-  signal: AbortSignal,
-  then: () => void,
-): () => void {
-  const finish = (): void => {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', finish);
-    then();
-  };
-  const timer = setTimeout(finish, delay);
-  signal.addEventListener('abort', finish);
-  return finish;
+/** A request that is worth making again, after at least `wait` milliseconds. */
+class NotDelivered extends Error {
+  constructor(readonly wait: number) {
+    super('The collector did not take the report.');
+  }
 }
 
 /** Null if no answer came. */
@@ -35,7 +27,9 @@ async function post({
   signal,
 }: Delivery): Promise<Response | null> {
   const request = new AbortController();
-  const end = afterOrAborted(TIMEOUT, signal, () => request.abort());
+  const abort = (): void => request.abort();
+  const timer = setTimeout(abort, TIMEOUT);
+  signal.addEventListener('abort', abort);
   try {
     return await fetch(url, {
       method: 'POST',
@@ -54,7 +48,10 @@ async function post({
   } catch {
     return null;
   } finally {
-    end();
+    clearTimeout(timer);
+    signal.removeEventListener('abort', abort);
+    // The answer's body is never read.
+    abort();
   }
 }
 
@@ -72,16 +69,24 @@ function requestedWait(response: Response | null): number {
  * Posts until the collector takes the body or refuses it for good, as OTLP/HTTP
  * lays down, or until `signal` aborts. It never rejects.
  */
-export async function deliver(delivery: Delivery): Promise<void> {
+export function deliver(delivery: Delivery): Promise<void> {
+  // p-retry's own `signal` needs methods that React Native's AbortSignal lacks.
   const { signal } = delivery;
-  for (let tries = 0; !signal.aborted; tries += 1) {
-    const response = await post(delivery);
-    if (signal.aborted || (response && !RETRYABLE.includes(response.status))) {
-      return;
+  async function attempt(): Promise<void> {
+    const response = signal.aborted ? null : await post(delivery);
+    if (!signal.aborted && (!response || RETRYABLE.includes(response.status))) {
+      throw new NotDelivered(requestedWait(response));
     }
-    const backoff = Math.min(FIRST_BACKOFF * 2 ** tries, HOUR);
-    const jittered = (backoff * (1 + Math.random())) / 2;
-    const wait = Math.max(jittered, requestedWait(response));
-    await new Promise<void>(resolve => afterOrAborted(wait, signal, resolve));
   }
+  return pRetry(attempt, {
+    retries: Infinity,
+    minTimeout: SECOND,
+    maxTimeout: HOUR,
+    randomize: true,
+    async onFailedAttempt({ error }) {
+      if (error instanceof NotDelivered && error.wait > 0) {
+        await new Promise<void>(resolve => setTimeout(resolve, error.wait));
+      }
+    },
+  });
 }

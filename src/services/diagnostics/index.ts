@@ -41,6 +41,10 @@ export function createDiagnostics(needs: Needs): DiagnosticsService {
     log.reset(enabled);
   }
 
+  function clear(): void {
+    reset(log.state.getState().enabled);
+  }
+
   /**
    * The switch is kept in the log, which answers at launch, and in the database.
    * If either says off it is off, and nothing is sent until both have answered.
@@ -64,7 +68,7 @@ export function createDiagnostics(needs: Needs): DiagnosticsService {
     start() {
       host.onCrash(recorder.crash);
       recorder.record({ name: 'app_opened' });
-      observe(needs, recorder);
+      observe(needs, { ...recorder, clear });
       // A database that fails here announces it through `onFailure`.
       storage.onOpen(() => confirmSwitch().catch(() => {}));
       appActivity.subscribe(presence => {
@@ -90,7 +94,7 @@ export function createDiagnostics(needs: Needs): DiagnosticsService {
       }
     },
 
-    clear: () => reset(log.state.getState().enabled),
+    clear,
 
     share() {
       const report = writeReport(log.flush().tallies);

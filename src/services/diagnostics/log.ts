@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { mondayOf } from '@/utils/time/weeks';
 import { tallySchema } from './schema';
 import { addTallies } from './tallies';
 import type { DiagnosticsState, DiagnosticsStore, Tally } from './types';
@@ -11,14 +12,24 @@ const storedSchema = z.object({
   tallies: z.array(z.unknown()),
 });
 
+/** Huefelt 1.0.0 stored tallies by day. Each is read as part of its week. */
+const dailyTallySchema = z.pipe(
+  z.looseObject({ day: z.iso.date() }),
+  z.transform(({ day, ...rest }) => ({ ...rest, week: mondayOf(day) })),
+);
+
+function readTally(stored: unknown): Tally | undefined {
+  return tallySchema.safeParse(
+    dailyTallySchema.safeParse(stored).data ?? stored,
+  ).data;
+}
+
 /** The gate: what is stored, shown or sent has all come through here. */
 function admit(candidate: unknown): DiagnosticsState {
   const { enabled, tallies } = storedSchema.parse(candidate);
   return {
     enabled,
-    tallies: enabled
-      ? tallies.flatMap(tally => tallySchema.safeParse(tally).data ?? [])
-      : [],
+    tallies: enabled ? tallies.flatMap(tally => readTally(tally) ?? []) : [],
   };
 }
 

@@ -3,7 +3,7 @@ import type { SettingsService } from '@/services/settings';
 import type { Storage } from '@/services/storage';
 import { StorageError } from '@/utils/errors';
 import { WATCHED_SETTINGS } from './schema';
-import type { Diagnostics, UsageEvent } from './types';
+import type { DiagnosticsService, UsageEvent } from './types';
 
 const JOURNAL_EVENTS: Partial<Record<JournalChange, UsageEvent>> = {
   'entry-deleted': { name: 'entry_deleted' },
@@ -22,12 +22,19 @@ export interface Observed {
   storage: Pick<Storage, 'onOpen' | 'onFailure'>;
 }
 
-/** Records what the other services announce anyway. */
+/** Records what the other services announce anyway. Erasing the journal clears the report. */
 export function observe(
   { journal, settings, storage }: Observed,
-  { record, crash }: Diagnostics,
+  {
+    record,
+    crash,
+    clear,
+  }: Pick<DiagnosticsService, 'record' | 'crash' | 'clear'>,
 ): void {
   journal.subscribe(change => {
+    if (change === 'erased') {
+      clear();
+    }
     const event = JOURNAL_EVENTS[change];
     if (event) {
       record(event);

@@ -46,9 +46,9 @@ function severityOf(fact: Fact): number {
   return fact.kind === 'fatal' ? SEVERITY.fatal : SEVERITY.error;
 }
 
-function recordOf({ day, fact, count }: Tally): object {
+function recordOf({ week, fact, count }: Tally): object {
   return {
-    timeUnixNano: `${Date.parse(day)}000000`,
+    timeUnixNano: `${Date.parse(week)}000000`,
     severityNumber: severityOf(fact),
     body: { stringValue: fact.name },
     attributes: attributes({
@@ -58,9 +58,9 @@ function recordOf({ day, fact, count }: Tally): object {
   };
 }
 
-/** By day, then alphabetically, so that the order tells nothing of what came first. */
+/** By week, then alphabetically, so that the order tells nothing of what came first. */
 function inReportOrder(a: Tally, b: Tally): number {
-  return a.day + identityOf(a) < b.day + identityOf(b) ? -1 : 1;
+  return a.week + identityOf(a) < b.week + identityOf(b) ? -1 : 1;
 }
 
 /**

@@ -3,7 +3,7 @@ import type { Log } from './log';
 import { DURATION_RANGES, rangeOf } from './ranges';
 import { factSchema, screenSchema, TRAIL_LIMIT, usageSchema } from './schema';
 import { traceOf } from './stack';
-import { currentDay } from './tallies';
+import { currentWeek } from './tallies';
 import type { Crash, Diagnostics, DiagnosticsHost, Fact } from './types';
 
 export interface Recorder extends Diagnostics {
@@ -22,7 +22,7 @@ export function createRecorder(log: Log, host: DiagnosticsHost): Recorder {
     }
     try {
       log.add({
-        day: currentDay(),
+        week: currentWeek(),
         context: host.context,
         fact: factSchema.parse(describe()),
         count: 1,

@@ -28,6 +28,7 @@ export const screenSchema = z.enum([
   'Diagnostics',
   'About',
   'Import',
+  'Reminders',
 ]);
 
 function named<Name extends string, Shape extends z.core.$ZodShape>(
@@ -132,9 +133,10 @@ export const contextSchema = z.strictObject({
   systemVersion: z.int().check(z.gte(0), z.lte(999)),
 });
 
-/** How often one fact came up, and how many of those times a collector has had. */
+/** How often one fact came up in a week, and how many of those times a collector has had. */
 export const tallySchema = z.strictObject({
-  day: z.iso.date(),
+  /** The week's Monday. */
+  week: z.iso.date(),
   context: contextSchema,
   fact: factSchema,
   count: z.int().check(z.gte(1)),

@@ -2,10 +2,10 @@ import type { Collector } from './collector';
 import { deliver } from './deliver';
 import type { Log } from './log';
 import { writeReport } from './otlp';
-import { currentDay, identityOf, isCrash, markSent, unsent } from './tallies';
+import { currentWeek, identityOf, isCrash, markSent, unsent } from './tallies';
 
 export interface Sender {
-  /** Sends earlier launches' crashes and finished days' counts, each once. */
+  /** Sends earlier launches' crashes and finished weeks' counts, each once. */
   sendDue(): Promise<void>;
   abort(): void;
 }
@@ -30,7 +30,7 @@ export function createSender(
       const batch = unsent(log.flush().tallies).filter(tally =>
         isCrash(tally)
           ? earlierCrashes.has(identityOf(tally))
-          : tally.day < currentDay(),
+          : tally.week < currentWeek(),
       );
       if (underWay || batch.length === 0) {
         return;

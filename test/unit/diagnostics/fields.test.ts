@@ -34,7 +34,7 @@ function samplesOf({ shape }) {
 const FULLEST_REPORT = writeReport(
   samplesOf(contextSchema).flatMap(context =>
     factSchema.def.options.flatMap(samplesOf).map((fact, index) => ({
-      day: '2026-03-14',
+      week: '2026-03-09',
       context,
       fact,
       count: COUNT_RANGES[index % COUNT_RANGES.length].from,

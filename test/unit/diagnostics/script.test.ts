@@ -52,7 +52,7 @@ test('prints a report with Hermes’s offsets as source lines, however it was sa
   expect(print(report, '--maps', '.').stdout.split('\n')).toEqual([
     'Huefelt 1.0.0 on android 15',
     '',
-    '2026-03-14',
+    'Week of 2026-03-09',
     '  app_opened (1)',
     '  screen_opened screen=Entry (1)',
     '  crash kind=fatal exception.type=TypeError screen=Entry (1)',

@@ -5,8 +5,10 @@ import { createTestDiagnosticsHost } from '../../adapters/diagnosticsHost';
 import { createTestFiles } from '../../adapters/files';
 import { recordsOf } from '../../support/reports';
 
+/** On a Saturday. */
 export const NOON = Date.parse('2026-03-14T12:00:00Z');
 export const DAY = 86_400_000;
+export const WEEK = 7 * DAY;
 
 /** Fake timers, and a `fetch` that answers 200 until told otherwise. */
 export function fakeClockAndFetch() {

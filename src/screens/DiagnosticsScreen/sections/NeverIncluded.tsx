@@ -7,10 +7,10 @@ import { Text } from '@/components/Text';
 import { space } from '@/theme';
 
 const PROMISES = [
-  'Notes, tags or searches',
+  'Notes, tags, your own words or searches',
   'Emotions you log, or an entry’s date',
   'A name, device id or user id',
-  'The time of day you write',
+  'The time of day you write or are reminded',
   'Your time zone, language or device model',
 ];
 

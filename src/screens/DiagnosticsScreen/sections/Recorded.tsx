@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
-import { KEPT_DAYS } from '@/services/diagnostics/tallies';
+import { KEPT_WEEKS } from '@/services/diagnostics/tallies';
 import type { Tally } from '@/services/diagnostics/types';
-import { countOf, formatDate } from '@/utils/time/format';
+import { countOf } from '@/utils/time/format';
 import { Fold } from '../components/Fold';
 import { Payload } from '../components/Payload';
 import { Topics } from '../components/Topics';
-import { buildsOf, crashesOf, daysOf, usageOn } from '../summarise';
+import {
+  buildsOf,
+  countedWeeks,
+  crashesOf,
+  usageIn,
+  weekName,
+} from '../summarise';
 
 export function Recorded({ tallies }: { tallies: Tally[] }): ReactNode {
   const crashes = crashesOf(tallies);
@@ -22,14 +28,14 @@ export function Recorded({ tallies }: { tallies: Tally[] }): ReactNode {
           <Topics topics={crashes} />
         </Fold>
       )}
-      {daysOf(tallies).map((day, index) => (
+      {countedWeeks(tallies).map((week, index) => (
         <Fold
-          key={day}
+          key={week}
           icon="calendar-blank-outline"
-          title={formatDate(day, 'day')}
+          title={weekName(week)}
           startsOpen={index === 0}
         >
-          <Topics topics={usageOn(day, tallies)} />
+          <Topics topics={usageIn(week, tallies)} />
         </Fold>
       ))}
       <Fold
@@ -40,8 +46,8 @@ export function Recorded({ tallies }: { tallies: Tally[] }): ReactNode {
         <Payload tallies={tallies} />
       </Fold>
       <Text variant="small" tone="textSecondary">
-        Recorded by {buildsOf(tallies)}. Days follow universal time, not your
-        own, and each is erased after {KEPT_DAYS} days.
+        Recorded by {buildsOf(tallies)}. Weeks follow universal time, not your
+        own, and only the last {KEPT_WEEKS} are kept.
       </Text>
     </>
   );

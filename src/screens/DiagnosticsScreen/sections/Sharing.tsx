@@ -12,7 +12,7 @@ function whereItGoes({ enabled, destination }: Props): string {
     return 'Nowhere. Nothing is recorded or sent.';
   }
   return destination
-    ? `To ${destination}: a crash when you next open Huefelt, and each day’s counts once the day is over.`
+    ? `To ${destination}: a crash when you next open Huefelt, and each week’s counts once the week is over.`
     : 'Nowhere. It stays on this device unless you share the report yourself.';
 }
 
