@@ -3,6 +3,7 @@ import { createServices } from '@/services/createServices';
 import { appActivity } from '@/services/platform/appActivity';
 import { files } from '@/services/platform/files';
 import { haptics } from '@/services/platform/haptics';
+import { locale } from '@/services/platform/locale';
 import { network } from '@/services/platform/network';
 import { mount } from '../web/mount';
 import { createTestAuthenticator } from './adapters/authenticator';
@@ -16,6 +17,7 @@ const services = createServices({
   appActivity,
   files,
   haptics,
+  locale,
   network,
   authenticator: createTestAuthenticator(),
   backupStore: createTestBackupStore(),

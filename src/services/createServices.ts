@@ -1,5 +1,7 @@
 import type { AppActivity, Haptics, SecureStore } from '@/types/device';
 import type { Files } from '@/types/files';
+import type { DeviceLocale } from '@/types/locale';
+import { followClockSetting } from '@/utils/time/format';
 import {
   createBackup,
   type Backup,
@@ -28,11 +30,15 @@ export interface Adapters {
   diagnosticsHost: DiagnosticsHost;
   files: Files;
   haptics: Haptics;
+  locale: DeviceLocale;
   network: Network;
   secureStore: SecureStore;
 }
 
-export interface Services extends Pick<Adapters, 'appActivity' | 'haptics'> {
+export interface Services extends Pick<
+  Adapters,
+  'appActivity' | 'haptics' | 'locale'
+> {
   backup: Backup;
   diagnostics: DiagnosticsService;
   journal: Journal;
@@ -45,6 +51,7 @@ export interface Services extends Pick<Adapters, 'appActivity' | 'haptics'> {
 
 /** Builds the services and starts them. Each takes what it needs of those before it. */
 export function createServices(adapters: Adapters): Services {
+  followClockSetting(adapters.locale);
   const storage = createStorage(adapters);
   const settings = createSettings(storage);
   const journal = createJournal(storage);
@@ -63,13 +70,14 @@ export function createServices(adapters: Adapters): Services {
   transfer.start();
   backup.start();
 
-  const { appActivity, haptics } = adapters;
+  const { appActivity, haptics, locale } = adapters;
   return {
     appActivity,
     backup,
     diagnostics,
     haptics,
     journal,
+    locale,
     lock,
     search,
     settings,

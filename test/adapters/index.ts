@@ -4,6 +4,7 @@ import { createTestBackupStore } from './backupStore';
 import { createTestDatabaseHost } from './databaseHost';
 import { createTestDiagnosticsHost } from './diagnosticsHost';
 import { createTestFiles } from './files';
+import { createTestLocale } from './locale';
 import { createTestNetwork } from './network';
 import { createTestSecureStore } from './secureStore';
 
@@ -22,6 +23,7 @@ export function createStandIns(folder?) {
       selection: () => felt.push('selection'),
       success: () => felt.push('success'),
     },
+    locale: createTestLocale(),
     network: createTestNetwork(),
     secureStore: createTestSecureStore(),
   };

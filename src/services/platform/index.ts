@@ -5,5 +5,6 @@ export { databaseHost } from './databaseHost';
 export { diagnosticsHost } from './diagnosticsHost';
 export { files } from './files';
 export { haptics } from './haptics';
+export { locale } from './locale';
 export { network } from './network';
 export { secureStore } from './secureStore';
