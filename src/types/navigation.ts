@@ -23,8 +23,11 @@ export interface ChosenFeeling {
 }
 
 export type HomeStackParams = {
-  /** `saved` is the entry whose year to show and whose cell to fill. */
-  Year: { saved?: { entryId: string; date: LocalDate } } | undefined;
+  /** Home turns to `year`, or to the year of the `saved` entry, whose cell it fills. */
+  Year:
+    { year?: number; saved?: { entryId: string; date: LocalDate } } | undefined;
+  /** The entries of this date in the years before it. */
+  OnThisDay: { date: LocalDate };
   Month: { month: LocalMonth };
   Day: { date: LocalDate };
 };
@@ -67,6 +70,7 @@ export type RootStackParams = {
     changed?: ChosenFeeling;
     added?: ChosenFeeling;
   };
+  YearPicture: { year: number };
   /** The wheel answers in `matched`. */
   Import: { matched?: ChosenFeeling } | undefined;
 };

@@ -34,6 +34,8 @@ export const TITLES: Record<UsageEvent['name'] | Timing['operation'], string> =
 
 export const VALUES: Record<UsageValue, string> = {
   Year: 'Home',
+  YearPicture: 'Year picture',
+  OnThisDay: 'On this day',
   Month: 'Month',
   Day: 'Day',
   Wheel: 'Wheel',

@@ -17,6 +17,8 @@ export const WATCHED_SETTINGS = [
 
 export const screenSchema = z.enum([
   'Year',
+  'YearPicture',
+  'OnThisDay',
   'Month',
   'Day',
   'Wheel',
