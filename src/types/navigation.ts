@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SearchFilters } from './search';
-import type { LocalDate, LocalMonth } from './time';
+import type { DateRange, LocalDate, LocalMonth } from './time';
 
 /** How the feeling of a new entry was chosen. */
 export type EntryRoute =
@@ -40,6 +40,7 @@ export type SearchStackParams = {
 
 export type SettingsStackParams = {
   Settings: undefined;
+  Reminders: undefined;
   Tags: undefined;
   Diagnostics: undefined;
   Support: undefined;
@@ -71,6 +72,7 @@ export type RootStackParams = {
     added?: ChosenFeeling;
   };
   YearPicture: { year: number };
+  Summary: DateRange;
   /** The wheel answers in `matched`. */
   Import: { matched?: ChosenFeeling } | undefined;
 };

@@ -47,6 +47,7 @@ export const VALUES: Record<UsageValue, string> = {
   Diagnostics: 'Diagnostics',
   About: 'About',
   Import: 'Import',
+  Summary: 'Summary',
   Reminders: 'Reminders',
   wheel: 'From the wheel',
   finder: 'From “Find a feeling”',

@@ -31,6 +31,7 @@ export const screenSchema = z.enum([
   'About',
   'Import',
   'Reminders',
+  'Summary',
 ]);
 
 function named<Name extends string, Shape extends z.core.$ZodShape>(
