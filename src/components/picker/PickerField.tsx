@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { size, space } from '@/theme';
-import { formatDate, formatTime } from '@/utils/time/format';
+import { formatClock, formatDate } from '@/utils/time/format';
 import { FieldBox } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -19,7 +19,7 @@ const MODES = {
   time: {
     icon: 'clock-outline',
     prompt: 'Choose a time',
-    format: (time: string) => formatTime(`2000-01-01T${time}`),
+    format: formatClock,
   },
 } as const;
 

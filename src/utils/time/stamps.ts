@@ -2,10 +2,11 @@ import type { LocalDate, Stamp } from '@/types/time';
 
 const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
+const OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
 /**
- * A phone takes `hourCycle` as a wish. An iPhone's 12-hour setting can outrank
- * it, and Hermes asks Android for hours that run from 1 to 24.
+ * A formatted hour as 0 to 23. A phone may ignore `hourCycle`: an iPhone's 12-hour
+ * setting can outrank it, and Hermes asks Android for hours that run from 1 to 24.
  */
 function hourOfDay(hour: number, clockText: string): number {
   const half = /[ap]m/.exec(clockText.toLowerCase())?.[0];
@@ -17,7 +18,7 @@ function hourOfDay(hour: number, clockText: string): number {
  * keeps the old zone after a flight, while a new `Intl.DateTimeFormat` sees the
  * new one, so a reader is made for each question.
  */
-function offsetReader(): (instant: number) => number {
+export function offsetReader(): (instant: number) => number {
   const clock = new Intl.DateTimeFormat('en-US', {
     hourCycle: 'h23',
     year: 'numeric',
@@ -68,6 +69,20 @@ export function stampFromWall(
   return offset === undefined
     ? null
     : stampWithOffset(instantAt(offset), offset);
+}
+
+/** A stamp's offset, in minutes east of UTC. */
+export function offsetOf(stamp: Stamp): number {
+  return (Date.parse(stamp.replace(OFFSET, 'Z')) - Date.parse(stamp)) / MINUTE;
+}
+
+/** Another day and time (`HH:mm`) at a stamp's offset. */
+export function withWallClock(
+  stamp: Stamp,
+  date: LocalDate,
+  time: string,
+): Stamp {
+  return `${date}T${time}:00.000${OFFSET.exec(stamp)?.[0]}`;
 }
 
 /** The day on the clock where it was logged. */

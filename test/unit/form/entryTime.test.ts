@@ -1,3 +1,13 @@
+import fc from 'fast-check';
+import {
+  describeWhen,
+  foreignOffset,
+  latestDate,
+  shortcutsAt,
+  stampOf,
+  whenOf,
+} from '@/utils/entry/entryTime';
+import { stampAt } from '@/utils/time/stamps';
 import { openForms, travelTo } from './support';
 
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -20,12 +30,84 @@ test('logged in Los Angeles and edited in Tokyo, an entry is still March 1, 20:0
     occurredAt: '2026-03-01T20:00:12.345-08:00',
     localDate: '2026-03-01',
   });
+  expect(foreignOffset(edit.times)).toBe(-480);
   expect(
-    await edit.save({ when: { date: '2026-03-02', time: '00:30' } }),
+    await edit.save({ when: { date: '2026-03-01', time: '19:30' } }),
   ).toMatchObject({
-    occurredAt: '2026-03-02T00:30:00.000+09:00',
-    localDate: '2026-03-02',
+    occurredAt: '2026-03-01T19:30:00.000-08:00',
+    localDate: '2026-03-01',
   });
+});
+
+test('logged in Auckland and corrected by ten minutes in Vancouver, it moves by ten minutes', async () => {
+  travelTo('Pacific/Auckland', '2026-03-02T19:00+13:00');
+  const { id } = await (await forms.start()).save();
+
+  travelTo('America/Vancouver', '2026-03-02T13:00-08:00');
+  const edit = await forms.reopen(id);
+  expect(latestDate(edit.times, '2026-03-02')).toBe('2026-03-03');
+  const when = { date: '2026-03-02', time: '19:10' };
+  expect((await edit.save({ when })).occurredAt).toBe(
+    '2026-03-02T19:10:00.000+13:00',
+  );
+});
+
+test('between any two zones, a correction moves an entry by just that much', () => {
+  const zone = fc.constantFrom(
+    'Pacific/Kiritimati',
+    'Asia/Kathmandu',
+    'UTC',
+    'America/St_Johns',
+    LOS_ANGELES,
+  );
+  // In June, when no zone's clocks change.
+  const minute = fc.nat(28 * 1440).map(n => Date.UTC(2026, 5, 1, 0, n));
+  fc.assert(
+    fc.property(zone, zone, minute, minute, (from, to, logged, meant) => {
+      setTimeZone(from);
+      const [saved, corrected] = [stampAt(logged), stampAt(meant)];
+      setTimeZone(to);
+      expect(stampOf(whenOf(corrected), { opened: saved, saved })).toBe(
+        corrected,
+      );
+    }),
+  );
+});
+
+test("an entry of the device's own zone follows its summer time to another date", async () => {
+  travelTo(LOS_ANGELES, '2026-03-01T20:00-08:00');
+  const { id } = await (await forms.start()).save();
+
+  travelTo(LOS_ANGELES, '2026-04-01T09:00-07:00');
+  const edit = await forms.reopen(id);
+  expect(foreignOffset(edit.times)).toBeNull();
+  const when = { date: '2026-03-20', time: '20:00' };
+  expect((await edit.save({ when })).occurredAt).toBe(
+    '2026-03-20T20:00:00.000-07:00',
+  );
+});
+
+test('"This morning" is 08:00, from 10:00 on, and "Last night" is 22:00 yesterday', () => {
+  const lastNight = {
+    label: 'Last night',
+    when: { date: '2025-12-31', time: '22:00' },
+  };
+  expect(shortcutsAt('2026-01-01T09:59:59.000+13:00')).toEqual([lastNight]);
+  expect(shortcutsAt('2026-01-01T10:00:00.000+13:00')).toEqual([
+    { label: 'This morning', when: { date: '2026-01-01', time: '08:00' } },
+    lastNight,
+  ]);
+});
+
+test.each([
+  ['2026-03-01', '17:40', /^Today, 5:40\sPM$/],
+  ['2026-02-28', '22:00', /^Yesterday, 10:00\sPM$/],
+  ['2026-03-02', '09:00', /^Mon, Mar 2, 9:00\sAM$/],
+  ['2025-03-01', '00:05', /^Mar 1, 2025, 12:05\sAM$/],
+  ['2026-02-30', '09:00', /^No time$/],
+  ['2026-03-01', null, /^No time$/],
+])('on 1 March 2026, %s %s reads %s', (date, time, words) => {
+  expect(describeWhen({ date, time }, '2026-03-01')).toMatch(words);
 });
 
 test.each([
@@ -137,7 +219,7 @@ test.each([
   ['a flight west', LOS_ANGELES, '2026-03-01T18:00-08:00'],
   ['the clock is set back', 'Asia/Tokyo', '2026-02-20T09:00+09:00'],
 ])(
-  'after %s, an entry that lies ahead can be edited, but not moved further',
+  'after %s, an entry that lies ahead can be edited, but not moved into the future',
   async (_, zone, moment) => {
     travelTo('Asia/Tokyo', '2026-03-02T09:00+09:00');
     const { id, occurredAt } = await (await forms.start()).save();
@@ -149,6 +231,6 @@ test.each([
       occurredAt,
       note: 'edited',
     });
-    expect(edit.problem({ date: '2026-03-02', time: '09:01' })).toBe(FUTURE);
+    expect(edit.problem({ date: '2026-03-02', time: '11:01' })).toBe(FUTURE);
   },
 );

@@ -1,15 +1,33 @@
 import fc from 'fast-check';
-import { countEntries, countOf, firstWeekday } from '@/utils/time/format';
+import {
+  countEntries,
+  countOf,
+  firstWeekday,
+  formatOffset,
+} from '@/utils/time/format';
 import { anyDate, ZONES } from './support';
 
 const { DateTimeFormat } = Intl;
 
+/** What each engine makes of the options. Hermes's are read from its source. */
+const ENGINES = {
+  'a browser': options => options,
+  // It hands "gregory" to NSCalendar, which knows no such name.
+  'Hermes on iOS': options => ({ ...options, calendar: undefined }),
+  // It writes every 24-hour clock with ICU's `k`.
+  'Hermes on Android': (options, locale) =>
+    new DateTimeFormat(locale, options).resolvedOptions().hourCycle === 'h23'
+      ? { ...options, hourCycle: 'h24' }
+      : options,
+};
+
 /** The module as a device with this locale would load it. */
-function formatsFor(locale) {
+function formatsFor(locale, engine = 'a browser') {
   jest
     .spyOn(Intl, 'DateTimeFormat')
     .mockImplementation(
-      (asked, options) => new DateTimeFormat(asked ?? locale, options),
+      (asked = locale, options) =>
+        new DateTimeFormat(asked, ENGINES[engine](options, asked)),
     );
   jest.resetModules();
   return require('@/utils/time/format');
@@ -47,12 +65,40 @@ test.each([
   ['de-DE', '7. Januar 2027', /^17:40$/, 1],
   // Its usual calendar is the Buddhist one, whose years are not the grid's.
   ['th-TH', '2027', /^17:40/, 0],
-  ['ar-EG', '٧ يناير ٢٠٢٧', /^٥:٤٠/, 6],
+  ['ar-EG', '٧ يناير ٢٠٢٧', /٥:٤٠/, 6],
 ])('dates, times and weeks follow %s', (locale, date, time, weekday) => {
   const formats = formatsFor(locale);
   expect(formats.formatDate('2027-01-07', 'long')).toContain(date);
   expect(formats.formatTime('2027-01-07T17:40:00.000+09:00')).toMatch(time);
   expect(formats.firstWeekday()).toBe(weekday);
+});
+
+describe.each(Object.keys(ENGINES))('in %s', engine => {
+  test.each([
+    ['th-TH', /^7 มกราคม.* 2027$/],
+    ['fa-IR', /۷ ژانویه.* ۲۰۲۷/],
+    ['fa-IR-u-nu-latn', /7 ژانویه.* 2027/],
+    ['ja-JP-u-ca-japanese', /^2027年1月7日$/],
+  ])('a date in %s is Gregorian', (locale, date) => {
+    const { formatDate } = formatsFor(locale, engine);
+    expect(formatDate('2027-01-07', 'long')).toMatch(date);
+  });
+
+  test.each([
+    ['en-US', true, /^17:40$/, /^00:24$/],
+    ['en-US', false, /^5:40\sPM$/, /^12:24\sAM$/],
+    ['en-GB', false, /^5:40\spm$/, /^12:24\sam$/],
+    ['en-GB', null, /^17:40$/, /^00?:24$/],
+    ['ar-EG', true, /١٧:٤٠/, /٠٠:٢٤/],
+  ])(
+    'a time in %s follows a 24-hour switch of %s',
+    (locale, is24, ...times) => {
+      const { followClockSetting, formatClock } = formatsFor(locale, engine);
+      followClockSetting({ uses24HourClock: () => is24 });
+      expect(formatClock('17:40')).toMatch(times[0]);
+      expect(formatClock('00:24')).toMatch(times[1]);
+    },
+  );
 });
 
 test.each([
@@ -66,6 +112,16 @@ test.each([
   ['und', 1],
 ])('weeks in %s begin on day %i', (locale, weekday) => {
   expect(firstWeekday(locale)).toBe(weekday);
+});
+
+test('an offset is written short', () => {
+  expect([-480, -210, 0, 345, 780].map(formatOffset)).toEqual([
+    'UTC−8',
+    'UTC−3:30',
+    'UTC',
+    'UTC+5:45',
+    'UTC+13',
+  ]);
 });
 
 test('counts take the right noun', () => {
