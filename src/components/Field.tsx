@@ -24,7 +24,7 @@ export function FieldBox({
   ...rest
 }: BoxProps): ReactNode {
   const { colors } = useTheme();
-  const calm = focused ? colors.accent : colors.border;
+  const edge = focused ? colors.accent : colors.border;
   return (
     <View
       {...rest}
@@ -32,7 +32,7 @@ export function FieldBox({
         styles.box,
         {
           backgroundColor: colors.card,
-          borderColor: invalid ? colors.error : calm,
+          borderColor: invalid ? colors.error : edge,
         },
         style,
       ]}
@@ -59,8 +59,10 @@ export function FieldError({
   ) : null;
 }
 
-export interface FieldProps extends TextInputProps {
+export interface FieldProps extends Omit<TextInputProps, 'defaultValue'> {
   label: string;
+  /** Required: a phone puts an uncontrolled input's first text back whenever its style changes. */
+  value: string;
   icon?: IconName;
   error?: string | null;
   /** A button inside the box, at its end. */
@@ -68,6 +70,7 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** A one-line text field, with its error under it. */
 export function Field({
   label,
   icon,

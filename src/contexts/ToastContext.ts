@@ -4,6 +4,8 @@ export interface ToastMessage {
   text: string;
   failed?: boolean;
   action?: { label: string; onPress: () => void };
+  /** Whether it stays for its whole time, even if another toast comes. */
+  keep?: boolean;
 }
 
 export type ShowToast = (message: ToastMessage) => void;

@@ -1,80 +1,75 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/contexts/ThemeContext';
-import type { ToastMessage } from '@/contexts/ToastContext';
-import { radius, size, space } from '@/theme';
 import { Icon } from '@/components/Icon';
 import { Rise } from '@/components/Rise';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ToastMessage } from '@/contexts/ToastContext';
+import { radius, size, space } from '@/theme';
 
 const GLANCE_MS = 3000;
 const READ_AND_ACT_MS = 8000;
 
-/** Sits above the tab bar and beside "+". Taps pass through all of it but its action. */
-export function Toast({
-  text,
-  failed,
-  action,
-  onDone,
-}: ToastMessage & { onDone: () => void }): ReactNode {
+interface Props extends ToastMessage {
+  id: number;
+  onDone: (id: number) => void;
+}
+
+/** A passing message. Taps go through all of it but its action, and it waits while that has the focus. */
+export function Toast({ id, text, failed, action, onDone }: Props): ReactNode {
   const { colors } = useTheme();
-  const bottom = useSafeAreaInsets().bottom + size.tabBar + 20;
+  const [hasFocus, setHasFocus] = useState(false);
   const duration = failed || action ? READ_AND_ACT_MS : GLANCE_MS;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(onDone, duration);
+  }, [text]);
+
+  useEffect(() => {
+    const timer = hasFocus ? undefined : setTimeout(() => onDone(id), duration);
     return () => clearTimeout(timer);
-  }, [duration, onDone, text]);
+  }, [duration, hasFocus, id, onDone]);
 
   return (
-    <View style={[styles.place, { bottom }]}>
-      <Rise
-        from={12}
-        role="alert"
-        aria-label={text}
-        pointerEvents="box-none"
-        style={[styles.toast, { backgroundColor: colors.toast }]}
-      >
-        <View style={styles.message}>
-          <Icon
-            name={failed ? 'alert-circle' : 'check-circle'}
-            tone="toastAction"
-          />
-          <Text variant="label" tone="onToast" style={styles.text}>
-            {text}
+    <Rise
+      from={12}
+      role="alert"
+      aria-label={text}
+      pointerEvents="box-none"
+      style={[styles.toast, { backgroundColor: colors.toast }]}
+    >
+      <View style={styles.message}>
+        <Icon
+          name={failed ? 'alert-circle' : 'check-circle'}
+          tone="toastAction"
+        />
+        <Text variant="label" tone="onToast" style={styles.text}>
+          {text}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          style={styles.action}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => setHasFocus(false)}
+          onPress={() => {
+            onDone(id);
+            action.onPress();
+          }}
+        >
+          <Text variant="title" tone="toastAction">
+            {action.label}
           </Text>
-        </View>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              onDone();
-              action.onPress();
-            }}
-          >
-            <Text variant="title" tone="toastAction">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Rise>
-    </View>
+        </Touchable>
+      )}
+    </Rise>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    start: space.lg,
-    end: space.lg + size.fab + space.sm,
-    alignItems: 'flex-start',
-    pointerEvents: 'box-none',
-  },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { ToastProvider } from '@/contexts/ToastContext';
+import { ToastProvider } from '@/shell/ToastProvider';
 
 const { DateTimeFormat } = Intl;
 

@@ -33,7 +33,7 @@ export function useDelete(
           toast({ text: 'Entry restored' });
         } catch (error) {
           // Nothing else holds the entry now, so Undo stays on offer.
-          toast({ text: explain(error), failed: true, action });
+          toast({ text: explain(error), failed: true, action, keep: true });
         }
       },
     };
@@ -45,6 +45,7 @@ export function useDelete(
     toast({
       text: 'Entry deleted',
       action: entry ? undoOf(entry, values) : undefined,
+      keep: true,
     });
   });
 

@@ -71,7 +71,7 @@ export function NoteSection({
           autoComplete="off"
           multiline
           scrollEnabled={false}
-          defaultValue={initial}
+          value={field.value}
           selection={firstSelection}
           onChangeText={field.onChange}
           onFocus={() => setFocused(true)}
