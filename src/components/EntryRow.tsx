@@ -2,18 +2,22 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { radius, space, useTextScale } from '@/theme';
+import { radius, space } from '@/theme';
 import type { ListedEntry } from '@/types/journal';
 import { branchLabel, emotionOf } from '@/utils/emotions/catalogue';
+import {
+  highlight,
+  highlightNames,
+  highlightTag,
+} from '@/utils/text/highlights';
 import { formatTime } from '@/utils/time/format';
-import { highlight, highlightNames } from '@/utils/text/highlights';
 import { TouchableCard } from './Card';
 import { MarkedText } from './MarkedText';
 import { NotePreview } from './NotePreview';
 import { Text } from './Text';
 
-/** Room for the longest leaf's name. With less, the time drops below it. */
-const NAME_WIDTH = 124;
+const PADDING = 14;
+const STRIPE_WIDTH = 6;
 
 interface Props {
   entry: ListedEntry;
@@ -28,8 +32,11 @@ export const EntryRow = memo(function Row({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const flexBasis = NAME_WIDTH * useTextScale();
   const leaf = emotionOf(entry.emotionId);
+  const tagColors = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+  };
   return (
     <TouchableCard
       testID="entry-row"
@@ -37,64 +44,72 @@ export const EntryRow = memo(function Row({
       style={styles.card}
     >
       <View style={[styles.stripe, { backgroundColor: leaf.colorHex }]} />
-      <View style={styles.body}>
-        <View style={styles.line}>
-          <View style={[styles.line, styles.names, { flexBasis }]}>
-            <MarkedText
-              variant="title"
-              runs={highlightNames(leaf.name, keywords)}
-            />
-            <MarkedText
-              variant="small"
-              tone="textSecondary"
-              runs={highlightNames(branchLabel(leaf.id), keywords)}
-              style={styles.branch}
-            />
-          </View>
-          <Text variant="small" tone="textSecondary">
-            {formatTime(entry.occurredAt)}
-          </Text>
-        </View>
-        <NotePreview note={entry.note} lines={3} keywords={keywords} />
-        {entry.tagNames.length > 0 && (
-          <View style={styles.tags}>
-            {entry.tagNames.map((name, index) => (
-              <View
-                key={index}
-                style={[
-                  styles.tag,
-                  {
-                    backgroundColor: colors.surface,
-                    borderColor: colors.border,
-                  },
-                ]}
-              >
-                <MarkedText
-                  variant="captionStrong"
-                  tone="textSecondary"
-                  runs={highlight(name, keywords)}
-                />
-              </View>
-            ))}
-          </View>
+      <View style={styles.names}>
+        <MarkedText
+          variant="title"
+          runs={highlightNames(leaf.name, keywords)}
+        />
+        {!!entry.word && (
+          <MarkedText
+            variant="strong"
+            runs={[
+              { text: '“', isMatch: false },
+              ...highlight(entry.word, keywords),
+              { text: '”', isMatch: false },
+            ]}
+            style={styles.wrapping}
+          />
         )}
+        <MarkedText
+          variant="small"
+          tone="textSecondary"
+          runs={highlightNames(branchLabel(leaf.id), keywords)}
+          style={styles.wrapping}
+        />
+        <Text variant="small" tone="textSecondary" style={styles.time}>
+          {formatTime(entry.occurredAt)}
+        </Text>
       </View>
+      <NotePreview note={entry.note} lines={3} keywords={keywords} />
+      {entry.tagNames.length > 0 && (
+        <View style={styles.tags}>
+          {entry.tagNames.map((name, index) => (
+            <MarkedText
+              key={index}
+              variant="captionStrong"
+              tone="textSecondary"
+              runs={highlightTag(name, keywords)}
+              style={[styles.tag, tagColors]}
+            />
+          ))}
+        </View>
+      )}
     </TouchableCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.md, padding: 14 },
-  stripe: { width: 6, borderRadius: radius.pill },
-  body: { flex: 1, gap: space.xs },
-  line: {
+  card: {
+    gap: space.xs,
+    padding: PADDING,
+    paddingStart: PADDING + STRIPE_WIDTH + space.md,
+  },
+  stripe: {
+    position: 'absolute',
+    top: PADDING,
+    bottom: PADDING,
+    start: PADDING,
+    width: STRIPE_WIDTH,
+    borderRadius: radius.pill,
+  },
+  names: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: space.sm,
   },
-  names: { flexGrow: 1, flexShrink: 1 },
-  branch: { flexShrink: 1 },
+  wrapping: { flexShrink: 1 },
+  time: { marginStart: 'auto' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   tag: {
     maxWidth: '100%',

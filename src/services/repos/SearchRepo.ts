@@ -5,54 +5,45 @@ import {
   toListedEntry,
   type EntryRow,
 } from './entryRows';
-import {
-  meetsAll,
-  ORDER,
-  selectPositions,
-  sourcesFor,
-  type Bind,
-  type Condition,
-  type Source,
-  type Stretch,
-} from './searchSql';
+import { selectCandidates } from './search/candidateSql';
+import { isMatch, MONTH } from './search/matchSql';
+import type { Bind, Criteria, Range } from './search/types';
 
-/** Entries that may match. Nothing else does, as far as it reaches. */
-export interface Slice {
-  /** A JSON array, in the order of reading. */
-  positions: string;
-  /** Counting repeats. Less than was asked for means that there are no more. */
-  size: number;
-  /** The last of them. */
-  reach: number;
-}
+/** The most candidates that one statement tests: a few milliseconds of the database's time. */
+const BATCH_SIZE = 2000;
+
+const FIELDS = { leaf: 'entries.emotion_id', month: MONTH };
+
+export type CountedField = keyof typeof FIELDS;
 
 export interface Match {
   position: number;
   entry: ListedEntry;
 }
 
-export interface SearchRepo {
-  /** Up to `size` candidates, from whichever index has the fewest just here. */
-  nextSlice(
-    conditions: Condition[],
-    stretch: Stretch,
-    size: number,
-  ): Promise<Slice>;
-  matches(
-    conditions: Condition[],
-    slice: Slice,
-    limit: number,
-  ): Promise<Match[]>;
-  tally(
-    conditions: Condition[],
-    slice: Slice,
-  ): Promise<{ leafId: string; count: number }[]>;
+/** What the first candidates in a range gave. */
+export interface Batch<Item> {
+  items: Item[];
+  /** The last candidate that was tested, if the batch was cut short there. */
+  cutAt: number | null;
 }
 
-function matchesIn(slice: Slice, conditions: Condition[], bind: Bind): string {
-  return `json_each(${bind(slice.positions)}) AS candidate
-    CROSS JOIN entries ON entries.position = candidate.value
-    WHERE ${meetsAll(conditions, 'candidate.value', bind)}`;
+export interface SearchRepo {
+  matches(
+    criteria: Criteria,
+    range: Range,
+    limit: number,
+  ): Promise<Batch<Match>>;
+  /** One field of each match. */
+  values(
+    field: CountedField,
+    criteria: Criteria,
+    range: Range,
+  ): Promise<Batch<string>>;
+}
+
+function batchOf(candidates: string): string {
+  return `(${candidates} LIMIT ${BATCH_SIZE}) AS candidate CROSS JOIN entries USING (position)`;
 }
 
 export function searchRepo(sql: Sql): SearchRepo {
@@ -63,45 +54,37 @@ export function searchRepo(sql: Sql): SearchRepo {
   }
 
   return {
-    async nextSlice(conditions, stretch, size) {
-      const sources = sourcesFor(conditions);
-      const [furthest, furthestFirst] =
-        stretch.direction === 'older' ? ['min', 'ASC'] : ['max', 'DESC'];
-      const sliceOf = (source: Source | null, bind: Bind): string => {
-        // With no index to narrow them, entries are tested as they are listed.
-        const test = source
-          ? 'true'
-          : meetsAll(conditions, 'entries.position', bind);
-        return `SELECT count(*) AS size, ${furthest}(position) AS reach,
-            json_group_array(DISTINCT position ORDER BY position ${ORDER[stretch.direction]})
-              FILTER (WHERE ${test}) AS positions
-          FROM (${selectPositions(source, stretch, size, bind)}) AS entries`;
-      };
-      const [slice] = await select<Slice>(bind => {
-        const slices = (sources.length > 0 ? sources : [null]).map(source =>
-          sliceOf(source, bind),
-        );
-        return `${slices.join(' UNION ALL ')} ORDER BY size, reach ${furthestFirst} LIMIT 1`;
+    async matches(criteria, range, limit) {
+      const rows = await select<EntryRow & { is_cut: number }>(bind => {
+        const candidates = selectCandidates(criteria.conditions, range, bind);
+        // SQLite runs the second SELECT only if the first leaves the page short.
+        return `SELECT ${LISTED_ENTRY_COLUMNS}, is_cut FROM (
+            SELECT position, false AS is_cut FROM ${batchOf(candidates)}
+              WHERE ${isMatch(criteria, bind)}
+            UNION ALL
+            SELECT position, true FROM (${candidates} LIMIT 1 OFFSET ${BATCH_SIZE - 1})
+            LIMIT ${limit}
+          ) CROSS JOIN entries USING (position)`;
       });
-      return slice as Slice;
+      return {
+        items: rows
+          .filter(row => !row.is_cut)
+          .map(row => ({ position: row.position, entry: toListedEntry(row) })),
+        cutAt: rows.find(row => row.is_cut)?.position ?? null,
+      };
     },
 
-    async matches(conditions, slice, limit) {
-      const rows = await select<EntryRow>(
-        bind => `SELECT ${LISTED_ENTRY_COLUMNS}
-          FROM ${matchesIn(slice, conditions, bind)}
-          ORDER BY candidate.rowid LIMIT ${limit}`,
+    async values(field, criteria, range) {
+      const [row] = await select<{ items: string; cut_at: number | null }>(
+        bind => `SELECT
+            json_group_array(${FIELDS[field]}) FILTER (WHERE ${isMatch(criteria, bind)}) AS items,
+            iif(count(*) = ${BATCH_SIZE}, ${range.direction === 'older' ? 'min' : 'max'}(position), NULL) AS cut_at
+          FROM ${batchOf(selectCandidates(criteria.conditions, range, bind))}`,
       );
-      return rows.map(row => ({
-        position: row.position,
-        entry: toListedEntry(row),
-      }));
+      return {
+        items: JSON.parse(row?.items ?? '[]'),
+        cutAt: row?.cut_at ?? null,
+      };
     },
-
-    tally: (conditions, slice) =>
-      select(
-        bind => `SELECT entries.emotion_id AS leafId, count(*) AS count
-          FROM ${matchesIn(slice, conditions, bind)} GROUP BY 1`,
-      ),
   };
 }

@@ -1,18 +1,19 @@
 import type { Database } from '@/services/db/types';
 import type { Journal } from '@/services/journal/types';
 import { boundsOf, type PositionBounds } from '@/services/repos/position';
+import type { Direction, Range } from '@/services/repos/search/types';
 import {
   searchRepo,
+  type Batch,
+  type CountedField,
   type Match,
-  type Slice,
 } from '@/services/repos/SearchRepo';
-import type { Condition, Direction, Stretch } from '@/services/repos/searchSql';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
-import type { LeafCounts } from '@/types/emotion';
 import type { SearchQuery } from '@/types/search';
 import { mixOf } from '@/utils/emotions/catalogue';
-import { conditionsOf } from './conditions';
-import { rememberTagNames } from './tagNames';
+import { isWholeHistory } from '@/utils/search/searchQuery';
+import { criteriaOf } from './criteria';
+import { cacheFoldedTags } from './foldedTags';
 import type { Cursor, PageOptions, Search, SearchPage } from './types';
 
 export type * from './types';
@@ -20,20 +21,36 @@ export type * from './types';
 /** About two screens of entries. */
 const PAGE_SIZE = 20;
 
-/** A few milliseconds of the database's time. */
-const LARGEST_SLICE = 2000;
-
-function beyond(position: number, direction: Direction): Cursor {
+function cursorAfter(position: number, direction: Direction): Cursor {
   return { direction, position: position + (direction === 'older' ? -1 : 1) };
 }
 
-function stretchFrom(
+function rangeFrom(
   { direction, position }: Cursor,
   { first, last }: PositionBounds,
-): Stretch {
+): Range {
   return direction === 'older'
     ? { direction, first, last: Math.min(last, position) }
     : { direction, first: Math.max(first, position), last };
+}
+
+/** Reads a range one batch after another, so that other reads and writes get their turn between. */
+async function readInBatches<Item>(
+  whole: Range,
+  signal: AbortSignal | undefined,
+  read: (range: Range) => Promise<Batch<Item>>,
+  onItem: (item: Item) => void,
+): Promise<void> {
+  let range = whole;
+  while (!signal?.aborted) {
+    const { items, cutAt } = await read(range);
+    items.forEach(onItem);
+    if (cutAt === null) {
+      return;
+    }
+    range = rangeFrom(cursorAfter(cutAt, range.direction), range);
+  }
+  throw new Error('The search was abandoned');
 }
 
 export function createSearch({
@@ -44,33 +61,7 @@ export function createSearch({
   journal: Journal;
 }): Search {
   const repo = searchRepo(db);
-  const tags = rememberTagNames(journal);
-
-  /** Hands ever larger slices to `visit`, until it has had enough or they run out. */
-  async function walk(
-    conditions: Condition[],
-    whole: Stretch,
-    { size, signal }: { size: number; signal?: AbortSignal },
-    visit: (slice: Slice) => Promise<'enough' | 'more'>,
-  ): Promise<void> {
-    let stretch = whole;
-    while (!signal?.aborted) {
-      const slice = await repo.nextSlice(conditions, stretch, size);
-      if (signal?.aborted) {
-        break;
-      }
-      if (
-        slice.size === 0 ||
-        (await visit(slice)) === 'enough' ||
-        slice.size < size
-      ) {
-        return;
-      }
-      stretch = stretchFrom(beyond(slice.reach, stretch.direction), stretch);
-      size = Math.min(size * 4, LARGEST_SLICE);
-    }
-    throw new Error('The search was abandoned');
-  }
+  const readTags = cacheFoldedTags(journal);
 
   async function page(
     query: SearchQuery,
@@ -83,28 +74,24 @@ export function createSearch({
             position: boundsOf({ from: null, to: start }).last,
           }
         : start;
-    const conditions = await conditionsOf(query, tags);
+    const criteria = await criteriaOf(query, readTags);
 
     const matches: Match[] = [];
-    await walk(
-      conditions,
-      stretchFrom(cursor, boundsOf(query)),
-      { size: Math.min(limit * 2, LARGEST_SLICE), signal },
-      async slice => {
-        const wanted = limit - matches.length;
-        matches.push(...(await repo.matches(conditions, slice, wanted)));
-        return matches.length < limit ? 'more' : 'enough';
-      },
+    await readInBatches(
+      rangeFrom(cursor, boundsOf(query)),
+      signal,
+      range => repo.matches(criteria, range, limit - matches.length),
+      match => matches.push(match),
     );
 
     const entries = matches.map(({ entry }) => entry);
     const last = matches[limit - 1];
-    const onward = last ? beyond(last.position, cursor.direction) : null;
+    const onward = last ? cursorAfter(last.position, cursor.direction) : null;
     if (cursor.direction === 'newer') {
-      const older = beyond(cursor.position, 'older');
+      const older = cursorAfter(cursor.position, 'older');
       return { entries: entries.reverse(), older, newer: onward };
     }
-    const newer = start === null ? null : beyond(cursor.position, 'newer');
+    const newer = start === null ? null : cursorAfter(cursor.position, 'newer');
     return typeof start === 'string' && entries.length === 0
       ? {
           ...(await page(query, { start: newer, limit: 1, signal })),
@@ -113,34 +100,36 @@ export function createSearch({
       : { entries, older: onward, newer };
   }
 
-  async function countLeaves(
+  /** How many of the matches have each value of a field. */
+  async function countBy(
+    field: CountedField,
     query: SearchQuery,
     signal?: AbortSignal,
-  ): Promise<LeafCounts> {
-    const conditions = await conditionsOf(query, tags);
-    if (conditions.length === 0 && !query.from && !query.to) {
-      return summaryRepo(db).leafCounts();
-    }
-    const counts: LeafCounts = {};
-    await walk(
-      conditions,
+  ): Promise<Record<string, number>> {
+    const criteria = await criteriaOf(query, readTags);
+    const counts: Record<string, number> = {};
+    await readInBatches(
       { ...boundsOf(query), direction: 'newer' },
-      { size: LARGEST_SLICE, signal },
-      async slice => {
-        for (const { leafId, count } of await repo.tally(conditions, slice)) {
-          counts[leafId] = (counts[leafId] ?? 0) + count;
-        }
-        return 'more';
-      },
+      signal,
+      range => repo.values(field, criteria, range),
+      value => (counts[value] = (counts[value] ?? 0) + 1),
     );
     return counts;
   }
 
   return {
     page,
+
     async summary(query, signal) {
-      const mix = mixOf(await countLeaves(query, signal));
+      const mix = mixOf(
+        await (isWholeHistory(query)
+          ? summaryRepo(db).leafCounts()
+          : countBy('leaf', query, signal)),
+      );
       return { count: mix.reduce((sum, { count }) => sum + count, 0), mix };
     },
+
+    months: async (query, signal) =>
+      Object.keys(await countBy('month', query, signal)).sort(),
   };
 }

@@ -1,8 +1,8 @@
-import type { Direction } from '@/services/repos/searchSql';
+import type { Direction } from '@/services/repos/search/types';
 import type { Share } from '@/types/emotion';
 import type { ListedEntry } from '@/types/journal';
 import type { SearchQuery } from '@/types/search';
-import type { LocalDate } from '@/types/time';
+import type { LocalDate, LocalMonth } from '@/types/time';
 
 /** Where a page begins, and which way it reads. It outlives any entry. */
 export interface Cursor {
@@ -33,11 +33,13 @@ export interface SearchSummary {
 }
 
 /**
- * Both calls read in short slices, so other reads and writes get their turn,
- * and reject at the next slice once `signal` is aborted.
+ * Each call reads in short batches, so other reads and writes get their turn,
+ * and rejects at the next batch once `signal` is aborted.
  */
 export interface Search {
   /** If nothing matches on or before a start date, gives the first match after it. */
   page(query: SearchQuery, options?: PageOptions): Promise<SearchPage>;
   summary(query: SearchQuery, signal?: AbortSignal): Promise<SearchSummary>;
+  /** The months that have a match, oldest first. */
+  months(query: SearchQuery, signal?: AbortSignal): Promise<LocalMonth[]>;
 }

@@ -1,19 +1,26 @@
-import type { SearchFilters } from '@/types/search';
+import type { SearchFilters, SearchQuery } from '@/types/search';
+import { parseKeywords } from './keywords';
 
 export const NO_FILTERS: SearchFilters = {
   emotionIds: [],
   tagIds: [],
+  withoutTagIds: [],
   from: null,
   to: null,
+  months: [],
+  weekdays: [],
+  partsOfDay: [],
 };
 
-export function hasFilters({
-  emotionIds,
-  tagIds,
-  from,
-  to,
-}: SearchFilters): boolean {
-  return Boolean(emotionIds.length || tagIds.length || from || to);
+const FILTER_NAMES = Object.keys(NO_FILTERS) as (keyof SearchFilters)[];
+
+export function hasFilters(filters: SearchFilters): boolean {
+  return FILTER_NAMES.some(name => filters[name]?.length);
+}
+
+/** Whether a query has no keyword and no filter. */
+export function isWholeHistory(query: SearchQuery): boolean {
+  return parseKeywords(query.text).length === 0 && !hasFilters(query);
 }
 
 /** Puts right a range that was given backwards. */

@@ -1,4 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { findInEmotionName, hashtagOf } from '@/utils/search/keywords';
 import { fold } from './fold';
 
 /** A stretch of text as it was written. */
@@ -21,27 +22,33 @@ function markCharacters(
   extra = 0,
 ): TextRun[] {
   const characters: TextRun[] = [];
-  const sources: TextRun[] = [];
+  /** For each folded code unit, the index of the character that it came from. */
+  const origins: number[] = [];
   const folds = new Map<string, string>();
   let folded = '';
+  let lastPlain = '';
   for (const written of splitGraphemes(text)) {
     if (folded.length >= until && extra-- <= 0) {
       break;
     }
-    const character = { text: written, isMatch: false };
-    characters.push(character);
+    const index = characters.push({ text: written, isMatch: false }) - 1;
     if (keywords.length > 0) {
       const plain = folds.get(written) ?? fold(written);
       folds.set(written, plain);
-      folded += plain;
-      sources.push(...Array<TextRun>(plain.length).fill(character));
+      // Two gaps with only an invisible character between them fold to one.
+      if (plain !== ' ' || lastPlain !== ' ') {
+        folded += plain;
+        origins.push(...Array<number>(plain.length).fill(index));
+      }
+      lastPlain = plain || lastPlain;
     }
   }
 
   for (const keyword of keywords) {
     let at = folded.indexOf(keyword);
     for (; at !== -1; at = folded.indexOf(keyword, at + 1)) {
-      for (const character of sources.slice(at, at + keyword.length)) {
+      const last = origins[at + keyword.length - 1] ?? 0;
+      for (const character of characters.slice(origins[at], last + 1)) {
         character.isMatch = true;
       }
     }
@@ -93,20 +100,34 @@ export function highlight(
   return joinRuns(markCharacters(text, keywords));
 }
 
-/** The same for emotions' names, which match only at their start. */
+/** The same for a tag's name, which `#work` finds too. */
+export function highlightTag(
+  name: string,
+  keywords: readonly string[],
+): TextRun[] {
+  return highlight(
+    name,
+    keywords.map(keyword => hashtagOf(keyword) ?? keyword),
+  );
+}
+
+/** The same for emotions' names, which match only at the start of a word. */
 export function highlightNames(
   names: string,
   keywords: readonly string[],
 ): TextRun[] {
-  const runs = names.split(/( )/).flatMap(name => {
-    const found = keywords.filter(keyword => fold(name).startsWith(keyword));
-    const end = Math.max(0, ...found.map(({ length }) => length));
-    return [
-      { text: name.slice(0, end), isMatch: true },
-      { text: name.slice(end), isMatch: false },
-    ];
-  });
-  return joinRuns(runs.filter(({ text }) => text));
+  const matches = keywords.flatMap(keyword =>
+    findInEmotionName(names, keyword).map(start => ({
+      start,
+      end: start + keyword.length,
+    })),
+  );
+  return joinRuns(
+    Array.from(names, (text, at) => ({
+      text,
+      isMatch: matches.some(({ start, end }) => start <= at && at < end),
+    })),
+  );
 }
 
 /** A few lines' worth of a note, as one paragraph: from its first match, or its start. */
@@ -115,7 +136,8 @@ export function preview(
   keywords: readonly string[],
   lineLength: number,
 ): TextRun[] {
-  const text = note.trim().replace(/\s+/g, ' ');
+  // To JavaScript U+FEFF is a space, and to search an invisible character.
+  const text = note.trim().replace(/[^\S\ufeff]+/g, ' ');
   const folded = keywords.length > 0 ? fold(text) : '';
   const found = keywords.filter(keyword => folded.includes(keyword));
   const ends = found.map(keyword => folded.indexOf(keyword) + keyword.length);

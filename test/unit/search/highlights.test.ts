@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { fold } from '@/utils/text/fold';
-import { highlight, highlightNames, preview } from '@/utils/text/highlights';
+import {
+  highlight,
+  highlightNames,
+  highlightTag,
+  preview,
+} from '@/utils/text/highlights';
 import { parseKeywords } from '@/utils/search/keywords';
 import { directionOf } from '@/utils/text/textDirection';
 
@@ -20,15 +25,25 @@ test.each([
   ['us 👨‍👩‍👧!', '👩', 'us [👨‍👩‍👧]!'],
   ['banana', 'ana', 'b[anana]'],
   ['a (b) .*', '.* (', 'a [(]b) [.*]'],
+  ['Haus\u00adarbeit', 'hausarbeit', '[Haus\u00adarbeit]'],
+  ['a \u200b b', '"a b"', '[a \u200b b]'],
+  ['味噌ラーメン', 'らーめん', '味噌[ラーメン]'],
   ['work', '', 'work'],
 ])('in %j, %j lights up %j', (text, typed, shown) => {
   expect(show(highlight(text, parseKeywords(typed)))).toBe(shown);
 });
 
-test("an emotion's name lights up only at its start", () => {
+test("an emotion's name lights up only at the start of a word", () => {
   expect(
     show(highlightNames('Sadness · Low', ['s', 'sad', 'lo', 'ness'])),
   ).toBe('[Sad]ness · [Lo]w');
+  expect(show(highlightNames('Self-critical', ['crit']))).toBe(
+    'Self-[crit]ical',
+  );
+});
+
+test('a hashtag lights up its tag', () => {
+  expect(show(highlightTag('Work', ['#work']))).toBe('[Work]');
 });
 
 test.each([

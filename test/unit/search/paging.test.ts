@@ -73,11 +73,12 @@ test.each([
   ['an absent word', 'giraffe'],
   ['a rare word among common ones', 'a peace zebra'],
   ['a rare word under a wide filter', { text: 'zebra', tagIds: ['tag'] }],
-])('the first page for %s needs one slice', async (_, query) => {
+])('the first page for %s needs one statement', async (_, query) => {
+  await search.page(queryOf('the tags are read once'));
   const statements = jest.fn();
   db.intercept(statements);
   await search.page(queryOf(query));
-  expect(statements.mock.calls.length).toBeLessThanOrEqual(3);
+  expect(statements).toHaveBeenCalledTimes(1);
 });
 
 test('a count lets a later page go first', async () => {

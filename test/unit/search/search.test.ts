@@ -58,6 +58,24 @@ describe('a keyword', () => {
     expect(await find('rain')).toEqual([]);
   });
 
+  test("matches the start of a later word in an emotion's name", async () => {
+    await log({ id: 'hit', emotionId: 'self-critical' });
+    for (const typed of ['critical', 'self-crit', 'self critical']) {
+      expect(await find(typed)).toEqual(['hit']);
+    }
+    expect(await find('ritical')).toEqual([]);
+  });
+
+  test('with a # also matches the tag of that name, or one being typed', async () => {
+    await log({ id: 'tag', tags: ['Work'] });
+    await log({ id: 'longer', tags: ['workout'] });
+    await log({ id: 'written', note: 'so much #work' });
+    await log({ note: 'work', tags: ['homework'] });
+    expect(await find('#work')).toEqual(['written', 'tag']);
+    expect(await find('#wor')).toEqual(['written', 'longer', 'tag']);
+    expect(await find('#')).toEqual(['written']);
+  });
+
   test.each(['%', '_', '*', '-', '"', 'AND', 'NEAR', 'a*c', '5"x', "'); --"])(
     '%s is only characters',
     async typed => {
@@ -67,7 +85,7 @@ describe('a keyword', () => {
     },
   );
 
-  test("that is a month or a day also matches the entry's date", async () => {
+  test("that is a year, a month or a day also matches the entry's date", async () => {
     await log({ id: 'mention', date: '2026-02-28', note: 'due 2026-03-14' });
     await log({ id: 'first', occurredAt: '2026-03-01T00:30:00.000+13:00' });
     await log({ id: 'middle', date: '2026-03-14' });
@@ -80,6 +98,12 @@ describe('a keyword', () => {
       'mention',
     ]);
     expect(await find('2026-03-14')).toEqual(['middle', 'mention']);
+    for (const typed of ['March 2026', 'mar 2026', '"march 2026"']) {
+      expect(await find(typed)).toEqual(['last', 'middle', 'first']);
+    }
+    expect(await find('March 14, 2026')).toEqual(['middle']);
+    expect(await find('2026')).toHaveLength(5);
+    expect(await find('2025')).toEqual([]);
     expect(await find('0000-01')).toEqual([]);
     expect(await find('9999-12-31')).toEqual([]);
   });
@@ -98,6 +122,7 @@ describe('several words', () => {
     await log({ id: 'apart', note: 'the commute was long' });
     expect(await find('long commute')).toEqual(['apart', 'phrase']);
     expect(await find('"long commute"')).toEqual(['phrase']);
+    expect(await find('"long comm')).toEqual(['phrase']);
   });
 
   test('work up to 200, and get a message beyond', async () => {
@@ -145,6 +170,42 @@ describe('filters', () => {
   test('several tags mean all', async () => {
     expect(await find({ tagIds: [work] })).toEqual(['c', 'b', 'a']);
     expect(await find({ tagIds: [work, sleep] })).toEqual(['c', 'a']);
+  });
+
+  test('a tag can be left out', async () => {
+    expect(await find({ withoutTagIds: [sleep] })).toEqual(['d', 'b']);
+    expect(await find({ withoutTagIds: [sleep, work] })).toEqual(['d']);
+    expect(await find({ tagIds: [work], withoutTagIds: [sleep] })).toEqual([
+      'b',
+    ]);
+  });
+
+  test("weekday, month and part of the day go by the entry's own date and clock", async () => {
+    await log({ id: 'auckland', occurredAt: '2026-02-01T00:30:00.000+13:00' });
+    await log({ id: 'untimed', occurredAt: '2026-02-02T12:00:00.000-08:00' });
+    await log({ id: 'early', occurredAt: '2026-02-03T05:00:00.000+09:00' });
+    await log({ id: 'honolulu', occurredAt: '2026-02-28T23:30:00.000-10:00' });
+    expect(await find({ weekdays: [0] })).toEqual(['a', 'auckland']);
+    expect(await find({ months: ['2026-01', '2026-03'] })).toEqual([
+      'd',
+      'c',
+      'b',
+      'a',
+    ]);
+    expect(await find({ partsOfDay: ['night'] })).toEqual([
+      'honolulu',
+      'auckland',
+    ]);
+    expect(await find({ partsOfDay: ['afternoon'] })).toEqual([
+      'd',
+      'c',
+      'b',
+      'a',
+    ]);
+    expect(await find({ partsOfDay: ['morning', null] })).toEqual([
+      'early',
+      'untimed',
+    ]);
   });
 
   test('a date range includes both ends, and either may be open', async () => {
