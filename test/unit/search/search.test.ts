@@ -59,7 +59,7 @@ describe('a keyword', () => {
   });
 
   test("matches the start of a later word in an emotion's name", async () => {
-    await log({ id: 'hit', emotionId: 'self-critical' });
+    await log({ id: 'hit', emotionId: 'guilty' });
     for (const typed of ['critical', 'self-crit', 'self critical']) {
       expect(await find(typed)).toEqual(['hit']);
     }
