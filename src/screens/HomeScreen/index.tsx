@@ -8,7 +8,6 @@ import { space } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 import { describeDays } from '@/utils/grid/describeDays';
 import { subtitleOf } from '@/utils/text/subtitleOf';
-import { NewEntryButton } from './components/NewEntryButton';
 import { YearGrid } from './components/YearGrid';
 import { YearSwitcher } from './components/YearSwitcher';
 import { useHomeJournal } from './hooks/useHomeJournal';
@@ -53,8 +52,6 @@ export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
           onChange={shown.showYear}
         />
       </Header>
-      {/* Before the body, so that a keyboard or a screen reader soon reaches it. */}
-      <NewEntryButton />
       <ScreenBody
         ref={scroll.body}
         onLayout={scroll.onBodyLayout}

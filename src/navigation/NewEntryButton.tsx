@@ -1,25 +1,22 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BrandGradient } from '@/components/BrandGradient';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { radius, size, space } from '@/theme';
+import { radius, size } from '@/theme';
 
+/** The "+" in the middle of the tab bar. */
 export const NewEntryButton = memo((): ReactNode => {
-  const { shadows } = useTheme();
   const navigation = useAppNavigation();
   return (
     <Touchable
       aria-label="New entry"
       onPress={() => navigation.navigate('Wheel')}
-      style={[styles.button, { boxShadow: shadows.raised }]}
+      style={styles.button}
     >
-      <View style={styles.face}>
-        <BrandGradient />
-        <Icon name="plus" size={28} tone="onBrand" />
-      </View>
+      <BrandGradient />
+      <Icon name="plus" size={28} tone="onBrand" />
     </Touchable>
   );
 });
@@ -28,17 +25,14 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     zIndex: 1,
-    end: space.lg,
-    bottom: space.lg,
-    borderRadius: radius.pill,
-    outlineOffset: 2,
-  },
-  face: {
+    top: (size.tabBar - size.fab) / 2,
+    alignSelf: 'center',
     width: size.fab,
     height: size.fab,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     overflow: 'hidden',
+    outlineOffset: 0,
   },
 });
