@@ -35,7 +35,8 @@ export function Chip({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const checkable = rest.role === 'checkbox' || rest.role === 'radio';
-  const leading = checkable && selected ? 'check' : icon;
+  // The tick only takes the place of an icon or a dot, so that the chip keeps its width.
+  const leading = checkable && selected && (icon || emotionId) ? 'check' : icon;
   const restingTone = dashed ? 'accent' : 'text';
   const tone = selected ? 'onAccent' : restingTone;
   const hue = emotionId && !selected ? lookOf(emotionId).color : undefined;
@@ -56,7 +57,15 @@ export function Chip({
             : { backgroundColor: selected ? colors.accent : colors.surface },
         ]}
       >
-        {leading && <Icon name={leading} size={16} tone={tone} color={hue} />}
+        {leading && (
+          <Icon
+            name={leading}
+            size={16}
+            tone={tone}
+            color={hue}
+            style={!!emotionId && styles.asWideAsDot}
+          />
+        )}
         {emotionId && !leading && <EmotionDot emotionId={emotionId} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
@@ -91,6 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
   },
   padded: { paddingHorizontal: space.md },
+  asWideAsDot: { marginHorizontal: -3 },
   dashed: { borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

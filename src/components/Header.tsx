@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useTitleFocus } from '@/hooks/useTitleFocus';
 import {
   HEADER_MAX_SCALE,
   radius,
@@ -34,7 +35,7 @@ interface Props {
 export function Header({
   title,
   subtitle,
-  icon = 'arrow-left',
+  icon,
   onBack,
   backLabel = 'Back',
   children,
@@ -45,12 +46,12 @@ export function Header({
   const isCrowded =
     useWindowDimensions().width < CROWDED_BELOW * scale && !!children;
   const flexBasis = LEAST_LEAD_WIDTH * scale;
-  const circle = <IconCircle icon={icon} />;
+  const circle = <IconCircle icon={icon ?? 'arrow-left'} />;
   return (
     <View
       style={[styles.header, { paddingTop, backgroundColor: colors.header }]}
     >
-      <View style={[styles.lead, { flexBasis }]}>
+      <View style={[styles.lead, !onBack && styles.inset, { flexBasis }]}>
         {onBack ? (
           <Touchable
             aria-label={backLabel}
@@ -60,14 +61,15 @@ export function Header({
             {circle}
           </Touchable>
         ) : (
-          !isCrowded && <View style={styles.circle}>{circle}</View>
+          icon && !isCrowded && circle
         )}
         <View aria-live="polite" collapsable={false} style={styles.titles}>
           <Text
+            ref={useTitleFocus()}
             variant="header"
             maxFontSizeMultiplier={HEADER_MAX_SCALE}
             role="heading"
-            style={styles.title}
+            style={[styles.title, styles.noOutline]}
           >
             {title}
           </Text>
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  inset: { minHeight: size.touch, gap: 10, paddingStart: space.xs },
   circle: {
     width: size.touch,
     height: size.touch,
@@ -115,4 +118,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   // A date in Arabic or Hebrew would drift to the other side.
   title: { textAlign: 'left' },
+  // It takes the focus for screen readers, and is no control.
+  noOutline: { outlineWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { IconName, Palette } from '@/theme';
 
@@ -9,6 +10,7 @@ interface Props {
   tone?: keyof Palette;
   /** For a colour from outside the palette, such as an emotion's. */
   color?: string;
+  style?: StyleProp<TextStyle>;
 }
 
 /** Decoration: screen readers pass over it. */
@@ -17,6 +19,7 @@ export function Icon({
   size = 20,
   tone = 'text',
   color,
+  style,
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
@@ -25,6 +28,7 @@ export function Icon({
       name={name}
       size={size}
       color={color ?? colors[tone]}
+      style={style}
     />
   );
 }

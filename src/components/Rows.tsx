@@ -1,14 +1,20 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, useId, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { useTheme } from '@/contexts/ThemeContext';
 import { LARGE_TEXT, space, useTextScale, type IconName } from '@/theme';
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { SectionLabel } from './SectionLabel';
 import { SwitchFace } from './SwitchFace';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const ICON_SIZE = 22;
+const SWITCH_WIDTH = 52;
+
+/** The height of a line of help, at the usual text size. */
+const HELP_LINE = 18;
 
 interface RowText {
   title: string;
@@ -40,24 +46,13 @@ export function RowGroup({
   );
 }
 
-function RowLabel({ title, help, icon, danger }: RowText): ReactNode {
+function RowIcon({ icon, danger }: RowText): ReactNode {
   const hasRoom = useTextScale() <= LARGE_TEXT;
   return (
-    <>
-      {icon && hasRoom && (
-        <Icon name={icon} size={22} tone={danger ? 'error' : 'accent'} />
-      )}
-      <View style={styles.label}>
-        <Text variant="strong" tone={danger ? 'error' : 'text'}>
-          {title}
-        </Text>
-        {help ? (
-          <Text variant="small" tone="textSecondary">
-            {help}
-          </Text>
-        ) : null}
-      </View>
-    </>
+    icon &&
+    hasRoom && (
+      <Icon name={icon} size={ICON_SIZE} tone={danger ? 'error' : 'accent'} />
+    )
   );
 }
 
@@ -68,8 +63,76 @@ export function InfoRow({
 }: RowText & { children?: ReactNode }): ReactNode {
   return (
     <View style={styles.row}>
-      <RowLabel {...text} />
+      <RowIcon {...text} />
+      <View style={styles.words}>
+        <Text variant="strong" tone={text.danger ? 'error' : 'text'}>
+          {text.title}
+        </Text>
+        {text.help ? (
+          <Text variant="small" tone="textSecondary">
+            {text.help}
+          </Text>
+        ) : null}
+      </View>
       {children}
+    </View>
+  );
+}
+
+interface ControlProps extends TouchableProps {
+  text: RowText;
+  /** The width of the children, which go at the row's end. */
+  endWidth: number;
+}
+
+/**
+ * A row that takes presses. A control's name must hold its visible words, so the
+ * help is not inside it but lies under its lower half.
+ */
+function ControlRow({
+  text,
+  endWidth,
+  style,
+  children,
+  ...control
+}: ControlProps): ReactNode {
+  const { title, help, icon, danger } = text;
+  const helpId = useId();
+  const scale = useTextScale();
+  const helpLine = HELP_LINE * scale;
+  const helpPlace = {
+    marginTop: -helpLine - space.md,
+    marginStart: icon && scale <= LARGE_TEXT ? ICON_SIZE + space.md : 0,
+    marginEnd: endWidth && endWidth + space.sm,
+  };
+  return (
+    <View>
+      <Touchable
+        aria-label={title}
+        aria-describedby={help ? helpId : undefined}
+        {...control}
+        style={[styles.row, styles.onTop, style]}
+      >
+        <RowIcon {...text} />
+        <Text
+          variant="strong"
+          tone={danger ? 'error' : 'text'}
+          style={[styles.words, !!help && { marginBottom: helpLine + 2 }]}
+        >
+          {title}
+        </Text>
+        {children}
+      </Touchable>
+      {help ? (
+        <Text
+          id={helpId}
+          variant="small"
+          tone="textSecondary"
+          style={[styles.help, helpPlace]}
+        >
+          {help}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -91,18 +154,19 @@ export function ActionRow({
 }: ActionProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable
-      aria-label={text.title}
-      accessibilityHint={text.help}
+    <ControlRow
+      text={text}
+      endWidth={opens || busy ? ICON_SIZE : 0}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.row, busy && styles.legible]}
+      style={busy && styles.unfaded}
     >
-      <RowLabel {...text} />
       {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
-      {opens && <Icon name="chevron-right" size={22} tone="textSecondary" />}
-    </Touchable>
+      {opens && (
+        <Icon name="chevron-right" size={ICON_SIZE} tone="textSecondary" />
+      )}
+    </ControlRow>
   );
 }
 
@@ -120,18 +184,17 @@ export function SwitchRow({
   ...text
 }: SwitchProps): ReactNode {
   return (
-    <Touchable
+    <ControlRow
+      text={text}
+      endWidth={SWITCH_WIDTH}
       role="switch"
-      aria-label={text.title}
-      accessibilityHint={text.help}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, disabled && styles.legible]}
+      style={styles.unfaded}
     >
-      <RowLabel {...text} />
       <SwitchFace value={value} disabled={disabled} />
-    </Touchable>
+    </ControlRow>
   );
 }
 
@@ -145,7 +208,9 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.md,
   },
-  label: { flex: 1, gap: 2 },
-  // The help shows progress, or why a switch is disabled, so it must not fade.
-  legible: { opacity: 1 },
+  words: { flex: 1, gap: 2 },
+  onTop: { zIndex: 1 },
+  help: { marginBottom: space.md },
+  // A spinner or a faded switch already shows that the row takes no press.
+  unfaded: { opacity: 1 },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radius, size, space, useTextScale } from '@/theme';
+import { RadioGroup } from './RadioGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,7 +11,8 @@ const LEAST_WIDTH = 72;
 interface Props<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Null while nothing is chosen. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 
@@ -23,10 +25,12 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
   const flexBasis = LEAST_WIDTH * useTextScale();
+  // In a browser the Tab key stops at the chosen one, and the arrows reach the rest.
+  const isOneStop =
+    Platform.OS === 'web' && options.some(option => option.value === value);
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      label={label}
       style={[
         styles.track,
         { backgroundColor: colors.surface, borderColor: colors.border },
@@ -39,6 +43,7 @@ export function Segments<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
+            tabIndex={isOneStop && !chosen ? -1 : undefined}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
@@ -52,7 +57,7 @@ export function Segments<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 

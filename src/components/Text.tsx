@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -12,6 +12,7 @@ export interface TextProps extends NativeTextProps {
   tone?: keyof Palette;
   centered?: boolean;
   'aria-live'?: 'polite';
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

@@ -12,6 +12,7 @@ export async function setTextScale(page, scale) {
 /** axe-core finds nothing serious or critical in what is on screen. */
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ rules: { 'label-content-name-mismatch': { enabled: true } } })
     .setLegacyMode()
     .analyze();
   const faults = violations
