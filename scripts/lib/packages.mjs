@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { inProject, readJson, run } from './project.mjs';
+import { existsSync, writeFileSync } from 'node:fs';
+import { fingerprint, holds, inProject, readJson, run } from './project.mjs';
 
 function isInstalled([folder, { version, optional }]) {
   const manifest = inProject(folder, 'package.json');
@@ -12,7 +12,7 @@ function isInstalled([folder, { version, optional }]) {
  * Installs the lock file's packages, unless they are there. The app needs none
  * of their install scripts, so nothing is compiled.
  */
-export function ensurePackages() {
+function ensureInstalled() {
   const { packages } = readJson('package-lock.json');
   if (Object.entries(packages).every(isInstalled)) {
     return;
@@ -28,6 +28,23 @@ export function ensurePackages() {
     );
     process.exit(1);
   }
+}
+
+/** Applies the fixes in `patches/` to the libraries, unless that has been done. */
+function ensurePatched() {
+  const record = inProject('node_modules/.patches');
+  const inputs = fingerprint(['patches', 'package-lock.json']);
+  if (!holds(record, inputs)) {
+    if (!run('patch-package --error-on-fail 1>&2')) {
+      process.exit(1);
+    }
+    writeFileSync(record, inputs);
+  }
+}
+
+export function ensurePackages() {
+  ensureInstalled();
+  ensurePatched();
 }
 
 /** The tests and the benchmark also need SQLite's binding for Node. */
