@@ -4,6 +4,7 @@ import { mount } from './web/mount';
 import { workOffline } from './web/offline';
 
 const services = createServices(adapters);
+void services.wheelRequests.checkLaunch();
 mount(services);
 if (import.meta.env.PROD && 'serviceWorker' in navigator) {
   workOffline(services.storage);

@@ -41,7 +41,7 @@ module.exports = {
       displayName: 'android',
       // The preset alone resolves files as iOS does.
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['<rootDir>/test/native/tour/*.test.tsx'],
+      testMatch: ['<rootDir>/test/native/{tour,reminders}/*.test.tsx'],
     },
     {
       ...shared,

@@ -5,12 +5,14 @@ import { files } from '@/services/platform/files';
 import { haptics } from '@/services/platform/haptics';
 import { locale } from '@/services/platform/locale';
 import { network } from '@/services/platform/network';
+import { wheelLinks } from '@/services/platform/wheelLinks';
 import { mount } from '../web/mount';
 import { createTestAuthenticator } from './adapters/authenticator';
 import { createTestBackupStore } from './adapters/backupStore';
 import { createTestDiagnosticsHost } from './adapters/diagnosticsHost';
 import { memoryDatabaseHost } from './adapters/memoryDatabaseHost.web';
 import { createNoDiagnostics } from './adapters/noDiagnostics';
+import { createTestNotifications } from './adapters/notifications';
 import { createTestSecureStore } from './adapters/secureStore';
 
 const services = createServices({
@@ -19,6 +21,8 @@ const services = createServices({
   haptics,
   locale,
   network,
+  wheelLinks,
+  reminderHost: createTestNotifications(),
   authenticator: createTestAuthenticator(),
   backupStore: createTestBackupStore(),
   databaseHost: memoryDatabaseHost,

@@ -18,10 +18,12 @@ function holdsJournal({ state }: Storage): Promise<boolean> {
  */
 export function workOffline(storage: Storage): void {
   const isOurs = holdsJournal(storage);
+  // The address that was asked for, which may be the link to the wheel.
+  const { href } = location;
   const worker = new Workbox('/sw.js');
   worker.addEventListener('waiting', async ({ wasWaitingBeforeRegister }) => {
     if (wasWaitingBeforeRegister && (await isOurs)) {
-      worker.addEventListener('controlling', () => location.reload());
+      worker.addEventListener('controlling', () => location.replace(href));
       worker.messageSkipWaiting();
     }
   });

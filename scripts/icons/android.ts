@@ -3,16 +3,19 @@ import { darkPalette, lightPalette, type Palette } from '@/theme/palettes';
 import { DISC_SHARE, MARK_SHARE } from './artwork';
 
 /** A launcher shows the middle 72 dp of an adaptive icon's 108. */
-const SHOWN = 72 / 108;
+const ADAPTIVE_DP = 108;
+const SHOWN = 72 / ADAPTIVE_DP;
+const STATUS_BAR_DP = 24;
 const CENTRE = MARK_SIZE / 2;
 
 const { brandFrom, brandTo, onBrand } = lightPalette;
 
 const vector = (
+  dp: number,
   ...parts: string[]
 ): string => `<vector xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:aapt="http://schemas.android.com/aapt"
-    android:width="108dp" android:height="108dp"
+    android:width="${dp}dp" android:height="${dp}dp"
     android:viewportWidth="${MARK_SIZE}" android:viewportHeight="${MARK_SIZE}">
 ${parts.join('\n')}
 </vector>
@@ -27,9 +30,9 @@ function scaled(share: number, paths: string[]): string {
   ].join('\n');
 }
 
-const wedges = (ink?: string): string =>
+const wedges = (ink?: string, share = MARK_SHARE): string =>
   scaled(
-    MARK_SHARE,
+    share,
     MARK.map(
       ({ path, color }) =>
         `android:pathData="${path}" android:fillColor="${ink ?? color}"`,
@@ -57,9 +60,13 @@ const colours = ({ background, accent }: Palette): string => `<resources>
 `;
 
 export const androidFiles = {
-  'drawable/ic_launcher_background.xml': vector(gradient),
-  'drawable/ic_launcher_foreground.xml': vector(disc, wedges()),
-  'drawable/ic_launcher_monochrome.xml': vector(wedges(onBrand)),
+  'drawable/ic_launcher_background.xml': vector(ADAPTIVE_DP, gradient),
+  'drawable/ic_launcher_foreground.xml': vector(ADAPTIVE_DP, disc, wedges()),
+  'drawable/ic_launcher_monochrome.xml': vector(ADAPTIVE_DP, wedges(onBrand)),
+  'drawable/ic_notification.xml': vector(
+    STATUS_BAR_DP,
+    wedges(onBrand, 0.9 / SHOWN),
+  ),
   'values/colors.xml': colours(lightPalette),
   'values-night/colors.xml': colours(darkPalette),
 };

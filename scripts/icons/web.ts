@@ -26,6 +26,9 @@ export const webFiles = {
     display: 'standalone',
     background_color: lightPalette.background,
     theme_color: lightPalette.header,
+    shortcuts: [{ name: 'New entry', url: '/?new-entry' }],
+    // A second window could not have the journal, and a reload would close a form.
+    launch_handler: { client_mode: 'focus-existing' },
     icons: [
       listed('icon-192', 192, 'any'),
       listed('icon-512', 512, 'any'),

@@ -13,6 +13,7 @@ import { stackOptions } from './options';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 import { useUsageRecording } from './useUsageRecording';
+import { useWheelRequests } from './useWheelRequests';
 
 const Stack = createNativeStackNavigator<AllParams>();
 
@@ -33,9 +34,15 @@ function useNavigationTheme(): Theme {
 
 export function AppNavigator(): ReactNode {
   useLoadLaterScreens();
+  const usage = useUsageRecording();
+  const startWheelRequests = useWheelRequests(usage.ref);
   return (
     <NavigationContainer
-      {...useUsageRecording()}
+      {...usage}
+      onReady={() => {
+        usage.onReady();
+        startWheelRequests();
+      }}
       theme={useNavigationTheme()}
       linking={linking}
       documentTitle={{ enabled: false }}

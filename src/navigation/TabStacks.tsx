@@ -12,6 +12,7 @@ const AboutScreen = later('AboutScreen');
 const DayScreen = later('DayScreen');
 const DiagnosticsScreen = later('DiagnosticsScreen');
 const MonthScreen = later('MonthScreen');
+const RemindersScreen = later('RemindersScreen');
 const SearchScreen = later('SearchScreen');
 const SettingsScreen = later('SettingsScreen');
 const TagsScreen = later('TagsScreen');
@@ -39,6 +40,7 @@ export function SettingsStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

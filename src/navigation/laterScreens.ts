@@ -5,6 +5,7 @@ export { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
 export { EntryScreen } from '@/screens/EntryScreen';
 export { InsightsScreen } from '@/screens/InsightsScreen';
 export { MonthScreen } from '@/screens/MonthScreen';
+export { RemindersScreen } from '@/screens/RemindersScreen';
 export { SearchScreen } from '@/screens/SearchScreen';
 export { SettingsScreen } from '@/screens/SettingsScreen';
 export { TagsScreen } from '@/screens/TagsScreen';

@@ -16,10 +16,20 @@ import {
 import { createJournal } from './journal';
 import type { Journal } from './journal/types';
 import { createLock, type Authenticator, type Lock } from './lock';
+import {
+  createReminders,
+  type ReminderHost,
+  type Reminders,
+} from './reminders';
 import { createSearch, type Search } from './search';
 import { createSettings, type SettingsService } from './settings';
 import { createStorage, type DatabaseHost, type Storage } from './storage';
 import { createTransfer, type Transfer } from './transfer';
+import {
+  createWheelRequests,
+  type WheelLinks,
+  type WheelRequests,
+} from './wheelRequests';
 
 /** All that the services need from a platform. */
 export interface Adapters {
@@ -32,7 +42,9 @@ export interface Adapters {
   haptics: Haptics;
   locale: DeviceLocale;
   network: Network;
+  reminderHost: ReminderHost;
   secureStore: SecureStore;
+  wheelLinks: WheelLinks;
 }
 
 export interface Services extends Pick<
@@ -43,10 +55,12 @@ export interface Services extends Pick<
   diagnostics: DiagnosticsService;
   journal: Journal;
   lock: Lock;
+  reminders: Reminders;
   search: Search;
   settings: SettingsService;
   storage: Storage;
   transfer: Transfer;
+  wheelRequests: WheelRequests;
 }
 
 /** Builds the services and starts them. Each takes what it needs of those before it. */
@@ -60,6 +74,8 @@ export function createServices(adapters: Adapters): Services {
   const base = { ...adapters, storage, settings, journal };
   const diagnostics = createDiagnostics(base);
   const lock = createLock(base);
+  const reminders = createReminders(base);
+  const wheelRequests = createWheelRequests({ ...base, lock });
   const transfer = createTransfer({ ...base, diagnostics });
   const backup = createBackup({ ...base, diagnostics, transfer });
 
@@ -69,6 +85,7 @@ export function createServices(adapters: Adapters): Services {
   lock.start();
   transfer.start();
   backup.start();
+  reminders.start();
 
   const { appActivity, haptics, locale } = adapters;
   return {
@@ -79,9 +96,11 @@ export function createServices(adapters: Adapters): Services {
     journal,
     locale,
     lock,
+    reminders,
     search,
     settings,
     storage,
     transfer,
+    wheelRequests,
   };
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_BACKUP_SETTINGS, type BackupSettings } from './backup';
 import { DEFAULT_HOME_SETTINGS, type HomeSettings } from './home';
+import type { Reminder } from './reminders';
 
 export type ThemeChoice = 'system' | 'light' | 'dark';
 
@@ -9,12 +10,14 @@ export interface Settings extends BackupSettings, HomeSettings {
   diagnosticsEnabled: boolean;
   /** A mirror of the flag in encrypted storage. */
   lockEnabled: boolean;
+  reminders: Reminder[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   diagnosticsEnabled: true,
   lockEnabled: false,
+  reminders: [],
   ...DEFAULT_BACKUP_SETTINGS,
   ...DEFAULT_HOME_SETTINGS,
 };

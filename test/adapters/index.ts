@@ -6,6 +6,7 @@ import { createTestDiagnosticsHost } from './diagnosticsHost';
 import { createTestFiles } from './files';
 import { createTestLocale } from './locale';
 import { createTestNetwork } from './network';
+import { createTestNotifications } from './notifications';
 import { createTestSecureStore } from './secureStore';
 
 /** Everything that `createServices` needs, with the journal in memory or in `folder`. */
@@ -25,6 +26,8 @@ export function createStandIns(folder?) {
     },
     locale: createTestLocale(),
     network: createTestNetwork(),
+    reminderHost: createTestNotifications(),
     secureStore: createTestSecureStore(),
+    wheelLinks: { initial: async () => null, subscribe() {} },
   };
 }

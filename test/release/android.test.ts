@@ -92,3 +92,44 @@ test('the task that the activity starts on leaving is one that the app registers
   );
   expect(read('index.js')).toContain(`registerHeadlessTask('${task}'`);
 });
+
+test('the shortcut and the link go through an activity in a task of its own, which passes on a bare link', () => {
+  const [main, trampoline] = manifest.application.activity;
+  expect(main['meta-data'].resource).toBe('@xml/shortcuts');
+  expect(xml('res/xml/shortcuts.xml').shortcuts.shortcut.intent).toMatchObject({
+    targetPackage: 'app.huefelt',
+    targetClass: `app.huefelt${trampoline.name}`,
+  });
+  expect(trampoline).toMatchObject({
+    taskAffinity: '',
+    'intent-filter': { data: { scheme: 'huefelt', host: 'new-entry' } },
+  });
+  expect(read(`${MAIN}/java/app/huefelt/NewEntryActivity.kt`)).toContain(
+    'Uri.parse("huefelt://new-entry")',
+  );
+});
+
+test('reminders have their icon, and no foreground service', () => {
+  const [, icon] = read('src/services/platform/reminderHost.ts').match(
+    /smallIcon: '(\w+)'/,
+  );
+  expect(xml(`res/drawable/${icon}.xml`).vector.width).toBe('24dp');
+  expect([manifest.application.service].flat()).toContainEqual({
+    name: 'app.notifee.core.ForegroundService',
+    node: 'remove',
+  });
+});
+
+test('the PDF library, as installed, writes no document to the log', () => {
+  const folder = path.join(
+    ROOT,
+    'node_modules/react-native-html-to-pdf/android/src',
+  );
+  const logged = readdirSync(folder, { recursive: true })
+    .filter(file => file.endsWith('.kt'))
+    .flatMap(file => read(path.join(folder, file)).match(/Log\.\w\(.*/g) ?? []);
+  expect(logged).not.toEqual([]);
+  expect(logged.filter(line => /\$\{?\w*(options|html)/i.test(line))).toEqual(
+    [],
+  );
+});

@@ -107,3 +107,23 @@ test('the store icon is 1024 square and has no alpha channel', async () => {
     hasAlpha: false,
   });
 });
+
+test('the shortcut is a link of the app’s own scheme, which the scene delegate takes at each way in', () => {
+  expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['huefelt']);
+  expect(info.UIApplicationShortcutItems).toMatchObject([
+    {
+      UIApplicationShortcutItemTitle: 'New entry',
+      UIApplicationShortcutItemType: 'huefelt://new-entry',
+    },
+  ]);
+  expect(read('ios/Huefelt/SceneDelegate.swift')).toMatch(
+    /connectionOptions\.shortcutItem[^]+connectionOptions\.urlContexts[^]+openURLContexts[^]+performActionFor/,
+  );
+});
+
+test('reminders are local: there is no push entitlement or background mode', () => {
+  expect(read('ios/Huefelt/Huefelt.entitlements')).not.toContain(
+    'aps-environment',
+  );
+  expect(info.UIBackgroundModes).toBeUndefined();
+});

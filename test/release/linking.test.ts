@@ -28,7 +28,7 @@ test("every native library is linked on both platforms, but Google's on Android 
   expect(names('ios')).toEqual(nativeLibraries.filter(name => name !== GOOGLE));
 });
 
-test("with the libraries' manifests merged in, Android asks for four permissions", () => {
+test("with the libraries' manifests merged in, Android asks for seven permissions, and no exact alarms", () => {
   const requests = [
     'android/app',
     ...linkedOn('android').map(({ platforms }) => platforms.android.sourceDir),
@@ -45,7 +45,15 @@ test("with the libraries' manifests merged in, Android asks for four permissions
     .map(([, name]) => name)
     .filter(name => !removed.includes(name));
   expect(new Set(kept)).toEqual(
-    new Set(['INTERNET', 'ACCESS_NETWORK_STATE', 'USE_BIOMETRIC', 'VIBRATE']),
+    new Set([
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'USE_BIOMETRIC',
+      'VIBRATE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'WAKE_LOCK',
+    ]),
   );
 });
 

@@ -34,7 +34,7 @@ function flattenedViews() {
 }
 
 /** Lets queries answer and animations end. */
-async function settle() {
+export async function settle() {
   for (let turn = 0; turn < 3; turn++) {
     await act(() => jest.advanceTimersByTimeAsync(100));
   }

@@ -26,6 +26,13 @@ export function SettingsScreen({
         <RowGroup title="Journal">
           <ActionRow
             opens
+            icon="bell-outline"
+            title="Reminders"
+            help="At times you choose"
+            onPress={() => navigation.navigate('Reminders')}
+          />
+          <ActionRow
+            opens
             icon="tag-multiple-outline"
             title="Tags"
             help="Rename, merge or delete"

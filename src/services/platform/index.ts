@@ -7,4 +7,6 @@ export { files } from './files';
 export { haptics } from './haptics';
 export { locale } from './locale';
 export { network } from './network';
+export { reminderHost } from './reminderHost';
 export { secureStore } from './secureStore';
+export { wheelLinks } from './wheelLinks';
