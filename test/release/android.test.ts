@@ -86,8 +86,16 @@ test('every resource is well formed, and each one referred to exists', () => {
   ).toEqual([]);
 });
 
-test('the task that the activity starts on leaving is one that the app registers', () => {
-  const [, task] = read(`${MAIN}/java/app/huefelt/MainActivity.kt`).match(
+test('leaving the activity schedules a declared job, whose task the app registers', () => {
+  expect(read(`${MAIN}/java/app/huefelt/MainActivity.kt`)).toMatch(
+    /super\.onStop\(\)\s+FinishBackupJob\.schedule/,
+  );
+  expect([manifest.application.service].flat()).toContainEqual({
+    name: '.FinishBackupJob',
+    permission: 'android.permission.BIND_JOB_SERVICE',
+    exported: 'false',
+  });
+  const [, task] = read(`${MAIN}/java/app/huefelt/FinishBackupJob.kt`).match(
     /HeadlessJsTaskConfig\("(\w+)"/,
   );
   expect(read('index.js')).toContain(`registerHeadlessTask('${task}'`);

@@ -59,5 +59,9 @@
         </intent-filter>
       </activity>
       <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
+      <service
+        android:name=".FinishBackupJob"
+        android:permission="android.permission.BIND_JOB_SERVICE"
+        android:exported="false" />
     </application>
 </manifest>
