@@ -1,3 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import {
   CachesDirectoryPath,
   TemporaryDirectoryPath,
@@ -55,7 +57,10 @@ export async function writeText(
   write: TextWriter,
 ): Promise<void> {
   await writeFile(path, '', 'utf8');
-  await write(text => appendFile(path, text, 'utf8'));
+  // The library's own encoder is slow, and throws at half an emoji.
+  await write(text =>
+    appendFile(path, toBase64(utf8fromStringLoose(text)), 'base64'),
+  );
 }
 
 /** Has a library make its file, and moves that to `path`. */

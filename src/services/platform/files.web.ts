@@ -1,6 +1,7 @@
 import type { Files } from '@/types/files';
 import { blobSource } from './blobSource';
 import { download } from './download.web';
+import { writeBlob } from './writeBlob.web';
 
 function choose(): Promise<File | undefined> {
   const input = document.createElement('input');
@@ -19,11 +20,7 @@ function choose(): Promise<File | undefined> {
 
 export const files: Files = {
   async share({ name, mimeType }, write) {
-    const parts: Blob[] = [];
-    await write(async text => {
-      parts.push(new Blob([text]));
-    });
-    download(new Blob(parts, { type: mimeType }), name);
+    download(await writeBlob(write, mimeType), name);
     return true;
   },
 

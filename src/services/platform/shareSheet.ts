@@ -5,8 +5,8 @@ import type { FileLabel } from '@/types/files';
 import { adoptLibraryFile, withCacheFile } from './cacheFolder';
 
 /**
- * Offers the file that `create` makes. False if the user backed out. A shared
- * file stays until the next sweep, as the receiving app may read it late.
+ * Offers the file that `create` makes. False if the user is known to have backed
+ * out. A shared file stays until the next sweep, as an app may read it late.
  */
 export function offerNewFile(
   label: FileLabel,
@@ -21,10 +21,10 @@ export function offerNewFile(
         type: label.mimeType,
         failOnCancel: false,
       });
-      return success;
+      // On Android most apps answer "cancelled" after they have taken the file.
+      return success || Platform.OS === 'android';
     },
-    // On Android most apps answer "cancelled" after they have taken the file.
-    shared => shared || Platform.OS === 'android',
+    shared => shared,
   );
 }
 
