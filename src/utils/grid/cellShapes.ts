@@ -123,6 +123,11 @@ export function shareOf(
   return own / cell.emotionIds.length;
 }
 
+/** A whole box in one ink. */
+export function paintSolid(ink: Ink, box: CellBox): Patch {
+  return band(ink, box);
+}
+
 export function paintBlank(box: CellBox, isAhead: boolean): Patch[] {
   return [band(isAhead ? 'ahead' : 'empty', box)];
 }
