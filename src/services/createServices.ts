@@ -1,6 +1,7 @@
 import type { AppActivity, Haptics, SecureStore } from '@/types/device';
 import type { Files } from '@/types/files';
 import type { DeviceLocale } from '@/types/locale';
+import type { Printer } from '@/types/printer';
 import { followClockSetting } from '@/utils/time/format';
 import {
   createBackup,
@@ -16,14 +17,19 @@ import {
 import { createJournal } from './journal';
 import type { Journal } from './journal/types';
 import { createLock, type Authenticator, type Lock } from './lock';
+<<<<<<< Updated upstream
 import {
   createReminders,
   type ReminderHost,
   type Reminders,
 } from './reminders';
+=======
+import { createPatterns, type PatternsService } from './patterns';
+>>>>>>> Stashed changes
 import { createSearch, type Search } from './search';
 import { createSettings, type SettingsService } from './settings';
 import { createStorage, type DatabaseHost, type Storage } from './storage';
+import { createSummary, type SummaryService } from './summary';
 import { createTransfer, type Transfer } from './transfer';
 import {
   createWheelRequests,
@@ -42,7 +48,11 @@ export interface Adapters {
   haptics: Haptics;
   locale: DeviceLocale;
   network: Network;
+<<<<<<< Updated upstream
   reminderHost: ReminderHost;
+=======
+  printer: Printer;
+>>>>>>> Stashed changes
   secureStore: SecureStore;
   wheelLinks: WheelLinks;
 }
@@ -55,10 +65,15 @@ export interface Services extends Pick<
   diagnostics: DiagnosticsService;
   journal: Journal;
   lock: Lock;
+<<<<<<< Updated upstream
   reminders: Reminders;
+=======
+  patterns: PatternsService;
+>>>>>>> Stashed changes
   search: Search;
   settings: SettingsService;
   storage: Storage;
+  summary: SummaryService;
   transfer: Transfer;
   wheelRequests: WheelRequests;
 }
@@ -70,6 +85,8 @@ export function createServices(adapters: Adapters): Services {
   const settings = createSettings(storage);
   const journal = createJournal(storage);
   const search = createSearch({ db: storage.db, journal });
+  const patterns = createPatterns({ db: storage.db, journal });
+  const summary = createSummary({ ...adapters, journal, patterns, search });
 
   const base = { ...adapters, storage, settings, journal };
   const diagnostics = createDiagnostics(base);
@@ -96,10 +113,15 @@ export function createServices(adapters: Adapters): Services {
     journal,
     locale,
     lock,
+<<<<<<< Updated upstream
     reminders,
+=======
+    patterns,
+>>>>>>> Stashed changes
     search,
     settings,
     storage,
+    summary,
     transfer,
     wheelRequests,
   };

@@ -6,7 +6,11 @@ import { createTestDiagnosticsHost } from './diagnosticsHost';
 import { createTestFiles } from './files';
 import { createTestLocale } from './locale';
 import { createTestNetwork } from './network';
+<<<<<<< Updated upstream
 import { createTestNotifications } from './notifications';
+=======
+import { createTestPrinter } from './printer';
+>>>>>>> Stashed changes
 import { createTestSecureStore } from './secureStore';
 
 /** Everything that `createServices` needs, with the journal in memory or in `folder`. */
@@ -26,7 +30,11 @@ export function createStandIns(folder?) {
     },
     locale: createTestLocale(),
     network: createTestNetwork(),
+<<<<<<< Updated upstream
     reminderHost: createTestNotifications(),
+=======
+    printer: createTestPrinter(),
+>>>>>>> Stashed changes
     secureStore: createTestSecureStore(),
     wheelLinks: { initial: async () => null, subscribe() {} },
   };
