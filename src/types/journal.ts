@@ -22,13 +22,10 @@ export interface ListedEntry extends Entry {
 }
 
 /** What the form holds. A name in `newTagNames` becomes a tag only on Save. */
-export interface EntryInput {
-  id: string;
-  emotionId: string;
-  occurredAt: Stamp;
-  word?: string;
-  note: string;
-  tagIds: string[];
+export interface EntryInput extends Omit<
+  Entry,
+  'localDate' | 'createdAt' | 'updatedAt'
+> {
   newTagNames: string[];
   /** More feelings of the same moment. Save makes an entry of each. */
   alsoFeeling?: Pick<Entry, 'id' | 'emotionId' | 'word'>[];
@@ -39,6 +36,22 @@ export interface Draft extends EntryInput {
   /** Whether it changes an entry that is already in the journal. */
   isEdit: boolean;
   updatedAt: string;
+}
+
+/** A word of the user's own, with the leaf that they last gave it. */
+export interface TaughtWord {
+  word: string;
+  emotionId: string;
+}
+
+/** A mood of another app, with the leaf that the user matched it to. */
+export type MoodMatch = [mood: string, leafId: string];
+
+/** The last import, and what undoing it would remove. */
+export interface LastImport {
+  importedAt: string;
+  entryCount: number;
+  tagCount: number;
 }
 
 export interface Tag {

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { createDatabase } from '@/services/db/database';
 import { prepare } from '@/services/db/prepare';
-import { MIGRATIONS } from '@/services/db/schema';
+import { MIGRATIONS } from '@/services/db/migrations';
 import { createJournal } from '@/services/journal';
 import { createSettings } from '@/services/settings';
 import { createTestDatabaseHost } from '../adapters/databaseHost';
@@ -65,7 +65,11 @@ describe.each([
     host = createHost();
     await host.claim();
     db = createDatabase(await host.open('contract.sqlite'));
-    await prepare(db, [...MIGRATIONS, ['CREATE TABLE t (a UNIQUE)']], 0);
+    await prepare(
+      db,
+      [...MIGRATIONS, sql => sql.run('CREATE TABLE t (a UNIQUE)')],
+      0,
+    );
   });
 
   afterEach(() => db.close());

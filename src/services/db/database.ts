@@ -1,33 +1,43 @@
+import { Mutex, Semaphore } from 'async-mutex';
 import { StorageError } from '@/utils/errors';
 import type { Driver } from './driver';
 import { isAlreadyRolledBack, toStorageError } from './failures';
 import type { Database, Sql, SqlValue } from './types';
 
 export interface Connection extends Database {
-  /** Waits for the calls already made. */
+  /** Closes the driver, after the calls already made. */
   close(): Promise<void>;
+}
+
+export interface DatabaseListeners {
+  /** Hears each statement that fails. */
+  onFailure?(error: StorageError): void;
+  /** Hears each call of `reportUnreadable`. */
+  onUnreadable?(): void;
 }
 
 type Execute = Driver['execute'];
 
+/** The permits of the read-write lock. A read takes one, and a write takes them all. */
+const ALL_PERMITS = Number.MAX_SAFE_INTEGER;
+
 const ignore = (): void => {};
 
-function sqlOver(execute: Execute): Sql {
-  return {
+/** Puts a read-write lock, transactions and classified errors in front of a driver. */
+export function createDatabase(
+  driver: Driver,
+  { onFailure, onUnreadable = ignore }: DatabaseListeners = {},
+): Connection {
+  const lock = new Semaphore(ALL_PERMITS);
+  /** Whether a `ROLLBACK` has failed. It is tried again before anything else runs. */
+  let needsRollback = false;
+
+  const sqlOver = (execute: Execute): Sql => ({
     all: <Row>(statement: string, params: readonly SqlValue[] = []) =>
       execute(statement, params) as Promise<Row[]>,
     run: (statement, params = []) => execute(statement, params).then(ignore),
-  };
-}
-
-/** Puts one queue, transactions and classified errors in front of a driver. */
-export function createDatabase(
-  driver: Driver,
-  onFailure?: (error: StorageError) => void,
-): Connection {
-  let everyCall: Promise<void> = Promise.resolve();
-  let lastWrite = everyCall;
-  let owesRollback = false;
+    reportUnreadable: onUnreadable,
+  });
 
   const execute: Execute = (statement, params) =>
     driver.execute(statement, params).catch((cause: unknown) => {
@@ -40,43 +50,40 @@ export function createDatabase(
     });
 
   async function rollBack(): Promise<void> {
-    owesRollback = true;
+    needsRollback = true;
     await execute('ROLLBACK', []);
-    owesRollback = false;
+    needsRollback = false;
   }
 
-  function after<Result>(
-    earlier: Promise<void>,
-    task: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = earlier.then(() =>
-      owesRollback ? rollBack().then(task) : task(),
-    );
-    everyCall = Promise.allSettled([everyCall, result]).then(ignore);
-    return result;
-  }
-
-  function alone<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = after(everyCall, task);
-    lastWrite = everyCall;
-    return result;
-  }
+  const withPermits =
+    (weight: number) =>
+    <Result>(task: () => Promise<Result>): Promise<Result> =>
+      lock.runExclusive(
+        () => (needsRollback ? rollBack().then(task) : task()),
+        { weight },
+      );
+  const asReader = withPermits(1);
+  const asWriter = withPermits(ALL_PERMITS);
 
   async function transact<Result>(
     work: (sql: Sql) => Promise<Result>,
   ): Promise<Result> {
-    // Each statement waits for the last to succeed. One that ran after a failure
-    // might find the transaction gone, and be committed on its own.
-    let last: Promise<unknown[]> = Promise.resolve([]);
+    // Statements run one by one, and none after a failure: it might find the
+    // transaction gone, and be committed on its own.
+    const statements = new Mutex();
+    let refusal: unknown = null;
     let isOver = false;
-    const sql = sqlOver((statement, params) => {
-      last = last.then(() =>
-        isOver
-          ? Promise.reject(new StorageError('closed'))
-          : execute(statement, params),
-      );
-      return last;
-    });
+    const sql = sqlOver((statement, params) =>
+      statements.runExclusive(async () => {
+        if (refusal || isOver) {
+          throw refusal ?? new StorageError('closed');
+        }
+        return execute(statement, params).catch((error: unknown) => {
+          refusal = error;
+          throw error;
+        });
+      }),
+    );
 
     await sql.run('BEGIN IMMEDIATE');
     try {
@@ -86,17 +93,16 @@ export function createDatabase(
       return result;
     } catch (error) {
       isOver = true;
-      await last.catch(ignore);
-      await rollBack().catch(ignore);
+      await statements.runExclusive(rollBack).catch(ignore);
       throw error;
     }
   }
 
   return {
     // Reads go to the driver together, so that a screen's answers arrive in one redraw.
-    all: sqlOver((...call) => after(lastWrite, () => execute(...call))).all,
-    run: sqlOver((...call) => alone(() => execute(...call))).run,
-    transaction: work => alone(() => transact(work)),
-    close: () => alone(driver.close),
+    ...sqlOver((...call) => asReader(() => execute(...call))),
+    run: sqlOver((...call) => asWriter(() => execute(...call))).run,
+    transaction: work => asWriter(() => transact(work)),
+    close: () => asWriter(driver.close),
   };
 }

@@ -1,9 +1,10 @@
 import type { Sql } from '@/services/db/types';
 import { draftRepo } from '@/services/repos/DraftRepo';
 import { entryRepo } from '@/services/repos/EntryRepo';
-import type { Draft, Entry, EntryInput } from '@/types/journal';
+import type { Draft } from '@/types/journal';
+import { changesNothing } from './entryInput';
 import type { Commit } from './commit';
-import { settleTags } from './tags';
+import { resolveTags } from './tags';
 import type { Journal } from './types';
 
 export interface Drafts extends Pick<
@@ -13,17 +14,6 @@ export interface Drafts extends Pick<
   entrySaved(id: string): void;
   entryDeleted(id: string): void;
   journalErased(): void;
-}
-
-export function changesNothing(form: EntryInput, saved: Entry): boolean {
-  return (
-    form.emotionId === saved.emotionId &&
-    form.occurredAt === saved.occurredAt &&
-    form.note === saved.note &&
-    form.newTagNames.length === 0 &&
-    form.tagIds.length === saved.tagIds.length &&
-    form.tagIds.every(id => saved.tagIds.includes(id))
-  );
 }
 
 type TypedForm = Omit<Draft, 'isEdit'>;
@@ -43,11 +33,11 @@ export function createDrafts(
   /** Null for a form's last write, when that arrives after its Save or its Delete. */
   async function toDraft(sql: Sql, typed: TypedForm): Promise<Draft | null> {
     const [saved] = await entryRepo(sql).getMany([typed.id]);
-    const form = { ...typed, ...(await settleTags(sql, typed)) };
-    const isSpent = saved
+    const form = { ...typed, ...(await resolveTags(sql, typed)) };
+    const isObsolete = saved
       ? changesNothing(form, saved)
       : deletedIds.has(form.id);
-    return isSpent ? null : { ...form, isEdit: saved !== undefined };
+    return isObsolete ? null : { ...form, isEdit: saved !== undefined };
   }
 
   return {

@@ -1,52 +1,57 @@
-import type { Database, Sql } from '@/services/db/types';
-import { draftRepo } from '@/services/repos/DraftRepo';
-import { entryRepo } from '@/services/repos/EntryRepo';
-import { withBulkIndexing } from '@/services/repos/searchIndex';
-import { tagRepo } from '@/services/repos/TagRepo';
+import type { ErasableDatabase } from '@/services/db/types';
+import { revisionRepo } from '@/services/repos/RevisionRepo';
 import { createSignal } from '@/utils/signal';
 import type { Commit } from './commit';
+import { createDeletion } from './deletion';
 import { createDrafts } from './drafts';
-import { createEntryWrites } from './entries';
+import { createLastImport } from './lastImport';
 import { createMerge } from './merge';
 import { createReads } from './reads';
+import { createSave } from './save';
 import { createSnapshots } from './snapshots';
 import { createTagWrites } from './tags';
-import type { Journal, JournalChange } from './types';
+import type { Journal, JournalChange, TagMerge } from './types';
 
-function eraseAll(sql: Sql): Promise<void> {
-  return withBulkIndexing(sql, async () => {
-    await draftRepo(sql).removeAll();
-    await tagRepo(sql).removeAll();
-    await entryRepo(sql).removeAll();
-  });
-}
-
-export function createJournal({ db }: { db: Database }): Journal {
-  const changed = createSignal<JournalChange>();
+export function createJournal({ db }: { db: ErasableDatabase }): Journal {
+  const changed = createSignal<[JournalChange, TagMerge?]>();
   const snapshots = createSnapshots(db);
 
-  const commit: Commit = async (change, work) => {
-    const result = await db.transaction(work);
-    changed.emit(typeof change === 'function' ? change(result) : change);
-    return result;
+  const commit: Commit = async (changeOf, work, merged) => {
+    const done = await db.transaction(async sql => {
+      const result = await work(sql);
+      const change =
+        typeof changeOf === 'function' ? changeOf(result) : changeOf;
+      if (change !== 'draft') {
+        await revisionRepo(sql).advance();
+      }
+      return { result, change };
+    });
+    changed.emit([done.change, merged]);
+    return done.result;
   };
 
-  const drafts = createDrafts(db, commit, () => changed.emit('draft'));
+  const drafts = createDrafts(db, commit, () => changed.emit(['draft']));
+  const save = createSave(commit, snapshots, drafts);
 
   return {
     ...createReads(db),
-    ...createEntryWrites(commit, snapshots, drafts),
+    ...createDeletion(commit, snapshots, drafts),
     ...createTagWrites(commit, snapshots),
     ...createMerge(db, commit, snapshots),
+    ...createLastImport(db, commit, snapshots),
+    save,
+    saveEntry: async input => (await save(input)).entry,
     readAll: snapshots.readAll,
     drafts: drafts.drafts,
     draft: drafts.draft,
     saveDraft: drafts.saveDraft,
     discardDraft: drafts.discardDraft,
-    erase: () =>
-      snapshots.between(() =>
-        commit('erased', eraseAll).then(drafts.journalErased),
-      ),
-    subscribe: changed.subscribe,
+    erase: (settingChanges = {}) =>
+      snapshots.runExclusive(async () => {
+        await db.erase(settingChanges);
+        drafts.journalErased();
+        changed.emit(['erased']);
+      }),
+    subscribe: listener => changed.subscribe(event => listener(...event)),
   };
 }

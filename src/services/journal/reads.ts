@@ -1,11 +1,17 @@
 import type { Database } from '@/services/db/types';
 import { entryRepo } from '@/services/repos/EntryRepo';
+import { moodMatchRepo } from '@/services/repos/MoodMatchRepo';
+import { revisionRepo } from '@/services/repos/RevisionRepo';
 import { summaryRepo } from '@/services/repos/SummaryRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
+import { isLocalDate, yearOf } from '@/utils/time/calendar';
 import type { JournalReads } from './types';
 
 const FAMILIAR_LEAVES = 6;
-const ENTRIES_REMEMBERED = 150;
+const RECENT_ENTRIES = 150;
+
+/** The finder knows the words of this many entries, the latest that have one. */
+const TEACHING_ENTRIES = 2000;
 
 /**
  * The nth newest entry gives its leaf 1/n of a point. Fewer than six points are
@@ -21,20 +27,34 @@ function byFamiliarity(newestFirst: string[]): string[] {
 
 export function createReads(
   db: Database,
-): Omit<JournalReads, 'readAll' | 'drafts' | 'draft'> {
+): Omit<JournalReads, 'readAll' | 'drafts' | 'draft' | 'lastImport'> {
   const entries = entryRepo(db);
   const summary = summaryRepo(db);
   const tags = tagRepo(db);
+  const revisions = revisionRepo(db);
   return {
     entry: entries.get,
     day: entries.onDay,
     cells: summary.cells,
+    async onThisDay(date) {
+      const firstYear = yearOf((await summary.overview()).firstDate ?? date);
+      const dates = Array.from(
+        { length: yearOf(date) - firstYear },
+        (_, n) => `${firstYear + n}${date.slice(4)}`,
+      );
+      return (await summary.cellsOn(dates.filter(isLocalDate))).reverse();
+    },
     overview: summary.overview,
     leafCounts: summary.leafCounts,
     async familiarLeaves() {
-      const latest = await summary.latestLeaves(ENTRIES_REMEMBERED);
+      const latest = await summary.latestLeaves(RECENT_ENTRIES);
       return byFamiliarity(latest).slice(0, FAMILIAR_LEAVES);
     },
+    recentLeaves: () => summary.latestLeaves(RECENT_ENTRIES),
+    taughtWords: () => entries.taughtWords(TEACHING_ENTRIES),
+    moodMatches: moodMatchRepo(db).all,
+    revision: revisions.current,
+    countChangedSince: revisions.countChangedSince,
     tags: tags.byRecentUse,
     tagSummaries: tags.summaries,
   };

@@ -1,62 +1,92 @@
+import { Mutex } from 'async-mutex';
 import type { Database } from '@/services/db/types';
-import { batchesOf } from '@/services/repos/batches';
 import { entryRepo } from '@/services/repos/EntryRepo';
+import { compareByTime, type PositionBounds } from '@/services/repos/position';
+import { forEachRange } from '@/services/repos/ranges';
+import { revisionRepo } from '@/services/repos/RevisionRepo';
+import type { StoredEntry } from '@/services/repos/storedEntries';
+import { summaryRepo } from '@/services/repos/SummaryRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
 import type { Entry } from '@/types/journal';
+import { StorageError } from '@/utils/errors';
 import type { JournalReads } from './types';
 
 export interface Snapshots extends Pick<JournalReads, 'readAll'> {
-  /** Takes an entry as it stands, just before it is changed or deleted. */
-  preserve(entry: Entry): void;
+  /** Keeps a copy of an entry for a `readAll` under way. Call it before the entry is changed or deleted. */
+  preserve(stored: StoredEntry | null): void;
   /** Runs a change to many entries at a time when no `readAll` is under way. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
   between<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
+const ENTRIES_AT_ONCE = 250;
+
+/** A range's `entries`, with the copies that belong among them. */
+function withCopies(
+  entries: Entry[],
+  copies: StoredEntry[],
+  { first, last }: PositionBounds,
+): Entry[] {
+  const inRange = copies
+    .filter(({ position }) => position >= first && position <= last)
+    .map(({ entry }) => entry);
+  if (inRange.length === 0) {
+    return entries;
+  }
+  const byId = new Map([...entries, ...inRange].map(each => [each.id, each]));
+  return [...byId.values()].sort(compareByTime);
+}
+
 /**
- * Reads the whole journal as of one moment without holding the database, so
- * that a backup never makes a screen or a Save wait. The moment's ids are listed
- * first, and an entry that changes after that is read from the copy kept of it.
+ * Reads the whole journal as of one revision without holding the database, so that
+ * a backup never makes a screen or a Save wait. An entry that changes meanwhile is
+ * read from the copy kept of it.
  */
 export function createSnapshots(db: Database): Snapshots {
-  let queue: Promise<unknown> = Promise.resolve();
-  let preserved: Map<string, Entry> | null = null;
+  const mutex = new Mutex();
+  let reading: { revision: number; copies: StoredEntry[] } | null = null;
 
-  function between<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(task);
-    queue = Promise.allSettled([result]);
-    return result;
+  function refuse(): never {
+    db.reportUnreadable();
+    throw new StorageError('corrupt');
   }
 
-  const readAll: Snapshots['readAll'] = async onBatch => {
-    const copies = new Map<string, Entry>();
-    try {
-      const { ids, tags } = await db.transaction(async sql => {
-        preserved = copies;
+  const readAll: Snapshots['readAll'] = async (
+    onBatch,
+    onUnreadable = refuse,
+  ) => {
+    const { revision, copies, total, tags } = await db.transaction(
+      async sql => {
+        reading = { revision: await revisionRepo(sql).current(), copies: [] };
         return {
-          ids: await entryRepo(sql).allIds(),
+          ...reading,
+          total: (await summaryRepo(sql).overview()).entryCount,
           tags: await tagRepo(sql).all(),
         };
-      });
-      for (const batch of batchesOf(ids)) {
-        const stored = await entryRepo(db).getMany(batch);
-        const byId = new Map(stored.map(entry => [entry.id, entry]));
-        await onBatch(
-          batch.flatMap(id => copies.get(id) ?? byId.get(id) ?? []),
-          ids.length,
-        );
+      },
+    );
+    await forEachRange(db, { size: ENTRIES_AT_ONCE }, async range => {
+      const read = await entryRepo(db).unchangedIn(range, revision);
+      read.filter(entry => entry === null).forEach(() => onUnreadable());
+      const readable = read.filter(entry => entry !== null);
+      const entries = withCopies(readable, copies, range);
+      if (entries.length > 0) {
+        await onBatch(entries, total, tags);
       }
-      return tags;
-    } finally {
-      preserved = null;
-    }
+    });
+    return tags;
   };
 
   return {
-    between,
-    readAll: onBatch => between(() => readAll(onBatch)),
-    preserve(entry) {
-      if (preserved && !preserved.has(entry.id)) {
-        preserved.set(entry.id, entry);
+    runExclusive: task => mutex.runExclusive(task),
+    between: task => mutex.runExclusive(task),
+    readAll: (...listeners) =>
+      mutex.runExclusive(() =>
+        readAll(...listeners).finally(() => (reading = null)),
+      ),
+    preserve(stored) {
+      if (reading && stored && stored.revision <= reading.revision) {
+        reading.copies.push(stored);
       }
     },
   };

@@ -3,6 +3,7 @@ import type { Sql } from '@/services/db/types';
 import { draftRepo } from '@/services/repos/DraftRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
 import type { EntryInput, Tag } from '@/types/journal';
+import { storableTime } from '@/utils/entry/entryRules';
 import { RuleError } from '@/utils/errors';
 import { TAG_NAME_TAKEN, tagKey, tagNameProblem } from '@/utils/tags/tagName';
 import type { Commit } from './commit';
@@ -28,12 +29,12 @@ export function newTag(name: string): Tag {
   return {
     id: uuid(),
     name: checkedName(name),
-    createdAt: new Date().toISOString(),
+    createdAt: storableTime(Date.now()),
   };
 }
 
 /** A choice as the tags now stand: no repeats, no tag that has gone, and no "new" name that exists. */
-export async function settleTags(
+export async function resolveTags(
   sql: Sql,
   { tagIds, newTagNames }: TagChoice,
 ): Promise<TagChoice> {
@@ -68,24 +69,11 @@ async function checkUnique(sql: Sql, { id, name }: Tag): Promise<void> {
   }
 }
 
-/** Where a draft has `tag`, by id or as a name still to be created, gives it `successorIds` instead. */
-async function replaceInDrafts(
-  sql: Sql,
-  tag: Tag,
-  successorIds: string[],
-): Promise<void> {
-  const drafts = draftRepo(sql);
-  for (const draft of await drafts.all()) {
-    const newTagNames = draft.newTagNames.filter(
-      name => tagKey(name) !== tagKey(tag.name),
-    );
-    const hadName = newTagNames.length < draft.newTagNames.length;
-    const held = hadName ? [...draft.tagIds, tag.id] : draft.tagIds;
-    if (held.includes(tag.id)) {
-      const ids = held.flatMap(id => (id === tag.id ? successorIds : id));
-      await drafts.amend({ ...draft, tagIds: [...new Set(ids)], newTagNames });
-    }
-  }
+/** Those of `ids` that no draft has. */
+export async function notInDrafts(sql: Sql, ids: string[]): Promise<string[]> {
+  const drafts = await draftRepo(sql).all();
+  const drafted = new Set(drafts.flatMap(({ tagIds }) => tagIds));
+  return ids.filter(id => !drafted.has(id));
 }
 
 export function createTagWrites(
@@ -107,30 +95,33 @@ export function createTagWrites(
         const tag = await existingTag(sql, id);
         await checkUnique(sql, { ...tag, name });
         await tagRepo(sql).rename(id, name);
-        await replaceInDrafts(sql, tag, [id]);
+        await draftRepo(sql).replaceTag(tag, [id]);
       }),
 
     mergeTags: (fromId, intoId) =>
-      snapshots.between(() =>
-        commit('tag-merged', async sql => {
-          if (fromId === intoId) {
-            throw new RuleError("A tag can't be merged with itself");
-          }
-          const from = await existingTag(sql, fromId);
-          await existingTag(sql, intoId);
-          await tagRepo(sql).copyLinks(fromId, intoId);
-          await tagRepo(sql).remove(fromId);
-          await replaceInDrafts(sql, from, [intoId]);
-        }),
+      snapshots.runExclusive(() =>
+        commit(
+          'tag-merged',
+          async sql => {
+            if (fromId === intoId) {
+              throw new RuleError("A tag can't be merged with itself");
+            }
+            const from = await existingTag(sql, fromId);
+            await existingTag(sql, intoId);
+            await tagRepo(sql).merge(fromId, intoId);
+            await draftRepo(sql).replaceTag(from, [intoId]);
+          },
+          { fromId, intoId },
+        ),
       ),
 
     deleteTag: id =>
-      snapshots.between(() =>
+      snapshots.runExclusive(() =>
         commit('tag-deleted', async sql => {
           const [tag] = await tagRepo(sql).find([id]);
           if (tag) {
-            await tagRepo(sql).remove(id);
-            await replaceInDrafts(sql, tag, []);
+            await tagRepo(sql).remove([id]);
+            await draftRepo(sql).replaceTag(tag, []);
           }
         }),
       ),

@@ -36,14 +36,17 @@ async function tryToClaim(onWait: () => void): Promise<boolean> {
   }
   if (isClaimed) {
     holder = worker;
-    // Not awaited: the browser may put the question to the user.
-    void navigator.storage.persist();
   }
   return isClaimed;
 }
 
 export const databaseHost: DatabaseHost = {
   claim: async onWait => holder !== null || tryToClaim(onWait),
+  async requestPersistence(onAnswer) {
+    // A question put to the user may never be answered.
+    onAnswer(await navigator.storage.persisted());
+    onAnswer(await navigator.storage.persist());
+  },
   list: async () => calls().list(),
   mark: async name => calls().mark(name),
   remove: async name => calls().remove(name),

@@ -1,15 +1,24 @@
 import type { Sql, SqlValue } from '@/services/db/types';
-import type { Draft, EntryInput } from '@/types/journal';
+import type { Draft, EntryInput, Tag } from '@/types/journal';
+import { EMOTIONS } from '@/utils/emotions/catalogue';
+import { tagKey } from '@/utils/tags/tagName';
+import { parseStored } from './storedJson';
 
+/**
+ * Unsaved forms, each as one JSON value. A row's padding pushes its text onto pages
+ * of its own, which SQLite never moves and so can wipe.
+ */
 export interface DraftRepo {
   /** The one written last comes first, whatever the clock said. */
   all(): Promise<Draft[]>;
   get(id: string): Promise<Draft | null>;
   put(draft: Draft): Promise<void>;
-  /** Changes what a draft holds without counting as an edit of it. */
-  amend(input: EntryInput): Promise<void>;
+  /** Where a draft has `tag`, by id or as a name still to be created, gives it `successorIds` instead. */
+  replaceTag(
+    tag: Pick<Tag, 'id' | 'name'>,
+    successorIds: string[],
+  ): Promise<void>;
   remove(id: string): Promise<void>;
-  removeAll(): Promise<void>;
 }
 
 interface DraftRow {
@@ -19,9 +28,19 @@ interface DraftRow {
   is_edit: number;
 }
 
-function toFormJson(input: EntryInput): string {
-  const { emotionId, occurredAt, note, tagIds, newTagNames } = input;
-  return JSON.stringify({ emotionId, occurredAt, note, tagIds, newTagNames });
+/** The fields of a draft that its JSON leaves out. */
+const NOT_IN_JSON = { id: undefined, isEdit: undefined, updatedAt: undefined };
+
+const toFormJson = (draft: Draft): string =>
+  JSON.stringify({ ...draft, ...NOT_IN_JSON });
+
+function isForm(value: unknown): value is Omit<EntryInput, 'id'> {
+  const form: Partial<EntryInput> = Object(value);
+  return (
+    EMOTIONS.some(({ id }) => id === form.emotionId) &&
+    [form.occurredAt, form.note].every(text => typeof text === 'string') &&
+    [form.tagIds, form.newTagNames].every(Array.isArray)
+  );
 }
 
 export function draftRepo(sql: Sql): DraftRepo {
@@ -32,16 +51,25 @@ export function draftRepo(sql: Sql): DraftRepo {
          FROM drafts ${rest}`,
       params,
     );
-    return rows.map(row => ({
-      id: row.id,
-      ...JSON.parse(row.form_json),
-      isEdit: row.is_edit === 1,
-      updatedAt: row.updated_at,
-    }));
+    return rows.flatMap(row => {
+      const form = parseStored(row.form_json);
+      if (!isForm(form)) {
+        sql.reportUnreadable();
+        return [];
+      }
+      return {
+        id: row.id,
+        ...form,
+        isEdit: row.is_edit === 1,
+        updatedAt: row.updated_at,
+      };
+    });
   }
 
+  const all = (): Promise<Draft[]> => select('ORDER BY rowid DESC');
+
   return {
-    all: () => select('ORDER BY rowid DESC'),
+    all,
 
     get: async id => (await select('WHERE id = ?', [id]))[0] ?? null,
 
@@ -51,14 +79,23 @@ export function draftRepo(sql: Sql): DraftRepo {
         [draft.id, draft.updatedAt, toFormJson(draft)],
       ),
 
-    amend: input =>
-      sql.run('UPDATE drafts SET form_json = ? WHERE id = ?', [
-        toFormJson(input),
-        input.id,
-      ]),
+    async replaceTag(tag, successorIds) {
+      for (const draft of await all()) {
+        const newTagNames = draft.newTagNames.filter(
+          name => tagKey(name) !== tagKey(tag.name),
+        );
+        const hadName = newTagNames.length < draft.newTagNames.length;
+        const held = hadName ? [...draft.tagIds, tag.id] : draft.tagIds;
+        if (held.includes(tag.id)) {
+          const ids = held.flatMap(id => (id === tag.id ? successorIds : id));
+          await sql.run('UPDATE drafts SET form_json = ? WHERE id = ?', [
+            toFormJson({ ...draft, tagIds: [...new Set(ids)], newTagNames }),
+            draft.id,
+          ]);
+        }
+      }
+    },
 
     remove: id => sql.run('DELETE FROM drafts WHERE id = ?', [id]),
-
-    removeAll: () => sql.run('DELETE FROM drafts'),
   };
 }

@@ -1,110 +1,112 @@
-import type { Sql } from '@/services/db/types';
-import type { Entry, ListedEntry } from '@/types/journal';
+import type { OnProgress, Sql, SqlValue } from '@/services/db/types';
+import type { Entry, ListedEntry, TaughtWord } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
-import { batchesOf } from './batches';
+import { isLeafId } from '@/utils/emotions/catalogue';
+import { LIST } from './bulkRows';
 import {
   ENTRY_COLUMNS,
   LISTED_ENTRY_COLUMNS,
-  toEntry,
-  toListedEntry,
+  readEntry,
+  readListedEntry,
   type EntryRow,
 } from './entryRows';
-import { gatherBySecond, insertPlaced } from './placement';
-import { boundsOf, placeInSecond } from './position';
+import { putEntries, removeEntries, type PutOptions } from './entryWrites';
+import { boundsOf, type PositionBounds } from './position';
+import {
+  findStored,
+  type StoredEntries,
+  type StoredEntry,
+} from './storedEntries';
+import { parseStored } from './storedJson';
 
+/** Reads leave out an entry that is damaged. Call the writes in a transaction. */
 export interface EntryRepo {
   get(id: string): Promise<ListedEntry | null>;
+  getStored(id: string): Promise<StoredEntry | null>;
+  findStored(ids: readonly string[]): Promise<StoredEntries>;
   /** In no particular order. */
   getMany(ids: readonly string[]): Promise<Entry[]>;
   /** In time order. */
   onDay(date: LocalDate): Promise<ListedEntry[]>;
-  /** In time order. */
-  allIds(): Promise<string[]>;
+  /** The entries of a range that have not changed since `revision`, in time order, with null for each damaged one. */
+  unchangedIn(
+    range: PositionBounds,
+    revision: number,
+  ): Promise<(Entry | null)[]>;
   /** The `updatedAt` of each that exists, by id. */
   versions(ids: readonly string[]): Promise<Map<string, string>>;
-  /** Takes any number whose ids are not in use and whose tags exist. Call it in a transaction. */
-  add(
-    entries: readonly Entry[],
-    onProgress?: (fraction: number) => void,
-  ): Promise<void>;
+  /** The words of the last `count` entries that taught one: each spelling once, the latest first. */
+  taughtWords(count: number): Promise<TaughtWord[]>;
+  /** Adds or updates any number, with distinct ids, whose tags exist. An update writes only what differs. */
+  put(entries: readonly Entry[], options?: PutOptions): Promise<void>;
+  add(entries: readonly Entry[], onProgress?: OnProgress): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
-  removeAll(): Promise<void>;
 }
 
-const HAS_ID = 'id IN (SELECT value FROM json_each(?))';
-
 export function entryRepo(sql: Sql): EntryRepo {
-  async function remove(ids: readonly string[]): Promise<void> {
-    for (const batch of batchesOf(ids)) {
-      await sql.run(`DELETE FROM entries WHERE ${HAS_ID}`, [
-        JSON.stringify(batch),
-      ]);
-    }
+  async function list(
+    test: string,
+    params: SqlValue[],
+  ): Promise<ListedEntry[]> {
+    const rows = await sql.all<EntryRow>(
+      `SELECT ${LISTED_ENTRY_COLUMNS} FROM entries WHERE ${test} ORDER BY position`,
+      params,
+    );
+    return rows.flatMap(row => readListedEntry(sql, row) ?? []);
   }
 
   return {
-    remove,
+    get: async id => (await list('id = ?', [id]))[0] ?? null,
 
-    async get(id) {
-      const [row] = await sql.all<EntryRow>(
-        `SELECT ${LISTED_ENTRY_COLUMNS} FROM entries WHERE id = ?`,
-        [id],
-      );
-      return row ? toListedEntry(row) : null;
-    },
+    getStored: async id => (await findStored(sql, [id])).readable[0] ?? null,
 
-    async getMany(ids) {
-      const rows = await sql.all<EntryRow>(
-        `SELECT ${ENTRY_COLUMNS} FROM entries WHERE ${HAS_ID}`,
-        [JSON.stringify(ids)],
-      );
-      return rows.map(toEntry);
-    },
+    findStored: ids => findStored(sql, ids),
 
-    async onDay(date) {
+    getMany: async ids =>
+      (await findStored(sql, ids)).readable.map(({ entry }) => entry),
+
+    onDay(date) {
       const { first, last } = boundsOf({ from: date, to: date });
-      const rows = await sql.all<EntryRow>(
-        `SELECT ${LISTED_ENTRY_COLUMNS} FROM entries
-          WHERE position BETWEEN ? AND ? ORDER BY position`,
-        [first, last],
-      );
-      return rows.map(toListedEntry);
+      return list('position BETWEEN ? AND ?', [first, last]);
     },
 
-    async allIds() {
-      const rows = await sql.all<{ ids: string }>(
-        'SELECT json_group_array(id ORDER BY position) AS ids FROM entries',
+    async unchangedIn({ first, last }, revision) {
+      const rows = await sql.all<EntryRow>(
+        `SELECT ${ENTRY_COLUMNS} FROM entries
+          WHERE position BETWEEN ? AND ? AND revision <= ? ORDER BY position`,
+        [first, last, revision],
       );
-      return rows.flatMap(({ ids }): string[] => JSON.parse(ids));
+      return rows.map(readEntry);
     },
 
     async versions(ids) {
       const rows = await sql.all<{ id: string; updated_at: string }>(
-        `SELECT id, updated_at FROM entries WHERE ${HAS_ID}`,
+        `SELECT id, updated_at FROM entries WHERE id IN ${LIST}`,
         [JSON.stringify(ids)],
       );
       return new Map(rows.map(row => [row.id, row.updated_at]));
     },
 
-    async add(entries, onProgress) {
-      const batches = batchesOf(await gatherBySecond(sql, entries));
-      for (const [n, seconds] of batches.entries()) {
-        const placed = seconds.flatMap(({ start, residents, arrivals }) =>
-          placeInSecond(start, residents, arrivals),
-        );
-        const arriving = new Set(seconds.flatMap(({ arrivals }) => arrivals));
-        const moving = placed.filter(({ entry }) => !arriving.has(entry));
-        await remove(moving.map(({ entry }) => entry.id));
-        for (const batch of batchesOf(placed)) {
-          await insertPlaced(sql, batch);
-        }
-        onProgress?.((n + 1) / batches.length);
-      }
+    async taughtWords(count) {
+      // Beside max(), SQLite takes the other columns from the row that has the maximum.
+      const rows = await sql.all<{ json: string; emotionId: string }>(
+        `SELECT word_json AS json, emotion_id AS emotionId, max(taught_at) AS latest
+           FROM (SELECT note_id, emotion_id, taught_at FROM entries
+                  WHERE taught_at IS NOT NULL ORDER BY taught_at DESC LIMIT ?)
+           JOIN notes ON notes.id = note_id
+          GROUP BY word_json ORDER BY latest DESC`,
+        [count],
+      );
+      return rows.flatMap(({ json, emotionId }) => {
+        const word = parseStored(json);
+        return typeof word === 'string' && isLeafId(emotionId)
+          ? { word, emotionId }
+          : [];
+      });
     },
 
-    async removeAll() {
-      await sql.run('DELETE FROM entries');
-      await sql.run('DELETE FROM notes');
-    },
+    put: (entries, options) => putEntries(sql, entries, options),
+    add: (entries, onProgress) => putEntries(sql, entries, { onProgress }),
+    remove: ids => removeEntries(sql, ids),
   };
 }

@@ -1,35 +1,42 @@
 import type { Sql } from '@/services/db/types';
 import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
+import { replaceRows } from './bulkRows';
+import { parseStored } from './storedJson';
 
+/** The settings, one row each, as JSON. */
 export interface SettingsRepo {
+  /** Every setting. One with no row, or a damaged one, has its default. */
   read(): Promise<Settings>;
+  /** Only those that have been written. */
+  stored(): Promise<Partial<Settings>>;
   write(changes: Partial<Settings>): Promise<void>;
 }
 
-/** One row a setting, as JSON. A setting with no row has its default. */
 export function settingsRepo(sql: Sql): SettingsRepo {
-  return {
-    async read() {
-      const rows = await sql.all<{ key: string; value: string }>(
-        'SELECT key, value FROM settings',
-      );
-      return {
-        ...DEFAULT_SETTINGS,
-        ...Object.fromEntries(
-          rows.map(({ key, value }) => [key, JSON.parse(value)]),
-        ),
-      };
-    },
+  async function stored(): Promise<Partial<Settings>> {
+    const rows = await sql.all<{ key: string; value: string }>(
+      'SELECT key, value FROM settings',
+    );
+    const readable = rows
+      .map(({ key, value }) => [key, parseStored(value)])
+      .filter(([, value]) => value !== undefined);
+    if (readable.length < rows.length) {
+      sql.reportUnreadable();
+    }
+    return Object.fromEntries(readable);
+  }
 
-    write(changes) {
-      const rows = Object.entries(changes).map(([key, value]) => [
-        key,
-        JSON.stringify(value),
-      ]);
-      return sql.run(
-        'REPLACE INTO settings (key, value) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
-        [JSON.stringify(rows)],
-      );
-    },
+  return {
+    stored,
+    read: async () => ({ ...DEFAULT_SETTINGS, ...(await stored()) }),
+    write: changes =>
+      replaceRows(
+        sql,
+        'settings',
+        Object.entries(changes).map(([key, value]) => ({
+          key,
+          value: JSON.stringify(value),
+        })),
+      ),
   };
 }

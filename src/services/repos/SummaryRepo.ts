@@ -1,38 +1,60 @@
-import type { Sql } from '@/services/db/types';
+import type { Sql, SqlValue } from '@/services/db/types';
 import type { LeafCounts } from '@/types/emotion';
 import type { DayCell, JournalOverview } from '@/types/journal';
-import type { DateRange } from '@/types/time';
+import type { DateRange, LocalDate } from '@/types/time';
+import { isLeafId } from '@/utils/emotions/catalogue';
 import { dayCell } from '@/utils/grid/dayCell';
 import { boundsOf, dateOf, DAY_SPAN, type OpenRange } from './position';
 
 export interface SummaryRepo {
   overview(): Promise<JournalOverview>;
   cells(range: DateRange): Promise<DayCell[]>;
+  /** The cells of those `dates` that have entries, in time order. */
+  cellsOn(dates: LocalDate[]): Promise<DayCell[]>;
   /** For all time, unless a range is given. */
   leafCounts(range?: OpenRange): Promise<LeafCounts>;
   /** The leaf of each of the last `count` entries, the newest first. */
   latestLeaves(count: number): Promise<string[]>;
 }
 
-/** Each entry's position and leaf. The table itself would bring every note along. */
+/** Each entry's position and leaf, from an index that is far smaller than the table. */
 const TIMELINE = 'entries INDEXED BY entries_by_position';
-
-/** From each entry's day number and leaf, in time order. */
-function toCells(days: number[], leaves: string[]): DayCell[] {
-  const cells: DayCell[] = [];
-  let start = 0;
-  days.forEach((day, n) => {
-    if (days[n + 1] !== day) {
-      cells.push(dayCell(dateOf(day * DAY_SPAN), leaves.slice(start, n + 1)));
-      start = n + 1;
-    }
-  });
-  return cells;
-}
 
 /** What many entries add up to. Nothing here reads a note. */
 export function summaryRepo(sql: Sql): SummaryRepo {
   type CountRow = { emotion_id: string; count: number };
+
+  /** Whether a stored leaf is in the catalogue. One that is not is reported as damage. */
+  function isReadable(leafId: string): boolean {
+    if (isLeafId(leafId)) {
+      return true;
+    }
+    sql.reportUnreadable();
+    return false;
+  }
+
+  async function cellsOf(rows: string, params: SqlValue[]): Promise<DayCell[]> {
+    // GROUP BY would sort again what the index has in order.
+    const [row] = await sql.all<{ days: string; leaves: string }>(
+      `SELECT json_group_array(day) AS days, json_group_array(emotion_id) AS leaves
+         FROM (SELECT position / ${DAY_SPAN} AS day, emotion_id FROM ${rows} ORDER BY position)`,
+      params,
+    );
+    const days: number[] = JSON.parse(row?.days ?? '[]');
+    const leaves: string[] = JSON.parse(row?.leaves ?? '[]');
+    const cells: DayCell[] = [];
+    let start = 0;
+    days.forEach((day, n) => {
+      if (days[n + 1] !== day) {
+        const ofDay = leaves.slice(start, n + 1).filter(isReadable);
+        if (ofDay.length > 0) {
+          cells.push(dayCell(dateOf(day * DAY_SPAN), ofDay));
+        }
+        start = n + 1;
+      }
+    });
+    return cells;
+  }
 
   function countWithin(range: OpenRange): Promise<CountRow[]> {
     const { first, last } = boundsOf(range);
@@ -60,23 +82,34 @@ export function summaryRepo(sql: Sql): SummaryRepo {
         : { entryCount: 0, firstDate: null, lastDate: null };
     },
 
-    async cells(range) {
+    cells(range) {
       const { first, last } = boundsOf(range);
-      // GROUP BY would sort again what the index has in order.
-      const [row] = await sql.all<{ days: string; leaves: string }>(
-        `SELECT json_group_array(day) AS days, json_group_array(emotion_id) AS leaves
-           FROM (SELECT position / ${DAY_SPAN} AS day, emotion_id FROM ${TIMELINE}
-                  WHERE position BETWEEN ? AND ? ORDER BY position)`,
-        [first, last],
+      return cellsOf(`${TIMELINE} WHERE position BETWEEN ? AND ?`, [
+        first,
+        last,
+      ]);
+    },
+
+    cellsOn(dates) {
+      const starts = dates.map(
+        date => boundsOf({ from: date, to: date }).first,
       );
-      return row ? toCells(JSON.parse(row.days), JSON.parse(row.leaves)) : [];
+      return cellsOf(
+        `json_each(?) AS start CROSS JOIN ${TIMELINE}
+          WHERE position >= start.value AND position < start.value + ${DAY_SPAN}`,
+        [JSON.stringify(starts)],
+      );
     },
 
     async leafCounts(range) {
       const rows = await (range?.from || range?.to
         ? countWithin(range)
         : sql.all<CountRow>('SELECT emotion_id, count FROM leaf_totals'));
-      return Object.fromEntries(rows.map(row => [row.emotion_id, row.count]));
+      return Object.fromEntries(
+        rows
+          .filter(row => isReadable(row.emotion_id))
+          .map(row => [row.emotion_id, row.count]),
+      );
     },
 
     async latestLeaves(count) {
@@ -84,7 +117,7 @@ export function summaryRepo(sql: Sql): SummaryRepo {
         `SELECT emotion_id FROM ${TIMELINE} ORDER BY position DESC LIMIT ?`,
         [count],
       );
-      return rows.map(row => row.emotion_id);
+      return rows.map(row => row.emotion_id).filter(isReadable);
     },
   };
 }

@@ -3,7 +3,7 @@ import type { Tag, TagSummary } from '@/types/journal';
 import { mixOf } from '@/utils/emotions/catalogue';
 import { tagKey } from '@/utils/tags/tagName';
 import { batchesOf } from './batches';
-import { appendRows, insertRows } from './insertRows';
+import { appendRows, insertRows, LIST } from './bulkRows';
 import { dateOf } from './position';
 
 export interface TagRepo {
@@ -15,12 +15,15 @@ export interface TagRepo {
   all(): Promise<Tag[]>;
   /** Those that have one of the ids or one of the names. */
   find(ids: readonly string[], names?: readonly string[]): Promise<Tag[]>;
-  add(tags: readonly Tag[]): Promise<void>;
+  /** `importId` marks them as added by that import, until they are renamed or merged into. */
+  add(tags: readonly Tag[], importId?: number): Promise<void>;
   rename(id: string, name: string): Promise<void>;
-  /** Gives the second tag to every entry that has the first. */
-  copyLinks(fromId: string, intoId: string): Promise<void>;
-  remove(id: string): Promise<void>;
-  removeAll(): Promise<void>;
+  /** Gives the second tag to every entry that has the first, and deletes the first. */
+  merge(fromId: string, intoId: string): Promise<void>;
+  /** Deletes tags, and takes them off their entries. */
+  remove(ids: readonly string[]): Promise<void>;
+  /** Those of `ids` that no entry has. */
+  unused(ids: readonly string[]): Promise<string[]>;
 }
 
 const COLUMNS = 'id, name, created_at AS createdAt';
@@ -69,13 +72,13 @@ export function tagRepo(sql: Sql): TagRepo {
       }
       return sql.all<Tag>(
         `SELECT ${COLUMNS} FROM named_tags
-          WHERE id IN (SELECT value FROM json_each(?))
-             OR name_key IN (SELECT value FROM json_each(?))`,
+          WHERE id IN ${LIST}
+             OR name_key IN ${LIST}`,
         [JSON.stringify(ids), JSON.stringify(names.map(tagKey))],
       );
     },
 
-    async add(tags) {
+    async add(tags, importId) {
       for (const batch of batchesOf(tags)) {
         const firstNameId = await appendNames(batch.map(({ name }) => name));
         await insertRows(
@@ -85,6 +88,7 @@ export function tagRepo(sql: Sql): TagRepo {
             id,
             name_id: firstNameId + n,
             created_at: createdAt,
+            import_id: importId ?? null,
           })),
         );
       }
@@ -92,22 +96,33 @@ export function tagRepo(sql: Sql): TagRepo {
 
     async rename(id, name) {
       const nameId = await appendNames([name]);
-      await sql.run('UPDATE tags SET name_id = ? WHERE id = ?', [nameId, id]);
+      await sql.run(
+        'UPDATE tags SET name_id = ?, import_id = NULL WHERE id = ?',
+        [nameId, id],
+      );
     },
 
-    copyLinks: (fromId, intoId) =>
-      sql.run(
-        `INSERT INTO entry_tags (tag_id, position, emotion_id, ordinal)
-         SELECT ?, position, emotion_id, ordinal FROM entry_tags WHERE tag_id = ?
-             ON CONFLICT DO NOTHING`,
+    async merge(fromId, intoId) {
+      await sql.run(
+        'UPDATE OR IGNORE entry_tags SET tag_id = ? WHERE tag_id = ?',
         [intoId, fromId],
-      ),
+      );
+      // These would go with the tag, but an upgrade runs with foreign keys off.
+      await sql.run('DELETE FROM entry_tags WHERE tag_id = ?', [fromId]);
+      await sql.run('DELETE FROM tags WHERE id = ?', [fromId]);
+      await sql.run('UPDATE tags SET import_id = NULL WHERE id = ?', [intoId]);
+    },
 
-    remove: id => sql.run('DELETE FROM tags WHERE id = ?', [id]),
+    remove: ids =>
+      sql.run(`DELETE FROM tags WHERE id IN ${LIST}`, [JSON.stringify(ids)]),
 
-    async removeAll() {
-      await sql.run('DELETE FROM tags');
-      await sql.run('DELETE FROM tag_names');
+    async unused(ids) {
+      const rows = await sql.all<{ id: string }>(
+        `SELECT id FROM tags WHERE id IN ${LIST}
+            AND NOT EXISTS (SELECT 1 FROM entry_tags WHERE tag_id = tags.id)`,
+        [JSON.stringify(ids)],
+      );
+      return rows.map(({ id }) => id);
     },
   };
 }

@@ -1,19 +1,36 @@
 import type { Sql } from '@/services/db/types';
 import type { Entry } from '@/types/journal';
-import { fold } from '@/utils/text/fold';
 import { batchesOf } from './batches';
-import { ENTRY_COLUMNS, toEntry, type EntryRow } from './entryRows';
-import { appendRows, insertRows } from './insertRows';
-import { SECOND_SPAN, secondOf, type Placed } from './position';
+import {
+  placeInSecond,
+  SECOND_SPAN,
+  secondOf,
+  type Placed,
+  type SortKey,
+} from './position';
+
+/** A stored entry that moves up within its second, to make room. */
+export interface Shift {
+  id: string;
+  from: number;
+  to: number;
+}
+
+export interface Placement {
+  /** In time order. */
+  placed: Placed[];
+  /** The last first, so that each finds its new position free. */
+  shifts: Shift[];
+}
 
 interface Second {
   start: number;
-  residents: Placed[];
-  arrivals: Entry[];
+  stored: Placed<SortKey>[];
+  added: Entry[];
 }
 
 /** The seconds that `entries` fall in, in time order, with the entries already stored there. */
-export async function gatherBySecond(
+async function groupBySecond(
   sql: Sql,
   entries: readonly Entry[],
 ): Promise<Second[]> {
@@ -24,58 +41,43 @@ export async function gatherBySecond(
       const start = secondOf(entry);
       const second = seconds.get(start);
       if (second) {
-        second.arrivals.push(entry);
+        second.added.push(entry);
       } else {
-        seconds.set(start, { start, residents: [], arrivals: [entry] });
+        seconds.set(start, { start, stored: [], added: [entry] });
         unread.push(start);
       }
     }
-    const rows = await sql.all<EntryRow & { start: number }>(
-      `SELECT second.value AS start, ${ENTRY_COLUMNS}
+    const rows = await sql.all<SortKey & { start: number; position: number }>(
+      `SELECT second.value AS start, position, entries.id,
+              occurred_at AS occurredAt, created_at AS createdAt
          FROM json_each(?) second CROSS JOIN entries
         WHERE position >= second.value AND position < second.value + ${SECOND_SPAN}`,
       [JSON.stringify(unread)],
     );
-    for (const row of rows) {
-      const resident = { position: row.position, entry: toEntry(row) };
-      seconds.get(row.start)?.residents.push(resident);
+    for (const { start, position, ...entry } of rows) {
+      seconds.get(start)?.stored.push({ position, entry });
     }
   }
   return [...seconds.values()].sort((a, b) => a.start - b.start);
 }
 
-export async function insertPlaced(sql: Sql, placed: Placed[]): Promise<void> {
-  const firstNoteId = await appendRows(
-    sql,
-    'notes',
-    placed.map(({ entry }) => ({
-      folded_note: fold(entry.note),
-      note_json: JSON.stringify(entry.note),
-    })),
-  );
-  await insertRows(
-    sql,
-    'entries',
-    placed.map(({ position, entry }, n) => ({
-      position,
-      id: entry.id,
-      emotion_id: entry.emotionId,
-      occurred_at: entry.occurredAt,
-      created_at: entry.createdAt,
-      updated_at: entry.updatedAt,
-      note_id: firstNoteId + n,
-    })),
-  );
-  await insertRows(
-    sql,
-    'entry_tags',
-    placed.flatMap(({ position, entry }) =>
-      entry.tagIds.map((id, ordinal) => ({
-        tag_id: id,
-        position,
-        emotion_id: entry.emotionId,
-        ordinal,
-      })),
-    ),
-  );
+/** Finds a position for each entry, and the shifts that free those positions. It writes nothing. */
+export async function findPositions(
+  sql: Sql,
+  entries: readonly Entry[],
+): Promise<Placement> {
+  const placed: Placed[] = [];
+  const shifts: Shift[] = [];
+  for (const { start, stored, added } of await groupBySecond(sql, entries)) {
+    const storedAt = new Map(stored.map(each => [each.entry, each.position]));
+    for (const { entry, position } of placeInSecond(start, stored, added)) {
+      const from = storedAt.get(entry);
+      if (from === undefined) {
+        placed.push({ entry: entry as Entry, position });
+      } else {
+        shifts.push({ id: entry.id, from, to: position });
+      }
+    }
+  }
+  return { placed, shifts: shifts.reverse() };
 }

@@ -27,10 +27,14 @@ export interface PositionBounds {
   last: number;
 }
 
-export interface Placed {
+/** An entry, or a part of one, with its position. */
+export interface Placed<Item = Entry> {
   position: number;
-  entry: Entry;
+  entry: Item;
 }
+
+/** The fields that put the entries of one day in order. */
+export type SortKey = Pick<Entry, 'id' | 'occurredAt' | 'createdAt'>;
 
 function dayStart(date: LocalDate): number {
   return ((Date.parse(date) - EPOCH) / DAY_MS) * DAY_SPAN;
@@ -73,7 +77,7 @@ function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-function compareWithinDay(a: Entry, b: Entry): number {
+function compareWithinDay(a: SortKey, b: SortKey): number {
   return (
     Date.parse(a.occurredAt) - Date.parse(b.occurredAt) ||
     compareText(a.createdAt, b.createdAt) ||
@@ -81,21 +85,26 @@ function compareWithinDay(a: Entry, b: Entry): number {
   );
 }
 
+/** Compares entries in time order, which is the order of their positions. */
+export function compareByTime(a: Entry, b: Entry): number {
+  return compareText(a.localDate, b.localDate) || compareWithinDay(a, b);
+}
+
 /**
- * Fits `arrivals` in among the `residents` of one second. Gives, in order, the
- * positions of the arrivals and of each resident that must move up for them.
+ * Fits `added` in among the `stored` entries of one second. Gives, in order, the
+ * position of each added entry and of each stored one that must move up for them.
  */
 export function placeInSecond(
   second: number,
-  residents: readonly Placed[],
-  arrivals: readonly Entry[],
-): Placed[] {
+  stored: readonly Placed<SortKey>[],
+  added: readonly SortKey[],
+): Placed<SortKey>[] {
   const queue = [
-    ...residents,
-    ...arrivals.map(entry => ({ entry, position: -1 })),
+    ...stored,
+    ...added.map(entry => ({ entry, position: -1 })),
   ].sort((a, b) => compareWithinDay(a.entry, b.entry));
 
-  const placed: Placed[] = [];
+  const placed: Placed<SortKey>[] = [];
   let free = second;
   for (const { entry, position } of queue) {
     if (position < free) {

@@ -1,6 +1,8 @@
+import type { DatabaseHost } from './types';
+
 /**
- * A journal's files. Starting afresh takes the next number, so no file is ever
- * moved or written over.
+ * A journal's files. Erasing or starting afresh takes the next number, so no file
+ * is ever moved or written over.
  */
 export interface JournalFiles {
   number: number;
@@ -35,6 +37,12 @@ export function earlierIn(names: string[]): string[] {
   return names
     .filter(name => numberOf(name) < latest)
     .sort((a, b) => numberOf(a) - numberOf(b));
+}
+
+export async function removeEarlierJournals(host: DatabaseHost): Promise<void> {
+  for (const name of earlierIn(await host.list())) {
+    await host.remove(name);
+  }
 }
 
 export function isDatabase(name: string): boolean {

@@ -1,12 +1,23 @@
 import { createDatabase } from '@/services/db/database';
+import { MIGRATIONS } from '@/services/db/migrations';
 import { prepare, schemaVersion } from '@/services/db/prepare';
-import { MIGRATIONS } from '@/services/db/schema';
-import type { Sql } from '@/services/db/types';
+import type { OnProgress, Sql } from '@/services/db/types';
+import { settingsRepo } from '@/services/repos/SettingsRepo';
+import type { Settings } from '@/types/settings';
 import { StorageError } from '@/utils/errors';
 import type { JournalFiles } from './journalFiles';
 import type { DatabaseHost, FileDriver } from './types';
 
-/** SQLite notices missing pages by itself, but reads a part of one as if it were whole. */
+interface OpenOptions {
+  /** The names of the files in the folder. */
+  present: string[];
+  /** Settings to write into it. */
+  settings: Partial<Settings>;
+  /** Called only for the journal of an earlier release. */
+  onUpgradeProgress: OnProgress;
+}
+
+/** Whether the file ends inside a page. SQLite notices missing pages, but reads a part of one as if it were whole. */
 async function isCutOff(sql: Sql, file: FileDriver): Promise<boolean> {
   const [row] = await sql.all<{ missing: number }>(
     'SELECT page_count * page_size - ? AS missing FROM pragma_page_count, pragma_page_size',
@@ -15,7 +26,7 @@ async function isCutOff(sql: Sql, file: FileDriver): Promise<boolean> {
   return row === undefined || row.missing > 0;
 }
 
-/** Reads the whole file. */
+/** Whether the file passes SQLite's own check, which reads all of it. */
 async function isSound(sql: Sql): Promise<boolean> {
   const [row] = await sql.all<{ integrity_check: string }>(
     'PRAGMA integrity_check(1)',
@@ -30,7 +41,7 @@ async function isSound(sql: Sql): Promise<boolean> {
 export async function openJournal(
   host: DatabaseHost,
   files: JournalFiles,
-  present: string[],
+  { present, settings, onUpgradeProgress }: OpenOptions,
 ): Promise<FileDriver | 'emptied' | 'newer'> {
   const wasReady = present.includes(files.ready);
   const isSuspect = present.includes(files.suspect);
@@ -53,7 +64,13 @@ export async function openJournal(
       throw new StorageError('corrupt');
     }
 
-    await prepare(db, MIGRATIONS, version);
+    await prepare(
+      db,
+      MIGRATIONS,
+      version,
+      version > 0 ? onUpgradeProgress : undefined,
+    );
+    await settingsRepo(db).write(settings);
     if (!wasReady) {
       await host.mark(files.ready);
     }

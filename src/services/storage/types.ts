@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Driver } from '@/services/db/driver';
-import type { Database } from '@/services/db/types';
+import type { ErasableDatabase } from '@/services/db/types';
 import type { FileLabel } from '@/types/files';
-import type { StorageCode } from '@/utils/errors';
+import type { StorageCode, StorageError } from '@/utils/errors';
 
 /** The folder that holds the journal: its database files, and empty files that mark them. */
 export interface DatabaseHost {
@@ -11,6 +11,8 @@ export interface DatabaseHost {
    * another has it for now. False where the platform refuses storage.
    */
   claim(onWait: () => void): Promise<boolean>;
+  /** Where the platform may clear the folder, asks it not to, and passes on each answer. */
+  requestPersistence?(onAnswer: (isGranted: boolean) => void): Promise<void>;
   list(): Promise<string[]>;
   mark(name: string): Promise<void>;
   remove(name: string): Promise<void>;
@@ -36,7 +38,15 @@ export type StorageStatus = 'opening' | 'open' | StorageProblem;
 export interface StorageState {
   status: StorageStatus;
   /** The cause of `failed`. */
-  error: Error | null;
+  error: StorageError | null;
+  /** How much of an earlier release's journal is upgraded, from 0 to 1. Null unless that is under way, or has failed. */
+  upgradeProgress: number | null;
+  /** The notice that the open journal holds values that cannot be read. */
+  damageNotice: 'none' | 'shown' | 'dismissed';
+  /** Whether the browser has not promised to keep the journal. */
+  mayBeDeleted: boolean;
+  /** Whether the open journal came from "Start afresh", in this launch. */
+  startedAfresh: boolean;
   /** Whether this launch made the device's first journal. */
   isNewInstall: boolean;
   /** The files that starting afresh left behind, oldest first. */
@@ -44,13 +54,16 @@ export interface StorageState {
 }
 
 export interface Storage {
-  db: Database;
+  db: ErasableDatabase;
   state: StoreApi<StorageState>;
   /** Resolves once the journal is open, or `state` says why not. */
   start(): Promise<void>;
   retry(): Promise<void>;
-  /** Begins an empty journal beside the one that cannot be opened. */
+  /** Begins an empty journal beside one that is damaged or cannot be opened. */
   startAfresh(): Promise<void>;
+  /** Shows the damage notice. The first unreadable value of a launch does so by itself. */
+  showDamage(): void;
+  dismissDamage(): void;
   /** Offers the journal's file, or a kept one. False if the user backed out. */
   shareFile(name?: string): Promise<boolean>;
   deleteKeptFiles(): Promise<void>;

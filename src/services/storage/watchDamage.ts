@@ -6,6 +6,8 @@ import { StorageError, type StorageCode } from '@/utils/errors';
 interface Listeners {
   onFailure(code: StorageCode): void;
   /** A read met damage, so the journal can no longer be shown. */
+  onCorruptRead(): void;
+  /** A stored value could not be read back, in a file that is otherwise sound. */
   onUnreadable(): void;
 }
 
@@ -15,21 +17,25 @@ interface Listeners {
  */
 export function watchDamage(
   driver: Driver,
-  { onFailure, onUnreadable }: Listeners,
+  { onFailure, onCorruptRead, onUnreadable }: Listeners,
 ): Connection {
   let damage: StorageError | null = null;
-  const db = createDatabase(driver, error => {
-    if (error.code === 'corrupt') {
-      damage = error;
-    }
-    onFailure(error.code);
+  const db = createDatabase(driver, {
+    onUnreadable,
+    onFailure(error) {
+      if (error.code === 'corrupt') {
+        damage = error;
+      }
+      onFailure(error.code);
+    },
   });
 
   return {
+    ...db,
     all: <Row>(statement: string, params?: readonly SqlValue[]) =>
       db.all<Row>(statement, params).catch((error: unknown) => {
         if (error instanceof StorageError && error.code === 'corrupt') {
-          onUnreadable();
+          onCorruptRead();
         }
         throw error;
       }),
@@ -37,6 +43,5 @@ export function watchDamage(
       damage ? Promise.reject(damage) : db.run(statement, params),
     transaction: work =>
       damage ? Promise.reject(damage) : db.transaction(work),
-    close: db.close,
   };
 }

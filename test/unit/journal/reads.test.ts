@@ -135,7 +135,7 @@ describe('reading the whole journal', () => {
       await journal.renameTag('work', 'job');
     });
 
-    expect(batches).toHaveLength(3);
+    expect(batches).toHaveLength(5);
     expect(batches.flat()).toEqual(entries);
     expect(tagsRead).toEqual(tags);
     await deletingTag;

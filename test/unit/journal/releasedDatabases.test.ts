@@ -52,8 +52,8 @@ describe.each(releases)('%s', release => {
 
   test('has its notes and tag names folded as they would be today', async () => {
     for (const { id, note } of held.entries) {
-      const [{ folded_note: stored }] = await db.all(
-        'SELECT folded_note FROM entries JOIN notes ON notes.id = note_id WHERE entries.id = ?',
+      const [{ folded_text: stored }] = await db.all(
+        'SELECT folded_text FROM entries JOIN notes ON notes.id = note_id WHERE entries.id = ?',
         [id],
       );
       expect(stored).toBe(fold(note));

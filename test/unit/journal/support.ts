@@ -25,8 +25,10 @@ export const form = (id, fields = {}) => ({
 });
 
 /** The form of a saved entry, with some fields changed. */
-export const edit = ({ id, emotionId, occurredAt, note, tagIds }, fields?) =>
-  form(id, { emotionId, occurredAt, note, tagIds, ...fields });
+export const edit = (
+  { id, emotionId, word, occurredAt, note, tagIds },
+  fields?,
+) => form(id, { emotionId, word, occurredAt, note, tagIds, ...fields });
 
 export const fileEntry = (
   id,
@@ -108,7 +110,7 @@ export async function openJournal(path?) {
         'SELECT tag_id, emotion_id, count(*) AS count FROM entry_tags GROUP BY 1, 2',
       ],
       [
-        "SELECT id FROM notes WHERE folded_note || note_json <> ''",
+        "SELECT id FROM notes WHERE folded_text || note_json || coalesce(word_json, '') <> ''",
         'SELECT note_id AS id FROM entries ORDER BY 1',
       ],
       [

@@ -1,8 +1,6 @@
-/**
- * A row of `entries` or `entry_tags` is only ever inserted or deleted. An edit
- * does both, so nothing derived from them has to follow an update.
- */
-export const TABLES: string[] = [
+import type { Sql } from '../types';
+
+const STATEMENTS = [
   `CREATE TABLE entries (
     position INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -33,4 +31,30 @@ export const TABLES: string[] = [
   'CREATE INDEX entry_tags_by_position ON entry_tags (position, ordinal)',
 
   'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+
+  `CREATE TABLE notes (
+    id INTEGER PRIMARY KEY,
+    folded_note TEXT NOT NULL,
+    note_json TEXT NOT NULL
+  ) STRICT`,
+
+  `CREATE TABLE tag_names (
+    id INTEGER PRIMARY KEY,
+    name TEXT NOT NULL,
+    name_key TEXT NOT NULL
+  ) STRICT`,
+
+  `CREATE TABLE drafts (
+    id TEXT PRIMARY KEY,
+    updated_at TEXT NOT NULL,
+    padding BLOB NOT NULL DEFAULT (zeroblob(8192)),
+    form_json TEXT NOT NULL
+  ) STRICT`,
 ];
+
+/** Creates the tables of Huefelt 1.0. Frozen. */
+export async function toVersion1(sql: Sql): Promise<void> {
+  for (const statement of STATEMENTS) {
+    await sql.run(statement);
+  }
+}
