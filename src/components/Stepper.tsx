@@ -7,7 +7,7 @@ import type { DateRange } from '@/types/time';
 import { IconButton } from './IconButton';
 
 interface Props {
-  unit: 'day' | 'month' | 'year';
+  unit: 'day' | 'month' | 'year' | '30 days';
   /** What is shown, in words. */
   name: string;
   shown: DateRange;

@@ -10,6 +10,13 @@ export const FIRST_HOURS: Record<PartOfDay, number> = {
 
 export const PARTS_OF_DAY = Object.keys(FIRST_HOURS) as PartOfDay[];
 
+export const PART_OF_DAY_NAMES: Record<PartOfDay, string> = {
+  morning: 'Morning',
+  afternoon: 'Afternoon',
+  evening: 'Evening',
+  night: 'Night',
+};
+
 /** The wall time of an entry that was given a day but no time. */
 export const NO_TIME_GIVEN = '12:00:00';
 

@@ -1,0 +1,11 @@
+import type { Paper } from '@/types/printer';
+
+const A4: Paper = { width: 595, height: 842, margin: 40 };
+const LETTER: Paper = { width: 612, height: 792, margin: 36 };
+
+/** Where the usual paper is US Letter. */
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export function paperFor(region: string | null): Paper {
+  return region && LETTER_REGIONS.includes(region) ? LETTER : A4;
+}
