@@ -5,11 +5,8 @@ import { files } from '@/services/platform/files';
 import { haptics } from '@/services/platform/haptics';
 import { locale } from '@/services/platform/locale';
 import { network } from '@/services/platform/network';
-<<<<<<< Updated upstream
 import { wheelLinks } from '@/services/platform/wheelLinks';
-=======
 import { printer } from '@/services/platform/printer';
->>>>>>> Stashed changes
 import { mount } from '../web/mount';
 import { createTestAuthenticator } from './adapters/authenticator';
 import { createTestBackupStore } from './adapters/backupStore';
@@ -25,12 +22,9 @@ const services = createServices({
   haptics,
   locale,
   network,
-<<<<<<< Updated upstream
   wheelLinks,
   reminderHost: createTestNotifications(),
-=======
   printer,
->>>>>>> Stashed changes
   authenticator: createTestAuthenticator(),
   backupStore: createTestBackupStore(),
   databaseHost: memoryDatabaseHost,

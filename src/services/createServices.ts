@@ -17,15 +17,12 @@ import {
 import { createJournal } from './journal';
 import type { Journal } from './journal/types';
 import { createLock, type Authenticator, type Lock } from './lock';
-<<<<<<< Updated upstream
 import {
   createReminders,
   type ReminderHost,
   type Reminders,
 } from './reminders';
-=======
 import { createPatterns, type PatternsService } from './patterns';
->>>>>>> Stashed changes
 import { createSearch, type Search } from './search';
 import { createSettings, type SettingsService } from './settings';
 import { createStorage, type DatabaseHost, type Storage } from './storage';
@@ -48,11 +45,8 @@ export interface Adapters {
   haptics: Haptics;
   locale: DeviceLocale;
   network: Network;
-<<<<<<< Updated upstream
   reminderHost: ReminderHost;
-=======
   printer: Printer;
->>>>>>> Stashed changes
   secureStore: SecureStore;
   wheelLinks: WheelLinks;
 }
@@ -65,11 +59,8 @@ export interface Services extends Pick<
   diagnostics: DiagnosticsService;
   journal: Journal;
   lock: Lock;
-<<<<<<< Updated upstream
   reminders: Reminders;
-=======
   patterns: PatternsService;
->>>>>>> Stashed changes
   search: Search;
   settings: SettingsService;
   storage: Storage;
@@ -113,11 +104,8 @@ export function createServices(adapters: Adapters): Services {
     journal,
     locale,
     lock,
-<<<<<<< Updated upstream
     reminders,
-=======
     patterns,
->>>>>>> Stashed changes
     search,
     settings,
     storage,

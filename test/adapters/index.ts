@@ -6,11 +6,8 @@ import { createTestDiagnosticsHost } from './diagnosticsHost';
 import { createTestFiles } from './files';
 import { createTestLocale } from './locale';
 import { createTestNetwork } from './network';
-<<<<<<< Updated upstream
 import { createTestNotifications } from './notifications';
-=======
 import { createTestPrinter } from './printer';
->>>>>>> Stashed changes
 import { createTestSecureStore } from './secureStore';
 
 /** Everything that `createServices` needs, with the journal in memory or in `folder`. */
@@ -30,11 +27,8 @@ export function createStandIns(folder?) {
     },
     locale: createTestLocale(),
     network: createTestNetwork(),
-<<<<<<< Updated upstream
     reminderHost: createTestNotifications(),
-=======
     printer: createTestPrinter(),
->>>>>>> Stashed changes
     secureStore: createTestSecureStore(),
     wheelLinks: { initial: async () => null, subscribe() {} },
   };

@@ -7,10 +7,7 @@ export { files } from './files';
 export { haptics } from './haptics';
 export { locale } from './locale';
 export { network } from './network';
-<<<<<<< Updated upstream
 export { reminderHost } from './reminderHost';
-=======
 export { printer } from './printer';
->>>>>>> Stashed changes
 export { secureStore } from './secureStore';
 export { wheelLinks } from './wheelLinks';
