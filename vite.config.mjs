@@ -8,6 +8,9 @@ import { securityPolicy } from './web/plugins/securityPolicy.mjs';
 
 const root = import.meta.dirname;
 
+/** The settings of `.env.example`, which the app can read. */
+const BUILD_SETTINGS = ['DIAGNOSTICS_URL', 'PRIVACY_POLICY_URL'];
+
 /** Picks another entry file, such as one under `test/` or `dev/`. */
 const entry = file => ({
   name: 'huefelt:entry',
@@ -45,14 +48,17 @@ async function checkCollector(url) {
 }
 
 export default defineConfig(async ({ mode }) => {
-  const env = loadEnv(mode, root, ['DIAGNOSTICS_URL', 'HUEFELT_']);
+  const env = loadEnv(mode, root, [...BUILD_SETTINGS, 'HUEFELT_']);
+  if (!/^$|^https:\/\/\S+$/.test(env.PRIVACY_POLICY_URL ?? '')) {
+    throw new Error('PRIVACY_POLICY_URL must be an https:// address.');
+  }
   if (env.DIAGNOSTICS_URL) {
     await checkCollector(env.DIAGNOSTICS_URL);
   }
   return {
     root: path.join(root, 'web'),
     envDir: root,
-    envPrefix: 'DIAGNOSTICS_URL',
+    envPrefix: BUILD_SETTINGS,
     // Outside a `node_modules`, Babel would take pre-bundled libraries for source, and stall.
     cacheDir: path.join(root, '.cache/node_modules/.vite'),
     resolve: { alias: { '@': path.join(root, 'src') } },

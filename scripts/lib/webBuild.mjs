@@ -4,6 +4,7 @@ import { fingerprint, holds, inProject, run } from './project.mjs';
 const SOURCES = [
   'src',
   'web',
+  'patches',
   'App.tsx',
   'index.web.tsx',
   'vite.config.mjs',
@@ -18,12 +19,16 @@ const SOURCES = [
  */
 export function ensureWebBuild(name = 'web', settings = {}) {
   const folder = inProject('dist', name);
-  const { DIAGNOSTICS_URL, HUEFELT_ENTRY } = { ...process.env, ...settings };
+  const { DIAGNOSTICS_URL, PRIVACY_POLICY_URL, HUEFELT_ENTRY } = {
+    ...process.env,
+    ...settings,
+  };
   const inputs = JSON.stringify([
     fingerprint(
       HUEFELT_ENTRY ? [...SOURCES, HUEFELT_ENTRY.split('/')[0]] : SOURCES,
     ),
     DIAGNOSTICS_URL,
+    PRIVACY_POLICY_URL,
     HUEFELT_ENTRY,
   ]);
   const record = inProject(folder, '.inputs');

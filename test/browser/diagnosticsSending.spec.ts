@@ -23,6 +23,8 @@ import {
 import { test as base, expect } from './support/test';
 import { offerFolder } from './support/transfer';
 
+const POLICY = 'https://huefelt.example.org/privacy';
+
 const test = base.extend({
   collector: [
     async ({}, use) => {
@@ -34,7 +36,13 @@ const test = base.extend({
   ],
   build: [
     ({ collector }, use) =>
-      use({ name: 'reporting', settings: { DIAGNOSTICS_URL: collector.url } }),
+      use({
+        name: 'reporting',
+        settings: {
+          DIAGNOSTICS_URL: collector.url,
+          PRIVACY_POLICY_URL: POLICY,
+        },
+      }),
     { scope: 'worker' },
   ],
 });
@@ -178,4 +186,15 @@ test('off aborts a send under way, and then nothing is recorded or requested', a
   expect(await storedDiagnostics(page)).toBe('{"enabled":false,"tallies":[]}');
   expect(collector.requests).toEqual([]);
   noise.length = 0;
+});
+
+test('About links to the privacy policy that the build names', async ({
+  page,
+}) => {
+  await page.addInitScript(() => (window.open = url => (window.opened = url)));
+  await openApp(page);
+  await goToTab(page, 'Settings');
+  await button(page, 'About').click();
+  await button(page, 'Privacy policy').click();
+  await expect.poll(() => page.evaluate(() => window.opened)).toBe(POLICY);
 });

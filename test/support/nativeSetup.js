@@ -25,3 +25,4 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
+jest.mock('react-native-config', () => ({}));

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { DIAGNOSTICS_URL } from '@/config/diagnosticsUrl';
+import { DIAGNOSTICS_URL } from '@/config/buildSettings';
 import { APP_VERSION } from '@/config/version';
 import type { DiagnosticsHost } from '@/services/diagnostics/types';
 import { diagnosticsStore } from './diagnosticsStore';

@@ -1,4 +1,4 @@
-import { DIAGNOSTICS_URL } from '@/config/diagnosticsUrl';
+import { DIAGNOSTICS_URL } from '@/config/buildSettings';
 import { APP_VERSION } from '@/config/version';
 import type { DiagnosticsHost } from '@/services/diagnostics/types';
 

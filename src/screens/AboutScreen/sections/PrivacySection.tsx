@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { InfoRow, RowGroup } from '@/components/Rows';
+import { PRIVACY_POLICY_URL } from '@/config/buildSettings';
+import { PolicyLink } from './PolicyLink';
 
 export function PrivacySection(): ReactNode {
   return (
@@ -14,7 +16,7 @@ export function PrivacySection(): ReactNode {
       />
       <InfoRow
         icon="cloud-lock-outline"
-        title="Entries leave only by your own export or backup."
+        title="Entries leave only when you export, share or back them up."
       />
       <InfoRow
         icon="shield-check-outline"
@@ -24,6 +26,7 @@ export function PrivacySection(): ReactNode {
         icon="delete-outline"
         title="What you delete is wiped from the journal’s file."
       />
+      {PRIVACY_POLICY_URL ? <PolicyLink url={PRIVACY_POLICY_URL} /> : null}
     </RowGroup>
   );
 }
