@@ -9,6 +9,8 @@ export const IN_MEMORY = {
  */
 export default async function buildAhead() {
   const { ensureWebBuild } = await import('../../../scripts/lib/webBuild.mjs');
+  const { ensureFirefox } = await import('../../../scripts/lib/firefox.mjs');
+  ensureFirefox();
   ensureWebBuild();
   ensureWebBuild(IN_MEMORY.name, IN_MEMORY.settings);
 }
