@@ -1,6 +1,7 @@
 // Runs every check, or those named on the command line.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
-import { ensureNodeSqlite, ensurePackages } from './lib/packages.mjs';
+import { ensureNodeSqlite } from './lib/nodeSqlite.mjs';
+import { ensurePackages } from './lib/packages.mjs';
 import { inProject, run } from './lib/project.mjs';
 
 const REPORT = inProject('.cache/report.json');

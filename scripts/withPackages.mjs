@@ -1,5 +1,6 @@
 // Runs a command of the project's, after installing what it lacks.
-import { ensureNodeSqlite, ensurePackages } from './lib/packages.mjs';
+import { ensureNodeSqlite } from './lib/nodeSqlite.mjs';
+import { ensurePackages } from './lib/packages.mjs';
 import { run } from './lib/project.mjs';
 
 const words = process.argv.slice(2);

@@ -46,16 +46,3 @@ export function ensurePackages() {
   ensureInstalled();
   ensurePatched();
 }
-
-/** The tests and the benchmark also need SQLite's binding for Node. */
-export function ensureNodeSqlite() {
-  const binding = inProject(
-    'node_modules/better-sqlite3/build/Release/better_sqlite3.node',
-  );
-  if (!existsSync(binding) && !run('npm rebuild better-sqlite3')) {
-    console.error(
-      'better-sqlite3 could not be built. It needs Python, make and a C++ compiler.',
-    );
-    process.exit(1);
-  }
-}
