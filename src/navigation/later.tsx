@@ -1,5 +1,6 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ComponentType } from 'react';
+import { useJournal } from '@/hooks/useJournal';
 import type * as screens from './laterScreens';
 
 /** Once Home is drawn, and before anyone has had time to tap. */
@@ -23,6 +24,8 @@ export function later(name: keyof typeof screens): ComponentType {
 }
 
 export function useLoadLaterScreens(): void {
+  // With the tags kept fresh, a new entry's form opens without waiting for a read.
+  useJournal('tags', [], { notifyOnChangeProps: [] });
   const client = useQueryClient();
   useEffect(() => {
     const load = (): Promise<void> => client.prefetchQuery(laterScreens);
