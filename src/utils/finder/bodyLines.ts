@@ -1,5 +1,6 @@
 import { stem } from 'porter2';
 import { LEAVES } from '@/utils/emotions/catalogue';
+import { isPleasant } from '@/utils/emotions/sides';
 import type { Term } from './vocabulary';
 import { wordsOf } from './words';
 
@@ -18,13 +19,18 @@ const LINES = LEAVES.map(({ id, description = '' }) => ({
   stems: stemsOf(description),
 })).reverse();
 
-/** For words about the body, the leaves whose body lines have the most of them. */
+/**
+ * For words about the body, the leaves whose body lines have the most of them.
+ * A hard feeling's line may lack one of the words, and a pleasant one's none.
+ */
 export function termsInBodyLines(words: string[]): Term[] {
   const hits = LINES.map(({ id, stems }) => ({
     id,
     shared: words.filter(word => stems.includes(stem(word))),
-  })).filter(({ shared }) =>
-    shared.some(word => BODY_STEMS.includes(stem(word))),
+  })).filter(
+    ({ id, shared }) =>
+      shared.some(word => BODY_STEMS.includes(stem(word))) &&
+      words.length - shared.length <= (isPleasant(id) ? 0 : 1),
   );
   const most = Math.max(...hits.map(({ shared }) => shared.length));
   return hits

@@ -1,26 +1,23 @@
-import { OPPOSITES, type Term, type TermIndex } from './vocabulary';
-import { NOT } from './words';
+import { isPleasant } from '@/utils/emotions/sides';
+import { oppositesOf } from './opposites';
+import { isPleasantTerm, type Term } from './vocabulary';
 
-function negated({ text, leafIds }: Term): Term {
-  const pleasant = leafIds.every(id => id in OPPOSITES);
-  return {
-    text: `${NOT} ${text}`,
-    leafIds: pleasant ? leafIds.flatMap(id => OPPOSITES[id] ?? []) : [],
-  };
+/** What some typed words were taken to mean. */
+export interface Reading extends Term {
+  /** The text says that this pleasant feeling is missing, so the leaves are its opposites. */
+  isLacking?: boolean;
+  /** The term completes or corrects what was typed. */
+  isRespelt?: boolean;
 }
 
-/** The terms among some words, in order. The longest wins, so "let down" is not "down". */
-export function termsIn(words: string[], index: TermIndex): Term[] {
-  const found: Term[] = [];
-  let readUpTo = 0;
-  for (let start = 0; start < words.length; start++) {
-    for (let end = words.length; end > start && start >= readUpTo; end--) {
-      const term = index(words.slice(start, end));
-      if (term) {
-        found.push(words[start - 1] === NOT ? negated(term) : term);
-        readUpTo = end;
-      }
-    }
-  }
-  return found;
+/** What it means to lack a feeling. To lack a hard one says too little. */
+export function lackOf(term: Reading): Reading[] {
+  return isPleasantTerm(term)
+    ? [{ ...term, leafIds: oppositesOf(term.leafIds), isLacking: true }]
+    : [];
+}
+
+export function withoutPleasantLeaves(reading: Reading): Reading {
+  const leafIds = reading.leafIds.filter(id => !isPleasant(id));
+  return { ...reading, leafIds };
 }

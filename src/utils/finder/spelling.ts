@@ -1,28 +1,37 @@
 import Fuse from 'fuse.js/basic';
-import { SPELLINGS } from './vocabulary';
-import { isFiller } from './words';
+import { outlineOf, swapsOf } from '@/utils/text/slips';
+import {
+  isPleasantTerm,
+  keyOf,
+  type Term,
+  type Vocabulary,
+} from './vocabulary';
 
-/** The terms that begin with what has been typed. */
-export function completionsOf(typed: string): string[] {
-  return SPELLINGS.filter(key => key.startsWith(typed));
+/**
+ * The terms that begin with what has been typed. A pleasant one must be on its
+ * last word, since a further word can turn the meaning round: "fired up".
+ */
+export function completionsOf(words: string[], vocabulary: Vocabulary): Term[] {
+  const typed = words.join(' ');
+  return [...vocabulary.values()].filter(
+    term =>
+      term.words.join(' ').startsWith(typed) &&
+      (!isPleasantTerm(term) || term.words.length === words.length),
+  );
 }
 
-/** The same for words that differ only by doubled letters or spaces. */
-function outlineOf(text: string): string {
-  return text.replace(/ /g, '').replace(/(.)\1+/g, '$1');
+/** The first letter is taken to be right. */
+function keysNear(typed: string, vocabulary: Vocabulary): string[] {
+  return [...vocabulary.keys()].filter(key => key[0] === typed[0]);
 }
-
-const BY_OUTLINE = new Map(SPELLINGS.map(key => [outlineOf(key), key]));
 
 /** Held keys and swapped neighbours, which a fuzzy match counts as several mistakes each. */
-export function slipsOf(typed: string): string[] {
-  const swaps = Array.from(
-    typed,
-    (letter, at) =>
-      typed.slice(0, at) + typed.charAt(at + 1) + letter + typed.slice(at + 2),
+export function slipsOf(words: string[], vocabulary: Vocabulary): Term[] {
+  const typed = keyOf(words);
+  const held = keysNear(typed, vocabulary).filter(
+    key => outlineOf(key) === outlineOf(typed),
   );
-  const held = BY_OUTLINE.get(outlineOf(typed));
-  return SPELLINGS.filter(key => key === held || swaps.includes(key));
+  return [...held, ...swapsOf(typed)].flatMap(key => vocabulary.get(key) ?? []);
 }
 
 /** None in a short word, where one mistake makes another word. */
@@ -33,12 +42,13 @@ function mistakesAllowedIn({ length }: string): number {
 /** Fuse matches any part of a text. Marking both ends makes it weigh the whole. */
 const whole = (text: string): string => `[${text}]`;
 
-/** The term that a misspelling was most likely meant to be. Its first letter is taken to be right. */
-export function correctionOf(typed: string): string | undefined {
-  if (typed.length < 3 || isFiller(typed)) {
-    return undefined;
-  }
-  const fuse = new Fuse(completionsOf(typed.charAt(0)).map(whole), {
+/** The term that a misspelling was most likely meant to be. */
+export function correctionOf(
+  words: string[],
+  vocabulary: Vocabulary,
+): Term | undefined {
+  const typed = keyOf(words);
+  const fuse = new Fuse(keysNear(typed, vocabulary).map(whole), {
     includeScore: true,
     threshold: 0.3,
     // With these two, a score is the share of letters that are wrong.
@@ -58,5 +68,5 @@ export function correctionOf(typed: string): string | undefined {
       ({ key, mistakes }) =>
         mistakes <= mistakesAllowedIn(key.slice(0, typed.length + 1)),
     );
-  return slipsOf(typed)[0] ?? nearest?.key;
+  return nearest && vocabulary.get(nearest.key);
 }

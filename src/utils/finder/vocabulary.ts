@@ -1,12 +1,39 @@
 import { stem } from 'porter2';
 import feelingWords from '@/assets/feelingWords.json';
 import { EMOTIONS, leavesOf } from '@/utils/emotions/catalogue';
+import { isPleasant } from '@/utils/emotions/sides';
 import { wordsOf } from './words';
 
 /** A word or phrase, with the leaves nearest to it first. */
 export interface Term {
   text: string;
   leafIds: string[];
+}
+
+/** Terms by `keyOf` their words, the likeliest first. */
+export type Vocabulary = Map<string, Term & { words: string[] }>;
+
+/** No term has more words that carry meaning. */
+export const LONGEST_TERM = 5;
+
+/** Spaces do not count, so "home sick" is "homesick". */
+export const keyOf = (words: string[]): string => words.join('');
+
+export function isPleasantTerm({ leafIds: [nearest = ''] }: Term): boolean {
+  return isPleasant(nearest);
+}
+
+/** Of terms that share a key, the first is kept. */
+function indexTerms(terms: Term[]): Vocabulary {
+  const index: Vocabulary = new Map();
+  for (const term of terms) {
+    const words = wordsOf(term.text);
+    const key = keyOf(words);
+    if (key !== '' && !index.has(key)) {
+      index.set(key, { ...term, words });
+    }
+  }
+  return index;
 }
 
 const everyday: Record<string, string[]> = feelingWords;
@@ -20,49 +47,35 @@ const everydayTerms = Object.entries(everyday)
   .map(([text, leafIds]): Term => ({ text, leafIds }))
   .sort((a, b) => a.text.length - b.text.length);
 
-/** The likeliest first: the wheel's own names, then short words before long. */
-const TERMS = [...wheelTerms, ...everydayTerms].map(term => ({
-  term,
-  words: wordsOf(term.text),
-}));
+/** The wheel's own names, then short words before long. */
+export const BUILT_IN = indexTerms([...wheelTerms, ...everydayTerms]);
 
-/** Each term as `wordsOf` spells it. */
-export const SPELLINGS = [
-  ...new Set(TERMS.map(({ words }) => words.join(' '))),
-];
+// Where a hard and a pleasant word share a stem ("crushed" and "crush"), the hard one has it.
+const BY_STEM = new Map(
+  [...BUILT_IN.values()]
+    .sort((a, b) => Number(isPleasantTerm(a)) - Number(isPleasantTerm(b)))
+    .reverse()
+    .map(term => [keyOf(term.words.map(stem)), term]),
+);
 
-export type TermIndex = (words: string[]) => Term | undefined;
-
-/** Spaces do not count, so "home sick" is "homesick". */
-function indexBy(formOf: (word: string) => string): TermIndex {
-  const keyOf = (words: string[]): string => words.map(formOf).join('');
-  const terms = new Map(
-    TERMS.map(({ term, words }) => [keyOf(words), term] as const).reverse(),
-  );
-  return words => terms.get(keyOf(words));
+/** The term of which these words are another form: "exhausted" for "exhaustion". */
+export function termByStem(words: string[]): Term | undefined {
+  return BY_STEM.get(keyOf(words.map(stem)));
 }
 
-export const BY_SPELLING = indexBy(word => word);
-export const BY_STEM = indexBy(stem);
-
-/** Where the lack of a pleasant feeling leads. The lack of a hard one says too little. */
-export const OPPOSITES: Record<string, string[]> = {
-  cheerful: ['disappointed', 'drained'],
-  playful: ['numb'],
-  excited: ['numb', 'anxious'],
-  inspired: ['numb', 'drained'],
-  proud: ['inadequate', 'ashamed'],
-  hopeful: ['helpless', 'disappointed'],
-  tender: ['numb', 'lonely'],
-  passionate: ['numb'],
-  accepted: ['rejected', 'lonely'],
-  trusting: ['anxious', 'uncomfortable'],
-  grateful: ['resentful'],
-  compassionate: ['numb', 'scornful'],
-  calm: ['anxious', 'overwhelmed'],
-  relaxed: ['anxious', 'uncomfortable'],
-  content: ['disappointed', 'frustrated'],
-  relieved: ['anxious'],
-  safe: ['anxious', 'panicked'],
-  present: ['numb', 'overwhelmed'],
-};
+/** The built-in terms and the user's own words, each of which leads to the user's leaf first. */
+export function withLearntWords(
+  learnt: { word: string; emotionId: string }[],
+): Vocabulary {
+  const own = indexTerms(
+    learnt.map(({ word, emotionId }) => ({
+      text: word,
+      leafIds: [
+        emotionId,
+        ...(BUILT_IN.get(keyOf(wordsOf(word)))?.leafIds ?? []),
+      ],
+    })),
+  );
+  // A map keeps a key's first place and its last value.
+  return new Map([...own, ...BUILT_IN, ...own]);
+}

@@ -1,0 +1,6 @@
+import { findFeelings } from '@/utils/finder';
+
+export const leavesFor = (text, vocabulary?) =>
+  findFeelings(text, vocabulary).map(({ leafId }) => leafId);
+
+export { isPleasant } from '@/utils/emotions/sides';
