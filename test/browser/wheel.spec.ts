@@ -1,12 +1,14 @@
+import emotions from '../../src/assets/emotions.json';
 import { setTextScale } from './support/access';
 import {
   button,
   buttonStarting,
-  logEntry,
+  entryRows,
   openApp,
   startEntry,
 } from './support/app';
 import { expect, test } from './support/test';
+import { cards, finder, options, title } from './support/wheel';
 
 const PRIMARIES = [
   'Joy',
@@ -18,12 +20,8 @@ const PRIMARIES = [
   'Disgust',
 ];
 
-const options = page => page.getByRole('group').getByRole('button');
 const namesOf = buttons =>
   buttons.evaluateAll(all => all.map(each => each.ariaLabel));
-const cards = page => page.getByTestId('leaf-card');
-const finder = page => page.getByRole('searchbox', { name: 'Find a feeling' });
-const title = (page, name) => page.getByRole('heading', { name, exact: true });
 
 /** Touches the ring so many turns from its top, and so far from its middle to its rim. */
 async function touchRing(page, turns, out) {
@@ -41,7 +39,7 @@ async function browserBackWithinWheel(page) {
   await expect(page).toHaveURL(/wheel$/);
 }
 
-test.use({ hasTouch: true });
+test.use({ hasTouch: true, contextOptions: { reducedMotion: 'reduce' } });
 
 test('acceptance 3: seven primaries have 3 secondaries each, and those 2 described leaves, 42 in all', async ({
   page,
@@ -53,12 +51,13 @@ test('acceptance 3: seven primaries have 3 secondaries each, and those 2 describ
   const lines = new Map();
   for (const primary of PRIMARIES) {
     await button(page, primary).press('Enter');
-    await expect(options(page)).toHaveCount(3);
-    for (const secondary of await options(page).all()) {
-      const [, ...hinted] = (await secondary.innerText()).split('\n');
-      await secondary.press('Enter');
-      await expect(cards(page)).toHaveText(
-        hinted.map(name => new RegExp(`^${name}Never named.{30,}\\.$`)),
+    await expect(options(page)).toHaveCount(3 + 6);
+    const names = await namesOf(options(page));
+    for (const at of [0, 3, 6]) {
+      const [secondary, ...leaves] = names.slice(at, at + 3);
+      await button(page, secondary).press('Enter');
+      await expect(options(page)).toHaveText(
+        leaves.map(name => new RegExp(`^${name}Never named.{30,}\\.$`)),
       );
       for (const text of await cards(page).allInnerTexts()) {
         const [name, , line] = text.split('\n');
@@ -71,7 +70,96 @@ test('acceptance 3: seven primaries have 3 secondaries each, and those 2 describ
   expect(new Set(lines.values()).size).toBe(42);
 });
 
-test('every corner of a wedge chooses it, even before the ring has opened, and each way back goes up one level', async ({
+test('each of the 42 feelings is saved in four taps, and in five by the cards', async ({
+  page,
+}) => {
+  test.slow();
+  const byId = id => emotions.find(emotion => emotion.id === id);
+  const tapsToSave = async (...path) => {
+    await page.evaluate(() => (window.taps = 0));
+    await startEntry(page, path);
+    await button(page, 'Save').click();
+    await expect(entryRows(page).first()).toContainText(path.at(-1));
+    return page.evaluate(() => window.taps);
+  };
+  await openApp(page, '2026-06-15T12:30:00-07:00');
+  await page.evaluate(() =>
+    addEventListener('pointerdown', () => window.taps++, true),
+  );
+
+  const taps = [];
+  for (const leaf of emotions.filter(({ level }) => level === 3)) {
+    taps.push(
+      await tapsToSave(byId(byId(leaf.parentId).parentId).name, leaf.name),
+    );
+  }
+  expect(taps).toEqual(Array(42).fill(4));
+  expect(await tapsToSave('Sadness', 'Alone', 'Lonely')).toBe(5);
+  await expect(finder(page)).toBeHidden();
+});
+
+test('a double tap does not choose on the next level, though a later or further tap does', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await startEntry(page, []);
+  const devtools = await context.newCDPSession(page);
+  const { x, y, width } = await page.getByTestId('wheel-ring').boundingBox();
+  const start = Date.now() - 5000;
+  // Each touch carries its own time, so the machine's speed does not matter.
+  const tapAt = async (ms, across) => {
+    const timestamp = (start + ms) / 1000;
+    const touchPoints = [{ x: x + width * across, y: y + width * 0.55 }];
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints,
+      timestamp,
+    });
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  };
+
+  await tapAt(0, 0.9);
+  await expect(title(page, 'Peace')).toBeVisible();
+  await tapAt(200, 0.91);
+  await tapAt(250, 0.3);
+  await expect(title(page, 'Peace · Grounded')).toBeVisible();
+
+  await button(page, 'Back').press('Enter');
+  await button(page, 'Back').press('Enter');
+  await tapAt(2000, 0.9);
+  await expect(title(page, 'Peace')).toBeVisible();
+  await tapAt(2320, 0.9);
+  await expect(title(page, 'Content')).toBeVisible();
+});
+
+test('Back from an untouched form returns to where the leaf was chosen', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startEntry(page, ['Sadness', 'Lonely', 'Cancel']);
+  await expect(title(page, 'Sadness')).toBeVisible();
+  await expect(button(page, 'Lonely')).toBeFocused();
+
+  await button(page, 'Alone').click();
+  await buttonStarting(page, 'Rejected').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  await page.goBack();
+  await expect(title(page, 'Sadness · Alone')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await finder(page).fill('homesick');
+  await cards(page).first().click();
+  await button(page, 'Cancel').click();
+  await expect(finder(page)).toHaveValue('homesick');
+});
+
+test('every corner of a wedge chooses it, and each way back goes up one level', async ({
   page,
 }) => {
   await openApp(page, '2026-06-15T17:39:00-07:00');
@@ -81,8 +169,6 @@ test('every corner of a wedge chooses it, even before the ring has opened, and e
   await browserBackWithinWheel(page);
   await expect(title(page, 'How do you feel?')).toBeVisible();
 
-  // With the clock stopped, every animation stays on its first frame.
-  await page.clock.pauseAt('2026-06-15T17:50:00-07:00');
   for (const [index, name] of PRIMARIES.entries()) {
     for (const [across, out] of [
       [-0.45, 0.95],
@@ -96,9 +182,9 @@ test('every corner of a wedge chooses it, even before the ring has opened, and e
       await expect(finder(page)).toBeVisible();
     }
   }
-  await expect(page.getByText(/^5:50\sPM$/)).toBeVisible();
+  await expect(page.getByText(/^5:\d\d\sPM$/)).toBeVisible();
   await touchRing(page, 3 / 7, 0.95);
-  await touchRing(page, 0.49, 0.95);
+  await touchRing(page, 0.49, 0.6);
   await expect(cards(page)).toHaveText([/^Lonely/, /^Rejected/]);
   await page.clock.resume();
 
@@ -118,20 +204,20 @@ test('a keyboard alone names a feeling, and the focus follows the levels', async
       await page.keyboard.press(key);
     }
   };
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page);
   await button(page, 'New entry').press('Enter');
   await expect(button(page, 'Joy')).toBeFocused();
   await press('Tab', 'Tab', 'Tab', 'Enter');
   await expect(button(page, 'Hurt')).toBeFocused();
-  await expect(page.getByRole('group').locator('path').first()).toHaveAttribute(
-    'stroke',
-    '#1A1A1A',
-  );
+  await expect(
+    page.getByRole('group').locator('path[stroke="#1A1A1A"]'),
+  ).toBeVisible();
   await expect(button(page, 'Hurt')).toHaveAccessibleDescription(
     'Disappointed Grieving',
   );
-  await press('Tab', 'Space');
+  await press('Tab');
+  await expect(button(page, 'Disappointed')).toBeFocused();
+  await press('Tab', 'Tab', 'Space');
   await expect(buttonStarting(page, 'Lonely')).toBeFocused();
   await press('Shift+Tab', 'Enter');
   await expect(button(page, 'Alone')).toBeFocused();
@@ -145,47 +231,6 @@ test('a keyboard alone names a feeling, and the focus follows the levels', async
   await press('Enter', 'Tab', 'Tab', 'Enter');
   await expect(title(page, 'Drained')).toBeVisible();
   await expect(button(page, 'Save')).toBeVisible();
-});
-
-test('the finder leads to counted leaf cards, or back to the wheel, and Change keeps the note', async ({
-  page,
-}) => {
-  await openApp(page);
-  await logEntry(page, ['Fear', 'Worried', 'Anxious']);
-  await startEntry(page, []);
-  await finder(page).fill('stressed');
-  await expect(cards(page)).toHaveText([
-    /^OverwhelmedNever named.*Fear · Worried, for “stressed”$/,
-    /^Anxious1 time/,
-  ]);
-  await expect(page.getByRole('status')).toHaveText(
-    'Nearest: Overwhelmed, Anxious',
-  );
-  await expect(options(page)).toHaveCount(0);
-
-  await finder(page).fill('suicidal');
-  await expect(
-    page.getByText(/emergency number or a crisis line/),
-  ).toBeVisible();
-
-  await finder(page).fill('qwerty');
-  await expect(page.getByRole('status')).toHaveText(
-    'No match. Start from the wheel.',
-  );
-  await expect(options(page)).toHaveCount(7);
-
-  await finder(page).fill('jaw');
-  await buttonStarting(page, 'Relaxed').click();
-  const note = page.getByRole('textbox', { name: 'Note' });
-  await note.fill('After the swim');
-  await button(page, 'Change emotion').click();
-  await button(page, 'Joy').click();
-  await browserBackWithinWheel(page);
-  await expect(title(page, 'Change the feeling')).toBeVisible();
-  await finder(page).fill('thankful');
-  await cards(page).click();
-  await expect(title(page, 'Grateful')).toBeVisible();
-  await expect(note).toHaveValue('After the swim');
 });
 
 test('at 200% text on a small, short screen, every name is whole and in reach', async ({
@@ -203,7 +248,7 @@ test('at 200% text on a small, short screen, every name is whole and in reach', 
     expect(words.height).toBeLessThan(60);
     expect(words.x + words.width).toBeLessThan(frame.x + frame.width);
     expect(frame.x + frame.width).toBeLessThan(320);
-    await option.tap();
+    await option.press('Enter');
   }
   await expect(button(page, 'Save')).toBeVisible();
 });

@@ -25,6 +25,11 @@ export function childrenOf(id: string): Emotion[] {
   return EMOTIONS.filter(({ parentId }) => parentId === id);
 }
 
+/** Everything under an emotion, each child followed by its own. */
+export function descendantsOf(id: string): Emotion[] {
+  return childrenOf(id).flatMap(child => [child, ...descendantsOf(child.id)]);
+}
+
 /** From the primary down to the emotion itself. */
 export function lineageOf(id: string): Emotion[] {
   const emotion = emotionOf(id);

@@ -1,9 +1,10 @@
-// Angles are in turns, clockwise from the top. A ring fills a square whose
-// corner is the origin, and its first wedge is centred on the top.
+// Angles are in turns, clockwise from the top.
 
 export interface Ring {
   outer: number;
   inner: number;
+  /** Its centre's x and y. Without this, the ring fills a square at the origin. */
+  centre?: number;
 }
 
 export interface Arc {
@@ -16,49 +17,22 @@ export interface Point {
   y: number;
 }
 
-/** A wedge by its index, the hole in the middle, or nothing. */
-export type RingPart = number | 'hub' | null;
+export const TURN = 2 * Math.PI;
 
-const TURN = 2 * Math.PI;
-
+/** One of a ring's equal wedges. The first is centred on the top. */
 export function arcOf(index: number, count: number): Arc {
   return { middle: index / count, span: 1 / count };
 }
 
-/**
- * Where a wedge lies when the whole ring is folded into one arc, like a fan.
- * The wedges keep their order, so none crosses another as the fan opens.
- */
-export function foldedArc(index: number, count: number, into: Arc): Arc {
-  const first = Math.round(into.middle * count - (count - 1) / 2);
-  const laps = Math.floor((index - first) / count);
-  const place = index - first - laps * count;
-  const span = into.span / count;
+export function pointAt(
+  { outer, centre = outer }: Ring,
+  angle: number,
+  radius: number,
+): Point {
   return {
-    middle: laps + into.middle + (place - (count - 1) / 2) * span,
-    span,
+    x: centre + radius * Math.sin(angle * TURN),
+    y: centre - radius * Math.cos(angle * TURN),
   };
-}
-
-export function pointAt(ring: Ring, angle: number, radius: number): Point {
-  'worklet';
-  return {
-    x: ring.outer + radius * Math.sin(angle * TURN),
-    y: ring.outer - radius * Math.cos(angle * TURN),
-  };
-}
-
-/** What lies under a point. A gap counts as the nearer wedge. */
-export function partAt(ring: Ring, count: number, { x, y }: Point): RingPart {
-  const right = x - ring.outer;
-  const up = ring.outer - y;
-  const radius = Math.hypot(right, up);
-  if (radius > ring.outer) {
-    return null;
-  }
-  return radius < ring.inner
-    ? 'hub'
-    : Math.round((Math.atan2(right, up) / TURN + 1) * count) % count;
 }
 
 /** The SVG path of a wedge of up to half a turn, with rounded corners and an even gap to its neighbours. */
@@ -68,7 +42,6 @@ export function wedgePath(
   gap: number,
   corner: number,
 ): string {
-  'worklet';
   const { outer, inner } = ring;
   const at = (radius: number, side: number, along: number): string => {
     const inset = Math.asin((gap / 2 + along) / radius) / TURN;

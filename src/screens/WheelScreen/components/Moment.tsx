@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import type { WheelPurpose } from '@/types/navigation';
 import type { LocalDate } from '@/types/time';
@@ -29,17 +30,25 @@ const PURPOSE_LABELS: Record<WheelPurpose, string> = {
 };
 
 /** In the middle of the first ring: what the feeling is being named for. */
-export function Moment({ pastDate, purpose }: Occasion): ReactNode {
-  return purpose ? (
-    <Text variant="title" centered>
-      {PURPOSE_LABELS[purpose]}
+export function Moment({
+  pastDate,
+  purpose,
+  width,
+}: Occasion & { width: number }): ReactNode {
+  return (
+    <Text variant="title" centered style={[styles.moment, { width }]}>
+      {purpose ? (
+        PURPOSE_LABELS[purpose]
+      ) : (
+        <>
+          {pastDate ? 'That day\n' : 'Right now\n'}
+          <Text variant="small" tone="textSecondary">
+            {pastDate ? formatDate(pastDate, 'short') : <Clock />}
+          </Text>
+        </>
+      )}
     </Text>
-  ) : (
-    <>
-      <Text variant="title">{pastDate ? 'That day' : 'Right now'}</Text>
-      <Text variant="small" tone="textSecondary" centered>
-        {pastDate ? formatDate(pastDate, 'short') : <Clock />}
-      </Text>
-    </>
   );
 }
+
+const styles = StyleSheet.create({ moment: { position: 'absolute' } });

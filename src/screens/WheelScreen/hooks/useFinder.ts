@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { useJournal } from '@/hooks/useJournal';
 import type { Found } from '@/utils/finder';
+import { speaksOfSelfHarm } from '@/utils/support/selfHarm';
 
 export interface Finder {
   text: string;
@@ -10,21 +12,32 @@ export interface Finder {
   failed: boolean;
   /** Null while there is nothing to look for, or the words have not loaded. */
   found: Found[] | null;
+  /** Whether the text calls for the support card. This does not wait for the words. */
+  needsSupport: boolean;
 }
 
 export function useFinder(): Finder {
   const [text, setText] = useState('');
   const [wanted, setWanted] = useState(false);
-  const { data, isError: failed } = useQuery({
+  const hasText = text.trim() !== '';
+  const enabled = wanted || hasText;
+  const { data: words, isError: failed } = useQuery({
     queryKey: ['finder'],
     queryFn: () => import('@/utils/finder'),
-    enabled: wanted || text !== '',
+    enabled,
     structuralSharing: false,
   });
-  const find = data?.findFeelings;
-  const found = useMemo(
-    () => (find && text.trim() !== '' ? find(text) : null),
-    [find, text],
+  const learnt = useJournal('taughtWords', [], { enabled }).data;
+  const vocabulary = useMemo(
+    () => words?.withLearntWords(learnt ?? []),
+    [words, learnt],
   );
-  return { text, setText, prepare: () => setWanted(true), failed, found };
+  const answer = useMemo(
+    () => ({
+      found: words && hasText ? words.findFeelings(text, vocabulary) : null,
+      needsSupport: hasText && speaksOfSelfHarm(text),
+    }),
+    [words, vocabulary, hasText, text],
+  );
+  return { text, setText, prepare: () => setWanted(true), failed, ...answer };
 }

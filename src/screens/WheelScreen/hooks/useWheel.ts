@@ -1,39 +1,52 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Emotion } from '@/types/emotion';
-import type { EntryRoute, ScreenProps } from '@/types/navigation';
+import type {
+  ChosenFeeling,
+  EntryRoute,
+  ScreenProps,
+} from '@/types/navigation';
 import {
   childrenOf,
+  descendantsOf,
   emotionOf,
   isLeafId,
   PRIMARIES,
 } from '@/utils/emotions/catalogue';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** What the hardware button, the browser's button and the swipe send. */
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 export interface Wheel {
-  /** The emotion whose children are showing, or null on the first level. */
+  /** The emotion that has been opened, or null on the first level. */
   branch: Emotion | null;
+  /** What can be chosen. Under a primary, each secondary is followed by its two leaves. */
   options: Emotion[];
   /** The option that takes the focus: the one that Back has just left, or else the first. */
   focusId: string | undefined;
   /** Leaves the focus to the finder, while the ring comes and goes under it. */
   releaseFocus(): void;
-  choose(emotionId: string, via?: EntryRoute): void;
+  /** Must see every touch on the options, so that `choose` can tell a double tap. */
+  noteTouch(event: GestureResponderEvent): false;
+  /** Opens a branch, or finishes with a leaf. */
+  choose(emotionId: string): void;
+  /** Hands a leaf to the screen that asked for it, or else to a new entry. */
+  finish(feeling: ChosenFeeling, via: EntryRoute): void;
   /** Goes up a level, or from the first one closes the wheel. */
   back(): void;
 }
 
 export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
   const { haptics } = useServices();
+  const { noteTouch, allowsChoice } = useDoubleTapGuard();
   const [{ branchId, focusId }, setPlace] = useState<{
     branchId: string | null;
     focusId?: string;
   }>({ branchId: null, focusId: PRIMARIES[0]?.id });
   const branch = branchId ? emotionOf(branchId) : null;
-  const options = branch ? childrenOf(branch.id) : PRIMARIES;
 
   const back = (): void => {
     if (branch) {
@@ -51,28 +64,41 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
     }
   });
 
+  const finish: Wheel['finish'] = (feeling, via) => {
+    const { date, purpose, from } = route.params ?? {};
+    haptics.selection();
+    if (purpose === 'change') {
+      navigation.popTo('Entry', { changed: feeling }, { merge: true });
+    } else if (purpose === 'add') {
+      navigation.popTo('Entry', { added: feeling }, { merge: true });
+    } else if (purpose === 'match') {
+      navigation.popTo('Import', { matched: feeling }, { merge: true });
+    } else {
+      // The wheel stays underneath as it is, for Back to return to.
+      navigation.navigate('Entry', { ...feeling, date, via: from ?? via });
+    }
+  };
+
   return {
     branch,
-    options,
+    options: branch ? descendantsOf(branch.id) : PRIMARIES,
     focusId,
     releaseFocus: () => setPlace({ branchId }),
+    noteTouch,
     back,
-    choose(emotionId, via = 'wheel') {
-      const { date, purpose, from } = route.params ?? {};
-      haptics.selection();
-      if (!isLeafId(emotionId)) {
+    finish,
+    choose(emotionId) {
+      if (!allowsChoice()) {
+        return;
+      }
+      if (isLeafId(emotionId)) {
+        finish({ emotionId }, 'wheel');
+      } else {
+        haptics.selection();
         setPlace({
           branchId: emotionId,
           focusId: childrenOf(emotionId)[0]?.id,
         });
-      } else if (purpose === 'change') {
-        navigation.popTo('Entry', { changed: { emotionId } }, { merge: true });
-      } else if (purpose === 'add') {
-        navigation.popTo('Entry', { added: { emotionId } }, { merge: true });
-      } else if (purpose === 'match') {
-        navigation.popTo('Import', { matched: { emotionId } }, { merge: true });
-      } else {
-        navigation.navigate('Entry', { emotionId, date, via: from ?? via });
       }
     },
   };

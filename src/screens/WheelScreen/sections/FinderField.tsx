@@ -8,9 +8,12 @@ import { emotionOf } from '@/utils/emotions/catalogue';
 import type { Finder } from '../hooks/useFinder';
 
 /** The field and its status line, at 100% text. */
-export const FINDER_HEIGHT = 76;
+export const FINDER_HEIGHT = 72;
 
-function statusOf({ found, failed }: Finder): string {
+function statusOf({ found, failed, needsSupport }: Finder): string {
+  if (needsSupport) {
+    return 'There is someone to talk to, just below.';
+  }
   if (failed) {
     return 'The words did not load. Use the wheel.';
   }
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
   status: {
     minHeight: typography.small.lineHeight,
     marginTop: space.sm,
+    marginBottom: -space.xs,
     marginHorizontal: space.xs,
   },
 });

@@ -1,34 +1,24 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Rise } from '@/components/Rise';
 import { useJournal } from '@/hooks/useJournal';
-import { space } from '@/theme';
-import { emotionOf } from '@/utils/emotions/catalogue';
+import type { Found } from '@/utils/finder';
 import { LeafCard } from '../components/LeafCard';
 
 interface Props {
-  leaves: { leafId: string; term?: string }[];
+  leaves: Found[];
   focusId?: string;
-  onChoose: (leafId: string) => void;
+  onChoose: (leaf: Found) => void;
 }
 
+/** A card for each of some leaves. */
 export function Leaves({ leaves, focusId, onChoose }: Props): ReactNode {
   const counts = useJournal('leafCounts', []).data;
-  return (
-    <View style={styles.cards}>
-      {leaves.map(({ leafId, term }, index) => (
-        <Rise key={leafId} from={space.md * (index + 1)}>
-          <LeafCard
-            leaf={emotionOf(leafId)}
-            count={counts && (counts[leafId] ?? 0)}
-            foundBy={term}
-            takesFocus={leafId === focusId}
-            onPress={() => onChoose(leafId)}
-          />
-        </Rise>
-      ))}
-    </View>
-  );
+  return leaves.map(leaf => (
+    <LeafCard
+      key={leaf.leafId}
+      {...leaf}
+      count={counts && (counts[leaf.leafId] ?? 0)}
+      takesFocus={leaf.leafId === focusId}
+      onPress={() => onChoose(leaf)}
+    />
+  ));
 }
-
-const styles = StyleSheet.create({ cards: { gap: space.md } });

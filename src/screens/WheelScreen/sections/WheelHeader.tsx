@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/Header';
-import { useTheme } from '@/contexts/ThemeContext';
-import { radius, space, tint } from '@/theme';
 import type { Emotion } from '@/types/emotion';
 import type { WheelPurpose } from '@/types/navigation';
 import { branchLabel } from '@/utils/emotions/catalogue';
 import type { Occasion } from '../components/Moment';
 import type { Wheel } from '../hooks/useWheel';
-
-const STEPS = [1, 2, 3];
 
 const PURPOSE_TITLES: Record<WheelPurpose, string> = {
   change: 'Change the feeling',
@@ -25,7 +20,7 @@ export function questionOf(
     const question = pastDate ? 'How did you feel?' : 'How do you feel?';
     return {
       title: purpose ? PURPOSE_TITLES[purpose] : question,
-      subtitle: 'Start with the closest family',
+      subtitle: 'Pick the closest colour',
     };
   }
   return branch.level === 1
@@ -46,40 +41,12 @@ export function WheelHeader({
   wheel: Wheel;
   occasion: Occasion;
 }): ReactNode {
-  const { colors } = useTheme();
-  const current = (branch?.level ?? 0) + 1;
   return (
     <Header
       {...questionOf(branch, occasion)}
       icon={branch ? 'arrow-left' : 'close'}
       backLabel={branch ? 'Back' : 'Close'}
       onBack={back}
-    >
-      <View
-        accessible
-        role="img"
-        aria-label={`Step ${current} of ${STEPS.length}`}
-        style={styles.steps}
-      >
-        {STEPS.map(step => (
-          <View
-            key={step}
-            style={[
-              styles.step,
-              step === current && styles.current,
-              {
-                backgroundColor: tint(colors.accent, step > current ? 0.25 : 1),
-              },
-            ]}
-          />
-        ))}
-      </View>
-    </Header>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: space.xs, marginEnd: space.xs },
-  step: { width: 7, height: 7, borderRadius: radius.pill },
-  current: { width: 18 },
-});

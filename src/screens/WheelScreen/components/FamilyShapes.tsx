@@ -1,0 +1,75 @@
+import { useId, type ReactNode } from 'react';
+import { Defs, Path, Text, TextPath } from 'react-native-svg';
+import { useTheme } from '@/contexts/ThemeContext';
+import { fonts, lookOf, tint } from '@/theme';
+import type { Emotion } from '@/types/emotion';
+import { descendantsOf, primaryOf } from '@/utils/emotions/catalogue';
+import { baselinePath, FAMILY_WEDGES, outlinePath } from '@/utils/wheel/wedges';
+
+/** In the wheel's own units, so that names grow with the wheel. */
+const FONT_SIZE = 17;
+
+const OUTLINES = FAMILY_WEDGES.map(outlinePath);
+const BASELINES = FAMILY_WEDGES.map(wedge =>
+  baselinePath(wedge, FONT_SIZE * 0.7),
+);
+
+interface Props {
+  /** A primary, or a secondary to pick out from the rest of its family. */
+  branch: Emotion;
+  hasNames?: boolean;
+}
+
+/** The SVG shapes of a primary's wheel: its three secondaries inside, and their six leaves outside. */
+export function FamilyShapes({ branch, hasNames = true }: Props): ReactNode {
+  const { colors } = useTheme();
+  const id = useId();
+  const { color, onColor, pale, onPale } = lookOf(branch.id);
+  const lit = [branch, ...descendantsOf(branch.id)];
+
+  const parts = descendantsOf(primaryOf(branch.id).id).map(emotion => {
+    const isLeaf = emotion.level === 3;
+    return lit.includes(emotion)
+      ? {
+          name: emotion.name,
+          fill: isLeaf ? pale : color,
+          ink: isLeaf ? onPale : onColor,
+        }
+      : {
+          name: emotion.name,
+          fill: tint(color, isLeaf ? 0.1 : 0.18),
+          ink: colors.textSecondary,
+        };
+  });
+
+  return (
+    <>
+      {[...new Set(parts.map(({ fill }) => fill))].map(fill => (
+        <Path
+          key={fill}
+          fill={fill}
+          d={OUTLINES.filter((_, at) => parts[at]?.fill === fill).join('')}
+        />
+      ))}
+      <Defs>
+        {BASELINES.map((d, at) => (
+          <Path key={at} id={id + at} d={d} />
+        ))}
+      </Defs>
+      {hasNames &&
+        parts.map(({ name, ink }, at) => (
+          <Text
+            key={name}
+            fill={ink}
+            fontFamily={fonts.bold}
+            fontSize={FONT_SIZE}
+            textAnchor="middle"
+          >
+            <TextPath href={`#${id}${at}`} startOffset="50%">
+              {name}
+            </TextPath>
+          </Text>
+        ))}
+    </>
+  );
+}
