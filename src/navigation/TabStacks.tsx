@@ -15,6 +15,7 @@ const MonthScreen = later('MonthScreen');
 const RemindersScreen = later('RemindersScreen');
 const SearchScreen = later('SearchScreen');
 const SettingsScreen = later('SettingsScreen');
+const SupportScreen = later('SupportScreen');
 const TagsScreen = later('TagsScreen');
 
 export function HomeStack(): ReactNode {
@@ -43,6 +44,7 @@ export function SettingsStack(): ReactNode {
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

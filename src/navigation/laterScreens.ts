@@ -8,5 +8,6 @@ export { MonthScreen } from '@/screens/MonthScreen';
 export { RemindersScreen } from '@/screens/RemindersScreen';
 export { SearchScreen } from '@/screens/SearchScreen';
 export { SettingsScreen } from '@/screens/SettingsScreen';
+export { SupportScreen } from '@/screens/SupportScreen';
 export { TagsScreen } from '@/screens/TagsScreen';
 export { WheelScreen } from '@/screens/WheelScreen';

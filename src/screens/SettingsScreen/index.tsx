@@ -39,6 +39,15 @@ export function SettingsScreen({
             onPress={() => navigation.navigate('Tags')}
           />
         </RowGroup>
+        <RowGroup>
+          <ActionRow
+            opens
+            icon="hand-heart-outline"
+            title="Get support"
+            help="Someone to talk to in a hard moment"
+            onPress={() => navigation.navigate('Support')}
+          />
+        </RowGroup>
         <ExportSection />
         <ImportSection />
         <BackupSection />
