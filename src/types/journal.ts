@@ -29,6 +29,10 @@ export interface EntryInput extends Omit<
   newTagNames: string[];
   /** More feelings of the same moment. Save makes an entry of each. */
   alsoFeeling?: Pick<Entry, 'id' | 'emotionId' | 'word'>[];
+  /** For a draft: whether the finder filled in `word`, so that it goes if the feeling changes. */
+  isWordFromFinder?: boolean;
+  /** For a draft: the text left in the tag field. */
+  typedTag?: string;
 }
 
 /** An edited, unsaved form. It may break the limits that Save enforces. */

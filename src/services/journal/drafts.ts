@@ -35,7 +35,7 @@ export function createDrafts(
     const [saved] = await entryRepo(sql).getMany([typed.id]);
     const form = { ...typed, ...(await resolveTags(sql, typed)) };
     const isObsolete = saved
-      ? changesNothing(form, saved)
+      ? changesNothing(form, saved) && !form.typedTag?.trim()
       : deletedIds.has(form.id);
     return isObsolete ? null : { ...form, isEdit: saved !== undefined };
   }
