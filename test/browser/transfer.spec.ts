@@ -51,7 +51,7 @@ test('acceptance 7: the JSON export holds 3 entries with leaf ids, and comes bac
   await eraseJournal(page);
 
   await chooseImport(page, text.slice(0, text.indexOf('excited')));
-  await expect(dialog).toContainText('cut off at or after entry 3');
+  await expect(dialog).toContainText('cut off after entry 2');
   await answer(page, 'Close');
   await chooseImport(page, text);
   await expect(dialog).toContainText('3 entries to add, 0 to update');

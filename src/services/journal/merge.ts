@@ -1,105 +1,45 @@
+import { stepOf } from '@/services/db/progress';
 import type { Database, Sql } from '@/services/db/types';
-import { batchesOf } from '@/services/repos/batches';
 import { entryRepo } from '@/services/repos/EntryRepo';
-import { withBulkIndexing } from '@/services/repos/searchIndex';
-import { summaryRepo } from '@/services/repos/SummaryRepo';
+import { importRepo } from '@/services/repos/ImportRepo';
+import { moodMatchRepo } from '@/services/repos/MoodMatchRepo';
 import { tagRepo } from '@/services/repos/TagRepo';
-import type { Entry, JournalData, Tag } from '@/types/journal';
-import { tagKey } from '@/utils/tags/tagName';
+import type { MergeOptions, MergeSummary, Progress } from '@/types/import';
+import type { JournalData } from '@/types/journal';
 import type { Commit } from './commit';
+import { planMerge } from './merging/planMerge';
 import type { Snapshots } from './snapshots';
-import type { JournalMerge, MergeCounts } from './types';
+import type { JournalMerge } from './types';
 
-interface Plan {
-  counts: MergeCounts;
-  newTags: Tag[];
-  /** The entries to write, with the journal's own tag ids. */
-  entries: Entry[];
-  replacedIds: string[];
-}
-
-// What indexing one entry by itself costs, where one in a rebuild costs 1.
-const COST_TO_ADD = 3;
-const COST_TO_REPLACE = 50;
-
-/** How much of a merge's time has passed once its rows are written. */
-const ROWS_WRITTEN = 0.7;
-
-/** A tag is known by its id, or else by its name. `localIds` leads from the file's ids to the journal's. */
-function matchTags(
-  local: Tag[],
-  incoming: Tag[],
-): { newTags: Tag[]; localIds: Map<string, string> } {
-  const localIds = new Map(local.map(({ id }) => [id, id]));
-  const idsByKey = new Map(local.map(({ id, name }) => [tagKey(name), id]));
-  const newTags: Tag[] = [];
-  for (const tag of incoming) {
-    if (localIds.has(tag.id)) {
-      continue;
-    }
-    const namesakeId = idsByKey.get(tagKey(tag.name));
-    localIds.set(tag.id, namesakeId ?? tag.id);
-    if (!namesakeId) {
-      idsByKey.set(tagKey(tag.name), tag.id);
-      newTags.push({ ...tag, name: tag.name.trim() });
-    }
-  }
-  return { newTags, localIds };
-}
-
-async function planMerge(sql: Sql, data: JournalData): Promise<Plan> {
-  const { newTags, localIds } = matchTags(await tagRepo(sql).all(), data.tags);
-  const winners = new Map<string, Entry>();
-  const replacedIds = new Set<string>();
-
-  for (const batch of batchesOf(data.entries)) {
-    const versions = await entryRepo(sql).versions(batch.map(({ id }) => id));
-    for (const entry of batch) {
-      const rival = winners.get(entry.id)?.updatedAt ?? versions.get(entry.id);
-      if (rival && Date.parse(entry.updatedAt) <= Date.parse(rival)) {
-        continue;
-      }
-      const tagIds = entry.tagIds.flatMap(id => localIds.get(id) ?? []);
-      winners.set(entry.id, { ...entry, tagIds: [...new Set(tagIds)] });
-      if (versions.has(entry.id)) {
-        replacedIds.add(entry.id);
-      }
-    }
-  }
-
-  return {
-    counts: {
-      added: winners.size - replacedIds.size,
-      updated: replacedIds.size,
-      unchanged: data.entries.length - winners.size,
-      tagsAdded: newTags.length,
-    },
-    newTags,
-    entries: [...winners.values()],
-    replacedIds: [...replacedIds],
-  };
-}
+/** How much of a merge's time has passed when it starts to write. */
+const PLANNED = 0.1;
 
 async function merge(
   sql: Sql,
   data: JournalData,
-  onProgress?: (fraction: number) => void,
-): Promise<MergeCounts> {
-  const { counts, newTags, entries, replacedIds } = await planMerge(sql, data);
-  async function write(): Promise<void> {
-    await tagRepo(sql).add(newTags);
-    await entryRepo(sql).remove(replacedIds);
-    await entryRepo(sql).add(entries, done =>
-      onProgress?.(done * ROWS_WRITTEN),
-    );
-  }
-
-  const { entryCount } = await summaryRepo(sql).overview();
-  const isLarge =
-    counts.added * COST_TO_ADD + counts.updated * COST_TO_REPLACE > entryCount;
-  await (isLarge ? withBulkIndexing(sql, write) : write());
+  onProgress?: Progress,
+  {
+    takeLater = true,
+    takeEdited = false,
+    isUndoable,
+    moodMatches = [],
+  }: MergeOptions = {},
+): Promise<MergeSummary> {
+  const { entries, tags, summary } = await planMerge(
+    sql,
+    data,
+    { takeLater, takeEdited },
+    stepOf(onProgress, 0, PLANNED),
+  );
+  const importId = isUndoable ? await importRepo(sql).begin() : undefined;
+  await moodMatchRepo(sql).put(moodMatches);
+  await tagRepo(sql).add(tags, importId);
+  await entryRepo(sql).put(entries, {
+    importId,
+    onProgress: stepOf(onProgress, PLANNED, 1),
+  });
   onProgress?.(1);
-  return counts;
+  return summary;
 }
 
 export function createMerge(
@@ -108,10 +48,14 @@ export function createMerge(
   snapshots: Snapshots,
 ): JournalMerge {
   return {
-    previewMerge: async data => (await planMerge(db, data)).counts,
-    merge: (data, onProgress) =>
-      snapshots.between(() =>
-        commit('imported', sql => merge(sql, data, onProgress)),
+    entryIds: entryRepo(db).allIds,
+    async previewMerge(data, onProgress) {
+      const takeAll = { takeLater: true, takeEdited: true };
+      return (await planMerge(db, data, takeAll, onProgress)).summary;
+    },
+    merge: (...given) =>
+      snapshots.runExclusive(() =>
+        commit('imported', sql => merge(sql, ...given)),
       ),
   };
 }

@@ -1,14 +1,19 @@
 import type { Diagnostics } from '@/services/diagnostics/types';
 import type { Journal } from '@/services/journal/types';
-import type { ByteSource, Files } from '@/types/files';
-import { RuleError } from '@/utils/errors';
+import type { Files } from '@/types/files';
 import { withUserMessage } from '@/utils/withUserMessage';
-import type { Importer, ImportPlan, Progress } from './types';
+import { createImportFlow } from './importFlow';
+import type { ImportFlow } from './importState';
+import type { ImportPlanner } from './types';
 
 export interface ImporterNeeds {
   journal: Journal;
   files: Files;
   diagnostics: Diagnostics;
+}
+
+export interface Importer extends ImportPlanner {
+  importFlow: ImportFlow;
 }
 
 const NOT_READ =
@@ -19,34 +24,21 @@ export function createImporter({
   files,
   diagnostics,
 }: ImporterNeeds): Importer {
-  async function plan(
-    source: 'file' | 'backup',
-    file: ByteSource,
-    onProgress?: Progress,
-  ): Promise<ImportPlan> {
-    const fail = (error: unknown): never => {
-      const outcome = error instanceof RuleError ? 'refused' : 'failed';
-      diagnostics.record({ name: 'import_run', source, outcome });
-      throw error;
-    };
-    onProgress?.(0);
-    const { readExport } = await import('./readExport');
-    const data = await readExport(file, onProgress).catch(fail);
-    return {
-      counts: await journal.previewMerge(data).catch(fail),
-      async apply(onMergeProgress) {
-        const counts = await journal.merge(data, onMergeProgress).catch(fail);
-        diagnostics.record({ name: 'import_run', source, outcome: 'done' });
-        return counts;
-      },
-    };
-  }
-
-  return {
+  const planner: ImportPlanner = {
     planImport: onProgress =>
       files
-        .pick(file => plan('file', file, onProgress))
+        .pick(async file => {
+          onProgress?.(0);
+          const { planFile } = await import('./planFile');
+          return planFile(journal, file, onProgress);
+        })
         .catch(withUserMessage(NOT_READ)),
-    planRestore: (file, onProgress) => plan('backup', file, onProgress),
+
+    async planRestore(file, onProgress) {
+      onProgress?.(0);
+      const { planExport } = await import('./planFile');
+      return planExport(journal, file, onProgress);
+    },
   };
+  return { ...planner, importFlow: createImportFlow(planner, diagnostics) };
 }

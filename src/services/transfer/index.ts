@@ -1,9 +1,9 @@
 import { createExporter, type Exporter, type ExporterNeeds } from './exporter';
-import { createImporter, type ImporterNeeds } from './importer';
-import type { Importer } from './types';
+import { createImporter, type Importer, type ImporterNeeds } from './importer';
 
 export type { ExportFormat } from './exporter';
-export type { ImportPlan, Progress } from './types';
+export type { ImportFlow, ImportState, RestoreRequest } from './importState';
+export type { ImportPlan, MatchingPlan, Progress, TablePlan } from './types';
 
 /** The journal's ways out and in: export and import. */
 export type Transfer = Exporter & Importer;

@@ -1,21 +1,49 @@
-import type { MergeCounts } from '@/services/journal/types';
 import type { ByteSource } from '@/types/files';
+import type {
+  ChosenLeaves,
+  ImportPreview,
+  MergeOptions,
+  MergeSummary,
+  OrderQuestion,
+  Progress,
+  TableChoices,
+} from '@/types/import';
 
-/** Hears how much of a job is done, from 0 to 1. */
-export type Progress = (fraction: number) => void;
+export type { Progress };
 
-/** A file that passed every check, and what importing it would do. */
-export interface ImportPlan {
-  counts: MergeCounts;
-  apply(onProgress?: Progress): Promise<MergeCounts>;
+/** An export that passed every check, and what importing it would do. */
+export interface ExportPlan {
+  kind: 'export';
+  summary: MergeSummary;
+  apply(onProgress?: Progress, options?: MergeOptions): Promise<MergeSummary>;
 }
 
-export interface Importer {
-  /**
-   * Asks for a file and checks it, changing nothing. Null if the user backed
-   * out. A file that cannot be imported rejects with a `RuleError`.
-   */
+/** Another app's file, which can be imported once each of its moods has a leaf. */
+export interface MatchingPlan {
+  kind: 'matching';
+  preview: ImportPreview;
+  apply(onProgress?: Progress, chosen?: ChosenLeaves): Promise<MergeSummary>;
+}
+
+/** A table that the user has to explain before it can be read. */
+export interface TablePlan {
+  kind: 'table';
+  appName: string;
+  rowCount: number;
+  /** None for a known app's file, of which only the dates are unclear. */
+  columns: { name: string; example: string }[];
+  guess: TableChoices;
+  /** Null if the dates in that column show their own order. */
+  orderQuestion(dateColumn: number | undefined): OrderQuestion | null;
+  read(choices: TableChoices, onProgress?: Progress): Promise<MatchingPlan>;
+}
+
+export type ImportPlan = ExportPlan | MatchingPlan | TablePlan;
+
+/** Checks files, changing nothing. One that cannot be imported rejects with a `RuleError`. */
+export interface ImportPlanner {
+  /** Asks for a file first. Null if the user backed out. */
   planImport(onProgress?: Progress): Promise<ImportPlan | null>;
-  /** The same, for a backup's snapshot. */
-  planRestore(file: ByteSource, onProgress?: Progress): Promise<ImportPlan>;
+  /** For a backup's snapshot. */
+  planRestore(file: ByteSource, onProgress?: Progress): Promise<ExportPlan>;
 }

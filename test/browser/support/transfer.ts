@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { expect } from '@playwright/test';
 import { answer, button, toast } from './app';
 
@@ -27,9 +28,12 @@ export async function download(page, buttonName) {
 
 export const exportAs = (page, format) => download(page, `Export ${format}`);
 
-export async function chooseImport(page, text) {
+export const sampleFile = name =>
+  fs.readFileSync(path.join(__dirname, '../../fixtures/imports', name));
+
+export async function chooseImport(page, text, buttonName = 'Import JSON') {
   const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Import JSON').click();
+  await button(page, buttonName).click();
   const chooser = await choosing;
   await chooser.setFiles({
     name: 'journal.json',

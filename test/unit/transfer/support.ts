@@ -7,11 +7,11 @@ import { createTestFiles } from '../../adapters/files';
 import { createNoDiagnostics } from '../../adapters/noDiagnostics';
 import { openTestDatabase } from '../../support/database';
 
+export const fixture = name =>
+  fs.readFileSync(path.join(__dirname, '../../fixtures', name));
+
 /** Written by release 1.0.0. Never regenerate it. */
-export const RELEASED_EXPORT = fs.readFileSync(
-  path.join(__dirname, '../../fixtures/export-1.0.0.json'),
-  'utf8',
-);
+export const RELEASED_EXPORT = fixture('export-1.0.0.json').toString();
 
 export async function openTransfer() {
   const db = await openTestDatabase();

@@ -1,12 +1,23 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActionRow, RowGroup } from '@/components/Rows';
-import { useServices } from '@/contexts/ServicesContext';
-import { ImportDialog } from '../components/ImportDialog';
-import { useImport } from '../hooks/useImport';
+import { useJournal } from '@/hooks/useJournal';
+import { useStartImport } from '@/hooks/useStartImport';
+import {
+  describeImport,
+  UndoImportDialog,
+} from '../components/UndoImportDialog';
+
+const HOW_TO_EXPORT = [
+  'Daylio: export your entries as CSV, or save a backup file.',
+  'How We Feel: download your data as CSV.',
+  'Pixels and Pixy: export your data as JSON.',
+  'A spreadsheet: save it as CSV UTF-8.',
+].join('\n');
 
 export function ImportSection(): ReactNode {
-  const { transfer } = useServices();
-  const importing = useImport();
+  const startImport = useStartImport();
+  const lastImport = useJournal('lastImport', []).data;
+  const [isUndoing, setUndoing] = useState(false);
   return (
     <>
       <RowGroup title="Import">
@@ -14,10 +25,29 @@ export function ImportSection(): ReactNode {
           icon="tray-arrow-down"
           title="Import JSON"
           help="Add an export to this journal"
-          onPress={() => importing.begin(transfer.planImport)}
+          onPress={startImport}
         />
+        <ActionRow
+          icon="application-import"
+          title="Import from another app"
+          help={HOW_TO_EXPORT}
+          onPress={startImport}
+        />
+        {lastImport && (
+          <ActionRow
+            icon="undo"
+            title="Undo this import"
+            help={`Remove ${describeImport(lastImport)}`}
+            onPress={() => setUndoing(true)}
+          />
+        )}
       </RowGroup>
-      <ImportDialog flow={importing} />
+      {isUndoing && lastImport && (
+        <UndoImportDialog
+          lastImport={lastImport}
+          onClose={() => setUndoing(false)}
+        />
+      )}
     </>
   );
 }

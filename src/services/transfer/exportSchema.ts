@@ -3,19 +3,18 @@ import { EARLIEST_DATE, LATEST_DATE } from '@/constants/limits';
 import type { Entry, Tag } from '@/types/journal';
 import { isLocalDate, yearOf } from '@/utils/time/calendar';
 import { isLeafId } from '@/utils/emotions/catalogue';
-import { noteProblem } from '@/utils/entry/entryRules';
+import {
+  noteProblem,
+  storableTime,
+  wordProblem,
+} from '@/utils/entry/entryRules';
 import { wallDate } from '@/utils/time/stamps';
-import { tagNameProblem } from '@/utils/tags/tagName';
+import { tagNameProblem, visibleTagName } from '@/utils/tags/tagName';
+import { ID_PATTERN } from './format';
 import { readStamp } from './readStamp';
+import { quoted } from './refusals';
 
 // The entries and tags of an export. Each message follows the name of its field.
-
-const QUOTE_LIMIT = 40;
-
-function quoted(value: unknown): string {
-  const shown = String(value);
-  return `“${shown.slice(0, QUOTE_LIMIT)}${shown.length > QUOTE_LIMIT ? '…' : ''}”`;
-}
 
 type Wording = { error: (issue: { input?: unknown }) => string };
 
@@ -41,8 +40,8 @@ function obeys(
 
 const text = z.string(mustBe('text'));
 const trimmed = text.check(z.trim());
-const word = trimmed.check(z.toLowerCase());
-const id = word.check(z.regex(/^[\w-]{1,64}$/, isNot('an id')));
+const lowerCase = trimmed.check(z.toLowerCase());
+const id = lowerCase.check(z.regex(ID_PATTERN, isNot('an id')));
 
 const stamp = z
   .pipe(
@@ -66,7 +65,7 @@ const stamp = z
 
 const utcTime = z.pipe(
   stamp,
-  z.transform(value => new Date(value).toISOString()),
+  z.transform(value => storableTime(Date.parse(value))),
 );
 
 // Some tools write a date as its midnight.
@@ -86,23 +85,32 @@ const onItsDay = z.refine<{ localDate?: string | null; occurredAt: string }>(
 );
 
 export const tagSchema: z.ZodMiniType<Tag> = z.object(
-  { id, name: trimmed.check(obeys(tagNameProblem)), createdAt: utcTime },
+  {
+    id,
+    name: trimmed.check(z.overwrite(visibleTagName), obeys(tagNameProblem)),
+    createdAt: utcTime,
+  },
   mustBe('an object'),
 );
 
-export function entrySchema(tags: Tag[]): z.ZodMiniType<Entry> {
-  const known = new Set(tags.map(tag => tag.id));
+/** With `tags`, an entry may have no tag but those. */
+export function entrySchema(tags?: Tag[]): z.ZodMiniType<Entry> {
+  const known = new Set(tags?.map(tag => tag.id));
   const tagId = id.check(
-    z.refine(value => known.has(value), isNot("among the file's tags")),
+    z.refine(
+      value => !tags || known.has(value),
+      isNot("among the file's tags"),
+    ),
   );
   const fields = z.object(
     {
       id,
-      emotionId: word.check(
+      emotionId: lowerCase.check(
         z.refine(isLeafId, isNot('one of the 42 emotions')),
       ),
       occurredAt: stamp,
       localDate: z.nullish(day),
+      word: z.nullish(trimmed.check(obeys(wordProblem))),
       note: z.nullish(text.check(obeys(noteProblem))),
       tagIds: z.nullish(z.array(tagId, mustBe('a list'))),
       createdAt: utcTime,
@@ -112,11 +120,29 @@ export function entrySchema(tags: Tag[]): z.ZodMiniType<Entry> {
   );
   return z.pipe(
     fields.check(onItsDay),
-    z.transform(entry => ({
+    z.transform(({ word, ...entry }) => ({
       ...entry,
+      ...(word ? { word } : null),
       localDate: wallDate(entry.occurredAt),
       note: entry.note ?? '',
       tagIds: entry.tagIds ?? [],
     })),
   );
+}
+
+function problemBy(schema: z.ZodMiniType, record: unknown): string | null {
+  const issue = schema.safeParse(record).error?.issues[0];
+  return issue ? `${String(issue.path[0])} ${issue.message}` : null;
+}
+
+const anyEntry = entrySchema();
+
+/** Why import would refuse this entry, or null. It may quote the entry. */
+export function entryProblem(entry: Entry): string | null {
+  return problemBy(anyEntry, entry);
+}
+
+/** Why import would refuse this tag, or null. */
+export function tagProblem(tag: Tag): string | null {
+  return problemBy(tagSchema, tag);
 }
