@@ -1,4 +1,5 @@
 import type { LeafCounts } from '@/types/emotion';
+import type { MergeOptions, MergeSummary, Progress } from '@/types/import';
 import type {
   DayCell,
   Draft,
@@ -46,13 +47,6 @@ export interface SaveResult {
    * entry with a note becomes a draft again. Null if the Save changed nothing.
    */
   undo: (() => Promise<void>) | null;
-}
-
-export interface MergeCounts {
-  added: number;
-  updated: number;
-  unchanged: number;
-  tagsAdded: number;
 }
 
 export interface JournalReads {
@@ -122,11 +116,15 @@ export interface JournalWrites {
 
 /** Import and restore. Both take data that has already been checked. */
 export interface JournalMerge {
-  previewMerge(data: JournalData): Promise<MergeCounts>;
+  /** In no particular order. */
+  entryIds(): Promise<string[]>;
+  previewMerge(data: JournalData, onProgress?: Progress): Promise<MergeSummary>;
+  /** Unless the options say otherwise, it takes later versions and leaves what was edited in the file. */
   merge(
     data: JournalData,
-    onProgress?: (fraction: number) => void,
-  ): Promise<MergeCounts>;
+    onProgress?: Progress,
+    options?: MergeOptions,
+  ): Promise<MergeSummary>;
 }
 
 export interface Journal extends JournalReads, JournalWrites, JournalMerge {

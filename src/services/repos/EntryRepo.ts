@@ -2,7 +2,6 @@ import type { OnProgress, Sql, SqlValue } from '@/services/db/types';
 import type { Entry, ListedEntry, TaughtWord } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
 import { isLeafId } from '@/utils/emotions/catalogue';
-import { LIST } from './bulkRows';
 import {
   ENTRY_COLUMNS,
   LISTED_ENTRY_COLUMNS,
@@ -33,8 +32,8 @@ export interface EntryRepo {
     range: PositionBounds,
     revision: number,
   ): Promise<(Entry | null)[]>;
-  /** The `updatedAt` of each that exists, by id. */
-  versions(ids: readonly string[]): Promise<Map<string, string>>;
+  /** In no particular order. */
+  allIds(): Promise<string[]>;
   /** The words of the last `count` entries that taught one: each spelling once, the latest first. */
   taughtWords(count: number): Promise<TaughtWord[]>;
   /** Adds or updates any number, with distinct ids, whose tags exist. An update writes only what differs. */
@@ -79,12 +78,11 @@ export function entryRepo(sql: Sql): EntryRepo {
       return rows.map(readEntry);
     },
 
-    async versions(ids) {
-      const rows = await sql.all<{ id: string; updated_at: string }>(
-        `SELECT id, updated_at FROM entries WHERE id IN ${LIST}`,
-        [JSON.stringify(ids)],
+    async allIds() {
+      const [row] = await sql.all<{ ids: string }>(
+        'SELECT json_group_array(id) AS ids FROM entries',
       );
-      return new Map(rows.map(row => [row.id, row.updated_at]));
+      return JSON.parse(row?.ids ?? '[]');
     },
 
     async taughtWords(count) {
