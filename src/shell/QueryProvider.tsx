@@ -39,6 +39,9 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
         if (change !== 'draft') {
           refresh(JOURNAL_KEY);
         }
+        if (change === 'erased') {
+          refresh(SETTINGS_KEY);
+        }
         refresh(DRAFTS_KEY);
       }),
       settings.subscribe(() => refresh(SETTINGS_KEY)),
