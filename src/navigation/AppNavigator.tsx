@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { AllParams } from '@/types/navigation';
+import { ImportLayer } from './ImportLayer';
 import { later, useLoadLaterScreens } from './later';
 import { linking } from './linking';
 import { stackOptions } from './options';
@@ -18,6 +19,7 @@ import { useWheelRequests } from './useWheelRequests';
 const Stack = createNativeStackNavigator<AllParams>();
 
 const EntryScreen = later('EntryScreen');
+const ImportScreen = later('ImportScreen');
 const WheelScreen = later('WheelScreen');
 
 function useNavigationTheme(): Theme {
@@ -51,7 +53,9 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Wheel" component={WheelScreen} />
         <Stack.Screen name="Entry" component={EntryScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
+      <ImportLayer />
     </NavigationContainer>
   );
 }

@@ -3,6 +3,8 @@ export { AboutScreen } from '@/screens/AboutScreen';
 export { DayScreen } from '@/screens/DayScreen';
 export { DiagnosticsScreen } from '@/screens/DiagnosticsScreen';
 export { EntryScreen } from '@/screens/EntryScreen';
+export { ImportScreen } from '@/screens/ImportScreen';
+export { ImportDialog } from '@/screens/ImportScreen/ImportDialog';
 export { InsightsScreen } from '@/screens/InsightsScreen';
 export { MonthScreen } from '@/screens/MonthScreen';
 export { RemindersScreen } from '@/screens/RemindersScreen';
