@@ -13,6 +13,7 @@ import { linking } from './linking';
 import { stackOptions } from './options';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
+import { useResetOnErase } from './useResetOnErase';
 import { useUsageRecording } from './useUsageRecording';
 import { useWheelRequests } from './useWheelRequests';
 
@@ -37,6 +38,7 @@ function useNavigationTheme(): Theme {
 export function AppNavigator(): ReactNode {
   useLoadLaterScreens();
   const usage = useUsageRecording();
+  useResetOnErase(usage.ref);
   const startWheelRequests = useWheelRequests(usage.ref);
   return (
     <NavigationContainer

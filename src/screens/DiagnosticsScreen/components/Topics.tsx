@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Divider } from '@/components/Divider';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 import type { Line, Topic } from '../summarise';
