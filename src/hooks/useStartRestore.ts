@@ -1,8 +1,7 @@
-import { useAppNavigation } from './useAppNavigation';
+import { useServices } from '@/contexts/ServicesContext';
 
-/** Gives the function that leads to restoring a backup. */
+/** Gives the function that has Home look for backups and offer them. */
 export function useStartRestore(): () => void {
-  const navigation = useAppNavigation();
-  return () =>
-    navigation.navigate('SettingsTab', { screen: 'Settings', pop: true });
+  const { isRestoreOffered } = useServices().backup;
+  return () => isRestoreOffered.setState(true);
 }

@@ -1,51 +1,61 @@
-import { snapshotsIn } from '@/services/backup/snapshotsIn';
-import { sourceOf, textOf } from './files';
+import { listSnapshots } from '@/services/backup/snapshotFiles';
+import { textOf } from './files';
+
+const bytesOf = text => new TextEncoder().encode(text);
 
 /**
- * A cloud in memory, which several devices can share. `before[operation]` runs
- * ahead of each `names`, `put`, `read` or `remove`, and `afterPut` once a file is
- * stored: throw to fail the call, or return a promise to delay it.
+ * One device's way to a cloud in memory. Devices share a cloud by sharing `files`.
+ * `before[operation]` runs ahead of each `latest`, `write`, `read` or `remove`,
+ * `before.upload` once a snapshot's text is ready, and `afterUpload` once it is
+ * stored: throw to fail the call, or return a promise to delay it. The names in
+ * `unlisted` have not reached this device yet.
  */
-export function createTestBackupStore() {
-  const files = new Map<string, { text: string; savedAt: number }>();
+export function createTestBackupStore(
+  files = new Map<string, { text: string; savedAt: number }>(),
+) {
   const before = {};
-  let clock = 0;
+
+  async function describe(name) {
+    const { text, savedAt } = files.get(name);
+    return { name, size: bytesOf(text).length, savedAt };
+  }
 
   const store = {
     place: 'drive' as const,
     files,
     before,
-    afterPut: undefined,
+    afterUpload: undefined,
+    unlisted: new Set(),
     writes: 0,
     connect: async () => true,
     disconnect: async () => {},
 
-    ...snapshotsIn({
-      async names() {
-        await before.names?.();
-        return [...files.keys()];
-      },
-      async stat(name) {
-        const { text, savedAt } = files.get(name);
-        return { size: text.length, savedAt };
-      },
-      async put(name, content) {
-        await before.put?.();
-        const text = await textOf(content);
-        clock = Math.max(clock + 1, Date.now());
-        files.set(name, { text, savedAt: clock });
-        store.writes++;
-        await store.afterPut?.();
-      },
-      async read(name, read) {
-        await before.read?.();
-        return read(sourceOf(files.get(name).text));
-      },
-      async remove(name) {
-        await before.remove?.();
-        files.delete(name);
-      },
-    }),
+    async latest() {
+      await before.latest?.();
+      const names = [...files.keys()].filter(name => !store.unlisted.has(name));
+      return listSnapshots(names, describe);
+    },
+    async write({ name, content }) {
+      await before.write?.();
+      const text = await textOf(content);
+      await before.upload?.();
+      files.set(name, { text, savedAt: Date.now() });
+      store.writes++;
+      await store.afterUpload?.(name);
+      return describe(name);
+    },
+    async read(name, read) {
+      await before.read?.();
+      const bytes = bytesOf(files.get(name).text);
+      return read({
+        size: bytes.length,
+        read: async (start, end) => bytes.slice(start, end),
+      });
+    },
+    async remove(name) {
+      await before.remove?.();
+      files.delete(name);
+    },
   };
   return store;
 }

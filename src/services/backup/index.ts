@@ -1,124 +1,126 @@
-import type { Journal } from '@/services/journal/types';
-import type { Storage } from '@/services/storage/types';
-import { withUserMessage } from '@/utils/withUserMessage';
-import type { AppActivity } from '@/types/device';
+import { createStore } from 'zustand/vanilla';
 import type { SnapshotInfo } from '@/types/backup';
-import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
-import { type RunnerNeeds, createRunner } from './runner';
+import type { AttemptNeeds } from './attempt';
+import { createUpdateClaim, withSuperseded } from './claim';
+import { answerCopyOffer } from './copyOffer';
+import { withCloudMessage } from './errors';
+import { type RestorerNeeds, createRestorer } from './restore';
+import { createRunner } from './runner';
+import { type ScheduleNeeds, createSchedule } from './schedule';
 import type { Backup } from './types';
 
-export type { Obstacle } from './CloudError';
-export type { BackupStatus } from './status';
+export type { JournalFault, Obstacle } from './errors';
+export type { BackupState, BackupStatus } from './status';
 export type { Backup, BackupPlace, BackupStore, Network } from './types';
 
-interface Needs extends RunnerNeeds {
-  storage: Pick<Storage, 'state' | 'onOpen' | 'deleteKeptFiles'>;
-  journal: Journal;
-  appActivity: AppActivity;
-}
-
-const blameCloud = withUserMessage(
-  'Cloud unavailable. Check your connection and try again.',
-);
+type Needs = Omit<AttemptNeeds, 'updateClaim'> & RestorerNeeds & ScheduleNeeds;
 
 export function createBackup(needs: Needs): Backup {
-  const { backupStore, settings, journal, storage } = needs;
-  const runner = createRunner(needs);
+  const { backupStore, journal, settings } = needs;
+  const updateClaim = createUpdateClaim(settings);
+  const runner = createRunner({ ...needs, updateClaim });
+  const restorer = createRestorer(needs, snapshot => supersede([snapshot]));
+  const schedule = createSchedule(needs, runner, () =>
+    restorer.isRestoreOffered.setState(true),
+  );
+  const folderName = createStore<string | undefined>(() => undefined);
 
-  async function connect(): Promise<void> {
-    if (await backupStore.connect?.().catch(blameCloud)) {
-      await runner.run();
+  async function readFolderName(): Promise<void> {
+    folderName.setState(await backupStore.folderName?.());
+  }
+
+  async function turnOn(): Promise<void> {
+    if (runner.status.getState().state.name === 'off') {
+      await settings.update({ backupEnabled: true });
+      await schedule.resume();
     }
   }
 
-  async function begin(): Promise<void> {
-    await runner.run();
-    // If signing in fails, the status still says that it is needed.
-    if (runner.state.getState().obstacle === 'signed-out') {
-      await Promise.allSettled([connect()]);
+  /** Gives up the sign-in or the folder. Backup is off whether or not that works. */
+  async function disconnect(): Promise<void> {
+    folderName.setState(undefined);
+    await Promise.allSettled([schedule.end(), backupStore.disconnect?.()]);
+  }
+
+  /** Waits for the user to answer the store's question, and goes on if they agreed. */
+  async function backUpAfter(asking?: Promise<boolean>): Promise<void> {
+    if (await asking?.catch(withCloudMessage)) {
+      await readFolderName();
+      void runner.run();
     }
   }
 
-  async function turnOff(also: Partial<Settings> = {}): Promise<void> {
-    await settings.update({ backupEnabled: false, ...also });
-    runner.turnOff();
-    await Promise.allSettled([backupStore.disconnect?.()]);
-  }
-
-  async function supersede(found: SnapshotInfo): Promise<void> {
-    const { name, superseded } = (await settings.read()).backupClaim;
-    const others = superseded.filter(other => other.name !== found.name);
-    await settings.update({
-      backupClaim: { name, superseded: [...others, found] },
-    });
-    runner.state.setState({ found: null });
+  async function supersede(snapshots: SnapshotInfo[]): Promise<void> {
+    await updateClaim(claim => withSuperseded(claim, snapshots));
+    await turnOn();
+    runner.send({ type: 'decided' });
     void runner.run();
   }
 
-  async function resume(): Promise<void> {
-    await runner.resume((await settings.read()).backupEnabled);
-  }
-
   return {
-    state: runner.state,
+    ...restorer,
+    status: runner.status,
     place: backupStore.place,
-    backUpNow: runner.run,
+    folderName,
+    check: runner.run,
     finish: runner.runIfPending,
-    connect,
+    connect: () => backUpAfter(backupStore.connect?.()),
+    requestAccess: () => backUpAfter(backupStore.requestAccess?.()),
     replace: supersede,
+    dismissCopyOffer: () => answerCopyOffer(needs),
 
     start() {
-      let resumed: Promise<unknown> = Promise.resolve();
-      storage.state.subscribe(({ status }) => {
-        if (status !== 'open') {
-          runner.suspend();
+      schedule.start();
+      runner.status.subscribe((_, before) => {
+        if (before.state.name === 'off') {
+          void Promise.allSettled([readFolderName()]);
         }
-      });
-      storage.onOpen(() => {
-        resumed = Promise.allSettled([resume()]);
       });
       journal.subscribe(change => {
-        if (change !== 'draft') {
-          void resumed.then(runner.noteChange);
-        }
-      });
-      needs.network.onOnline(runner.runIfPending);
-      needs.appActivity.subscribe(presence => {
-        if (presence === 'background') {
-          runner.runIfPending();
+        if (change === 'erased') {
+          void disconnect();
         }
       });
     },
 
     async setEnabled(enabled) {
-      if (!enabled) {
-        return turnOff();
+      if (enabled) {
+        await turnOn();
+        // If asking fails, the attempt says what is still needed.
+        await Promise.allSettled([
+          backupStore.connect?.().then(readFolderName),
+        ]);
+        void runner.run();
+      } else {
+        const { lastBackupAt } = runner.status.getState();
+        // Whoever turns a working backup off knows that there is one to be had.
+        if (lastBackupAt !== null) {
+          await answerCopyOffer(needs);
+        }
+        await settings.update({ backupEnabled: false });
+        await disconnect();
       }
-      await settings.update({ backupEnabled: true });
-      runner.turnOn();
-      void begin();
     },
 
-    async planRestore(found, onProgress) {
-      const plan = await backupStore
-        .read(found.name, file => needs.transfer.planRestore(file, onProgress))
-        .catch(blameCloud);
-      return {
-        counts: plan.counts,
-        async apply(onMergeProgress) {
-          const counts = await plan.apply(onMergeProgress);
-          // The entries are in. If this fails, the snapshot is only offered again.
-          await Promise.allSettled([supersede(found)]);
-          return counts;
-        },
-      };
+    backUpNow() {
+      runner.send({ type: 'changed' });
+      return runner.run();
     },
 
-    async eraseJournal() {
-      const { backupClaim, suggestBackup } = DEFAULT_SETTINGS;
-      await turnOff({ backupClaim, suggestBackup });
-      await journal.erase();
-      await storage.deleteKeptFiles();
+    async countNotBackedUp() {
+      const { own } = (await settings.read()).backupClaim;
+      return own
+        ? journal.countChangedSince(own.revision)
+        : (await journal.overview()).entryCount;
+    },
+
+    async whilePaused(task) {
+      runner.send({ type: 'turned-off' });
+      try {
+        await task();
+      } finally {
+        await Promise.allSettled([schedule.resume().then(schedule.runSoon)]);
+      }
     },
   };
 }

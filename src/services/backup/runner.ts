@@ -1,144 +1,76 @@
+import { Mutex } from 'async-mutex';
 import { type StoreApi, createStore } from 'zustand/vanilla';
-import type { Diagnostics } from '@/services/diagnostics/types';
-import type { SecureStore } from '@/types/device';
-import { type AttemptNeeds, type Turn, attempt } from './attempt';
-import { type BackupStatus, OFF, statusKeeper } from './status';
+import type { AttemptNeeds } from './attempt';
+import { type BackupEvent, type BackupStatus, OFF, nextStatus } from './status';
 
-const DEBOUNCE = 30_000;
-
-export interface RunnerNeeds extends AttemptNeeds {
-  secureStore: SecureStore;
-  diagnostics: Diagnostics;
-}
-
-/** Decides when backups run, one at a time, and keeps their status. */
+/** Feeds the state machine, and runs its attempts one at a time. */
 export interface Runner {
-  state: StoreApi<BackupStatus>;
-  /** Takes up the status that the last launch left. */
-  resume(enabled: boolean): Promise<void>;
-  turnOn(): void;
-  /** Takes effect at once. An attempt that is still reading the journal writes nothing. */
-  turnOff(): void;
-  /** Stops for a journal that has closed, and leaves the stored status for its return. */
-  suspend(): void;
-  noteChange(): void;
+  status: StoreApi<BackupStatus>;
+  send(event: BackupEvent): void;
+  /** Runs an attempt after any that is under way. Calls made meanwhile share it. */
   run(): Promise<void>;
-  /** Resolves once no backup is under way or queued. */
+  /** Takes the place of the last call's wait. */
+  runIn(milliseconds: number): void;
+  /** Resolves once an attempt has been made at every pending change. */
   runIfPending(): Promise<void>;
 }
 
-export function createRunner(needs: RunnerNeeds): Runner {
-  const state = createStore<BackupStatus>(() => OFF);
-  const status = state.getState;
-  const keeper = statusKeeper(needs.secureStore);
-
+export function createRunner(needs: AttemptNeeds): Runner {
+  const status = createStore<BackupStatus>(() => OFF);
+  const oneAtATime = new Mutex();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let latestRun = Promise.resolve();
-  let isQueued = false;
-  let changeCount = 0;
-  let stopCount = 0;
-  /** `changeCount` when the attempt now under way began. */
-  let covering: number | null = null;
+  let queued: Promise<void> | undefined;
+  let current: AbortController | undefined;
 
-  function update(changes: Partial<BackupStatus>): Promise<void> {
-    state.setState(changes);
-    return keeper.save(status());
-  }
+  const isOff = (): boolean => status.getState().state.name === 'off';
 
-  function suspend(): void {
-    stopCount++;
-    clearTimeout(timer);
-    state.setState({ ...OFF, deviceFile: status().deviceFile });
-  }
-
-  async function runOnce(): Promise<void> {
-    const stopsBefore = stopCount;
-    const isCalledOff = (): boolean => stopCount !== stopsBefore;
-    const turn: Turn = {
-      status,
-      update: async changes => (isCalledOff() ? undefined : update(changes)),
-      stopIfCalledOff() {
-        if (isCalledOff()) {
-          throw new Error('The backup was called off');
-        }
-      },
-    };
-
-    clearTimeout(timer);
-    covering = changeCount;
-    state.setState({ pending: true });
-    const { outcome, found, obstacle } = await attempt(needs, turn);
-    const isBehind = changeCount !== covering;
-    covering = null;
-
-    if (!isCalledOff()) {
-      needs.diagnostics.record({ name: 'backup_run', outcome });
-      await update({
-        phase: outcome === 'failed' ? 'failed' : 'idle',
-        lastBackupAt: outcome === 'done' ? Date.now() : status().lastBackupAt,
-        pending: outcome !== 'done' || isBehind,
-        offline: outcome === 'offline',
-        obstacle: obstacle ?? null,
-        found: found ?? null,
-      });
+  function send(event: BackupEvent): void {
+    if (event.type === 'turned-off') {
+      clearTimeout(timer);
+      current?.abort();
     }
+    status.setState(before => nextStatus(before, event, Date.now()));
+  }
+
+  async function attempt(): Promise<void> {
+    queued = undefined;
+    clearTimeout(timer);
+    if (isOff()) {
+      return;
+    }
+    current = new AbortController();
+    const { signal } = current;
+    const report = (event: BackupEvent): void =>
+      signal.aborted ? undefined : send(event);
+    await import('./attempt').then(
+      ({ attemptBackup }) =>
+        attemptBackup(needs, { status: status.getState, send: report, signal }),
+      // A browser fetches this code when it is first needed.
+      () => report({ type: 'gave-up', problem: { name: 'offline' } }),
+    );
   }
 
   function run(): Promise<void> {
-    if (!isQueued) {
-      isQueued = true;
-      latestRun = latestRun.then(() => {
-        isQueued = false;
-        return status().phase === 'off' ? undefined : runOnce();
-      });
-    }
-    return latestRun;
-  }
-
-  function noteChange(): void {
-    if (status().phase !== 'off') {
-      changeCount++;
-      void update({ pending: true });
-      clearTimeout(timer);
-      timer = setTimeout(run, DEBOUNCE);
-    }
+    return (queued ??= oneAtATime.runExclusive(attempt));
   }
 
   return {
-    state,
-    suspend,
-    noteChange,
+    status,
+    send,
     run,
 
-    async resume(enabled) {
-      const kept = await keeper.load();
-      if (!enabled) {
-        state.setState({ deviceFile: kept.deviceFile });
-        return;
-      }
-      state.setState({
-        ...kept,
-        phase: kept.phase === 'failed' ? 'failed' : 'idle',
-        offline: false,
-      });
-      // A status that says otherwise than the database has been lost.
-      if (kept.pending || kept.phase === 'off') {
-        noteChange();
+    runIn(milliseconds) {
+      clearTimeout(timer);
+      if (!isOff()) {
+        timer = setTimeout(run, milliseconds);
       }
     },
 
-    turnOn() {
-      if (status().phase === 'off') {
-        void update({ phase: 'idle', pending: true });
-      }
+    runIfPending() {
+      const { state, pendingSince, changedSinceAttempt } = status.getState();
+      const waitingSince =
+        state.name === 'running' ? changedSinceAttempt : pendingSince;
+      return waitingSince === null ? oneAtATime.waitForUnlock() : run();
     },
-
-    turnOff() {
-      suspend();
-      void keeper.save(status());
-    },
-
-    runIfPending: () =>
-      status().pending && covering !== changeCount ? run() : latestRun,
   };
 }

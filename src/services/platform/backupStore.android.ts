@@ -6,9 +6,10 @@ import {
   CloudStorageProvider,
   CloudStorageScope,
 } from 'react-native-cloud-storage';
-import { CloudError } from '@/services/backup/CloudError';
-import { snapshotsIn } from '@/services/backup/snapshotsIn';
+import { CloudError } from '@/services/backup/errors';
+import { listSnapshots } from '@/services/backup/snapshotFiles';
 import type { BackupStore } from '@/services/backup/types';
+import type { SnapshotInfo } from '@/types/backup';
 import { withCacheFile, writeText } from './cacheFolder';
 import { openLocalFile } from './localFile';
 
@@ -85,10 +86,10 @@ function isRepeated(name: string): Promise<boolean> {
   });
 }
 
-async function stat(name: string): Promise<{ size: number; savedAt: number }> {
+async function stat(name: string): Promise<SnapshotInfo> {
   const { size, mtimeMs } = await onDrive(drive => drive.stat(name));
   // Drive sends the size as text, and the library passes it on.
-  return { size: Number(size), savedAt: mtimeMs };
+  return { name, size: Number(size), savedAt: mtimeMs };
 }
 
 function remove(name: string): Promise<void> {
@@ -97,12 +98,15 @@ function remove(name: string): Promise<void> {
 
 /**
  * Drive lets names repeat, and the library takes the first. A request that was
- * sent twice can leave an empty file in front of the real one.
+ * sent twice can leave an empty file in front of the real one, which this removes.
  */
-async function dropEmptyTwins(name: string): Promise<void> {
-  while ((await isRepeated(name)) && (await stat(name)).size === 0) {
-    await remove(name);
+async function describe(name: string): Promise<SnapshotInfo> {
+  const file = await stat(name);
+  if (file.size > 0 || !(await isRepeated(name))) {
+    return file;
   }
+  await remove(name);
+  return describe(name);
 }
 
 export const backupStore: BackupStore = {
@@ -110,6 +114,8 @@ export const backupStore: BackupStore = {
 
   async connect() {
     await account().hasPlayServices();
+    // Otherwise Google takes the last account again, without asking.
+    await GoogleSignin.signOut();
     return (await GoogleSignin.signIn()).type === 'success';
   },
 
@@ -117,29 +123,23 @@ export const backupStore: BackupStore = {
     await account().signOut();
   },
 
-  ...snapshotsIn({
-    names: () => onDrive(drive => drive.readdir('/')),
+  latest: async () =>
+    listSnapshots(await onDrive(drive => drive.readdir('/')), describe),
 
-    async stat(name) {
-      await dropEmptyTwins(name);
-      return stat(name);
-    },
+  write: ({ name, content }) =>
+    withCacheFile(name, async path => {
+      await writeText(path, content);
+      await onDrive(drive =>
+        drive.uploadFile(name, path, { mimeType: 'application/json' }),
+      );
+      return describe(name);
+    }),
 
-    put: (name, content) =>
-      withCacheFile(name, async path => {
-        await writeText(path, content);
-        await dropEmptyTwins(name);
-        await onDrive(drive =>
-          drive.uploadFile(name, path, { mimeType: 'application/json' }),
-        );
-      }),
+  read: (name, read) =>
+    withCacheFile(name, async path => {
+      await onDrive(drive => drive.downloadFile(name, path));
+      return read(await openLocalFile(path));
+    }),
 
-    read: (name, read) =>
-      withCacheFile(name, async path => {
-        await onDrive(drive => drive.downloadFile(name, path));
-        return read(await openLocalFile(path));
-      }),
-
-    remove,
-  }),
+  remove,
 };

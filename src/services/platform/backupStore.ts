@@ -3,75 +3,81 @@ import {
   CloudStorageProvider,
   CloudStorageScope,
 } from 'react-native-cloud-storage';
-import { CloudError } from '@/services/backup/CloudError';
-import { snapshotsIn } from '@/services/backup/snapshotsIn';
+import { CloudError } from '@/services/backup/errors';
+import { isSnapshotName, newestFirst } from '@/services/backup/snapshotFiles';
 import type { BackupStore } from '@/services/backup/types';
-import { withCacheFile } from './cacheFolder';
+import type { SnapshotInfo } from '@/types/backup';
+import { throwIfCancelled } from '@/utils/cancel';
+import { withCacheFile, writeText } from './cacheFolder';
+import {
+  type ICloudFile,
+  listICloudFiles,
+  removeICloudFile,
+} from './iCloudFiles';
 import { openLocalFile } from './localFile';
 
-const POLL_EVERY = 500;
-const DOWNLOAD_WITHIN = 120_000;
+const POLL_EVERY_MS = 1000;
+const TRANSFER_WITHIN_MS = 15 * 60_000;
 
-/** How iCloud lists a file that is not on this device yet. */
-const PLACEHOLDER = /^\.(.+)\.icloud$/;
-
-const iCloud = new CloudStorage(CloudStorageProvider.ICloud, {
-  scope: CloudStorageScope.Documents,
-});
-
-async function names(): Promise<string[]> {
-  if (!(await iCloud.isCloudAvailable())) {
-    throw new CloudError('icloud-off');
-  }
-  // A new container has no Documents folder.
-  await iCloud.mkdir('/');
-  const listed = await iCloud.readdir('/');
-  return listed.map(name => name.replace(PLACEHOLDER, '$1'));
+function iCloud(): CloudStorage {
+  return new CloudStorage(CloudStorageProvider.ICloud, {
+    scope: CloudStorageScope.Documents,
+  });
 }
 
-async function bringToDevice(name: string): Promise<void> {
-  for (let waited = 0; !(await iCloud.exists(name)); waited += POLL_EVERY) {
-    if (waited === 0) {
-      await iCloud.triggerSync(name);
-    } else if (waited >= DOWNLOAD_WITHIN) {
-      throw new CloudError('other');
-    }
-    await new Promise<void>(resolve => setTimeout(resolve, POLL_EVERY));
+async function snapshots(): Promise<ICloudFile[]> {
+  if (!(await iCloud().isCloudAvailable())) {
+    throw new CloudError('icloud-off');
   }
+  return (await listICloudFiles()).filter(({ name }) => isSnapshotName(name));
+}
+
+/** A file that is on this device alone counts as empty: the cloud has none of it. */
+function describe({ name, size, savedAt, ...file }: ICloudFile): SnapshotInfo {
+  const isOnlyHere = file.isDownloaded && !file.isUploaded;
+  return { name, size: isOnlyHere ? 0 : size, savedAt: Math.round(savedAt) };
+}
+
+/** Waits for iCloud, which sends and fetches files in its own time. */
+async function waitUntil(
+  name: string,
+  goal: 'isUploaded' | 'isDownloaded',
+  signal?: AbortSignal,
+): Promise<ICloudFile> {
+  for (let waited = 0; waited < TRANSFER_WITHIN_MS; waited += POLL_EVERY_MS) {
+    throwIfCancelled(signal);
+    const file = (await snapshots()).find(listed => listed.name === name);
+    if (file?.[goal]) {
+      return file;
+    }
+    if (file?.hasUploadError) {
+      break;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_EVERY_MS));
+  }
+  throw new CloudError('other');
 }
 
 export const backupStore: BackupStore = {
   place: 'icloud',
 
-  ...snapshotsIn({
-    names,
+  latest: async () => newestFirst((await snapshots()).map(describe)),
 
-    async stat(name) {
-      await bringToDevice(name);
-      const { size, mtimeMs } = await iCloud.stat(name);
-      return { size, savedAt: Math.round(mtimeMs) };
-    },
+  async write({ name, content }) {
+    await withCacheFile(name, async path => {
+      await writeText(path, content);
+      await iCloud().uploadFile(name, path, { mimeType: 'application/json' });
+    });
+    return describe(await waitUntil(name, 'isUploaded'));
+  },
 
-    async put(name, content) {
-      // Writing beside a placeholder would make iCloud keep both as rivals.
-      if ((await names()).includes(name)) {
-        await bringToDevice(name);
-      }
-      // `writeFile` swaps the file in one step. `uploadFile` deletes it first.
-      const parts: string[] = [];
-      await content(async text => {
-        parts.push(text);
-      });
-      await iCloud.writeFile(name, parts.join(''));
-    },
+  read: (name, read, signal) =>
+    withCacheFile(name, async path => {
+      await iCloud().triggerSync(name);
+      await waitUntil(name, 'isDownloaded', signal);
+      await iCloud().downloadFile(name, path);
+      return read(await openLocalFile(path));
+    }),
 
-    read: (name, read) =>
-      withCacheFile(name, async path => {
-        await bringToDevice(name);
-        await iCloud.downloadFile(name, path);
-        return read(await openLocalFile(path));
-      }),
-
-    remove: name => iCloud.unlink(name),
-  }),
+  remove: removeICloudFile,
 };

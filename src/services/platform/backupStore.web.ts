@@ -1,14 +1,16 @@
 /// <reference types="wicg-file-system-access" />
 import { del, get, set } from 'idb-keyval';
-import { CloudError } from '@/services/backup/CloudError';
-import { snapshotsIn } from '@/services/backup/snapshotsIn';
+import { CloudError } from '@/services/backup/errors';
+import { listSnapshots } from '@/services/backup/snapshotFiles';
 import type { BackupStore } from '@/services/backup/types';
+import type { SnapshotInfo } from '@/types/backup';
 import { blobSource } from './blobSource';
+import { writeBlob } from './writeBlob.web';
 
 const KEY = 'backup-folder';
 const ACCESS = { mode: 'readwrite' } as const;
 
-function remembered(): Promise<FileSystemDirectoryHandle | undefined> {
+function chosenFolder(): Promise<FileSystemDirectoryHandle | undefined> {
   return get(KEY);
 }
 
@@ -20,10 +22,13 @@ async function openFolder(): Promise<FileSystemDirectoryHandle> {
   if (!('showDirectoryPicker' in window)) {
     throw new CloudError('unsupported');
   }
-  const folder = await remembered();
-  const access = await folder?.queryPermission(ACCESS);
-  if (!folder || access !== 'granted') {
-    throw new CloudError(access === 'prompt' ? 'no-access' : 'no-folder');
+  const folder = await chosenFolder();
+  if (!folder) {
+    throw new CloudError('no-folder');
+  }
+  const access = await folder.queryPermission(ACCESS);
+  if (access !== 'granted') {
+    throw new CloudError(access === 'prompt' ? 'no-access' : 'folder-gone');
   }
   return folder;
 }
@@ -33,15 +38,15 @@ async function openFile(name: string): Promise<File> {
   return (await folder.getFileHandle(name)).getFile();
 }
 
+async function describe(name: string): Promise<SnapshotInfo> {
+  const { size, lastModified } = await openFile(name);
+  return { name, size, savedAt: lastModified };
+}
+
 export const backupStore: BackupStore = {
   place: 'folder',
 
   async connect() {
-    const folder = await remembered();
-    if (folder && (await folder.queryPermission(ACCESS)) === 'prompt') {
-      // A refusal is an answer too: the next try then asks for another folder.
-      return (await folder.requestPermission(ACCESS)) !== 'prompt';
-    }
     try {
       await set(KEY, await window.showDirectoryPicker(ACCESS));
       return true;
@@ -53,45 +58,40 @@ export const backupStore: BackupStore = {
     }
   },
 
+  // A refusal is an answer too: the next attempt then asks for another folder.
+  requestAccess: async () =>
+    (await (await chosenFolder())?.requestPermission(ACCESS)) !== 'prompt',
+
   disconnect: () => del(KEY),
 
-  ...snapshotsIn({
-    async names() {
-      const names: string[] = [];
-      try {
-        for await (const name of (await openFolder()).keys()) {
-          names.push(name);
-        }
-      } catch (error) {
-        // The folder has been moved or deleted.
-        throw isNamed(error, 'NotFoundError')
-          ? new CloudError('no-folder')
-          : error;
+  folderName: async () => (await chosenFolder())?.name,
+
+  async latest() {
+    const names: string[] = [];
+    try {
+      for await (const name of (await openFolder()).keys()) {
+        names.push(name);
       }
-      return names;
-    },
+    } catch (error) {
+      throw isNamed(error, 'NotFoundError')
+        ? new CloudError('folder-gone')
+        : error;
+    }
+    return listSnapshots(names, describe);
+  },
 
-    async stat(name) {
-      const { size, lastModified } = await openFile(name);
-      return { size, savedAt: lastModified };
-    },
+  async write({ name, content }) {
+    const blob = await writeBlob(content);
+    const folder = await openFolder();
+    const file = await folder.getFileHandle(name, { create: true });
+    // The file stays empty until all is written: the browser fills a spare one, and swaps it in.
+    const stream = await file.createWritable();
+    await stream.write(blob);
+    await stream.close();
+    return describe(name);
+  },
 
-    async put(name, content) {
-      const folder = await openFolder();
-      const file = await folder.getFileHandle(name, { create: true });
-      // The browser writes to a spare file, and swaps it in on `close`.
-      const stream = await file.createWritable();
-      try {
-        await content(text => stream.write(text));
-      } catch (error) {
-        await stream.abort();
-        throw error;
-      }
-      await stream.close();
-    },
+  read: async (name, read) => read(blobSource(await openFile(name))),
 
-    read: async (name, read) => read(blobSource(await openFile(name))),
-
-    remove: async name => (await openFolder()).removeEntry(name),
-  }),
+  remove: async name => (await openFolder()).removeEntry(name),
 };

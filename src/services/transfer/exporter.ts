@@ -1,20 +1,25 @@
+import { answerCopyOffer } from '@/services/backup/copyOffer';
 import type { Diagnostics } from '@/services/diagnostics/types';
 import type { Journal, JournalChange } from '@/services/journal/types';
 import type { SettingsService } from '@/services/settings';
-import type { Files, TextWriter } from '@/types/files';
+import type { Files } from '@/types/files';
 import { today } from '@/utils/time/stamps';
 import { withUserMessage } from '@/utils/withUserMessage';
 import type { Progress } from './types';
-import { writeJson } from './writeJson';
 
 export type ExportFormat = 'json' | 'csv';
 
+export interface ExportResult {
+  /** False if the user backed out. */
+  shared: boolean;
+  /** How many damaged entries and tags the file lacks. */
+  leftOut: Record<'entry' | 'tag', number>;
+}
+
 export interface Exporter {
   start(): void;
-  /** Offers the journal to the share sheet. False if the user backed out. */
-  exportAs(format: ExportFormat, onProgress?: Progress): Promise<boolean>;
-  /** The JSON export, for a backup. */
-  writeSnapshot: TextWriter;
+  /** Offers the journal to the share sheet. */
+  exportAs(format: ExportFormat, onProgress?: Progress): Promise<ExportResult>;
 }
 
 export interface ExporterNeeds {
@@ -25,6 +30,11 @@ export interface ExporterNeeds {
 }
 
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
+
+const WRITERS = {
+  json: async () => (await import('./writeJson')).writeJson,
+  csv: async () => (await import('./writeCsv')).writeCsv,
+};
 
 const NOT_SHARED =
   "The export could not be made. Check this device's free space and try again.";
@@ -37,16 +47,16 @@ const ADDITIONS: JournalChange[] = [
   'tag-created',
 ];
 
-function reporting(journal: Journal, onProgress?: Progress): Journal {
+function withProgress(journal: Journal, onProgress?: Progress): Journal {
   let done = 0;
   return {
     ...journal,
-    readAll: onBatch =>
-      journal.readAll(async (entries, total) => {
-        await onBatch(entries, total);
+    readAll: (onBatch, onUnreadable) =>
+      journal.readAll(async (entries, total, tags) => {
+        await onBatch(entries, total, tags);
         done += entries.length;
         onProgress?.(done / total);
-      }),
+      }, onUnreadable),
   };
 }
 
@@ -73,28 +83,29 @@ export function createExporter({
     async exportAs(format, onProgress) {
       let outcome: 'done' | 'cancelled' | 'failed' = 'failed';
       try {
-        const write =
-          format === 'csv' ? (await import('./writeCsv')).writeCsv : writeJson;
+        const write = await WRITERS[format]();
+        const leftOut = { entry: 0, tag: 0 };
         const shared = await files
           .share(
             {
               name: `huefelt-${today()}.${format}`,
               mimeType: MIME_TYPES[format],
             },
-            write(reporting(journal, onProgress)),
+            write(
+              withProgress(journal, onProgress),
+              record => leftOut[record]++,
+            ),
           )
           .catch(withUserMessage(NOT_SHARED));
         outcome = shared ? 'done' : 'cancelled';
-        if (shared) {
+        if (shared && format === 'json') {
           // The export stands even if a full disk refuses this note of it.
-          await Promise.allSettled([settings.update({ suggestBackup: false })]);
+          await Promise.allSettled([answerCopyOffer({ journal, settings })]);
         }
-        return shared;
+        return { shared, leftOut };
       } finally {
         diagnostics.record({ name: 'export_run', format, outcome });
       }
     },
-
-    writeSnapshot: writeJson(journal),
   };
 }

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
-import type { JournalReads } from '@/services/journal/types';
 import type { TextWriter } from '@/types/files';
 import type { Entry, Tag } from '@/types/journal';
 import { lineageOf } from '@/utils/emotions/catalogue';
+import type { JournalSource, OnLeftOut } from './readImportable';
 
 const COLUMNS = [
   'id',
@@ -16,8 +16,12 @@ const COLUMNS = [
 
 const LINE_END = '\r\n';
 
-// Papa Parse's own pattern misses a value of several lines.
-const FORMULA_START = /^[=+\-@\t\r]/;
+/**
+ * A value that gets a leading apostrophe: what a spreadsheet would run, and what
+ * looks as if it had got one already. Papa Parse's own pattern misses a value of
+ * several lines.
+ */
+const FORMULA_START = /^'*[=+\-@\t\r]/;
 
 function lines(rows: string[][]): string {
   const config = { quotes: true, escapeFormulae: FORMULA_START };
@@ -41,15 +45,18 @@ function rowsOf(entries: Entry[], tagNames: Map<string, string>): string[][] {
 }
 
 export function writeCsv(
-  journal: Pick<JournalReads, 'readAll' | 'tags'>,
+  journal: JournalSource,
+  onLeftOut: OnLeftOut,
 ): TextWriter {
   return async append => {
     await append(Papa.BYTE_ORDER_MARK + lines([COLUMNS]));
     let tagNames: Map<string, string> | undefined;
-    await journal.readAll(async entries => {
-      // Read once the export is under way, when no tag can be deleted.
-      tagNames ??= escapedNames(await journal.tags());
-      await append(lines(rowsOf(entries, tagNames)));
-    });
+    await journal.readAll(
+      async (entries, _total, tags = []) => {
+        tagNames ??= escapedNames(tags);
+        await append(lines(rowsOf(entries, tagNames)));
+      },
+      () => onLeftOut('entry'),
+    );
   };
 }

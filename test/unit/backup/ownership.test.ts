@@ -1,11 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { FAULTS } from '../../support/database';
 import {
   backedUp,
+  finished,
   gate,
   launch,
-  newFolder,
   notesIn,
   refuse,
   wait,
@@ -37,37 +36,40 @@ describe('an existing backup is offered, and not overwritten, by', () => {
     expect(notesIn(cloud)).toEqual([['first']]);
     expect(cloud.writes).toBe(1);
     expect(status()).toMatchObject({
-      phase: 'idle',
       lastBackupAt: null,
-      found: { name: [...cloud.files.keys()][0] },
+      state: {
+        name: 'found',
+        snapshots: [{ name: [...cloud.files.keys()][0] }],
+      },
     });
   }
 
   it('a new install, even with the keychain of the last', async () => {
     const { cloud, secureStore } = await backedUp();
     const app = await launch({ cloud, secureStore });
-    expect(app.status().phase).toBe('off');
+    expect(app.backup.isRestoreOffered.getState()).toBe(false);
+    expect(app.status().state.name).toBe('off');
     await expectOffered(app);
   });
 
   it('an erased journal', async () => {
     const app = await backedUp();
     await app.log('pending');
-    await app.backup.eraseJournal();
+    await app.erase();
     await wait(60_000);
-    expect(app.status().phase).toBe('off');
+    expect(app.status().state.name).toBe('off');
     expect((await app.journal.overview()).entryCount).toBe(0);
     await expectOffered(app);
   });
 
   it('a journal erased while a backup was starting', async () => {
     const app = await backedUp();
-    app.cloud.before.put = gate();
+    app.cloud.before.write = gate();
     app.backup.backUpNow();
     await wait();
-    await app.backup.eraseJournal();
+    await app.erase();
     await app.turn(true);
-    app.cloud.before.put.release();
+    app.cloud.before.write.release();
     await wait();
     await expectOffered(app);
   });
@@ -80,43 +82,106 @@ describe('an existing backup is offered, and not overwritten, by', () => {
     const app = await relaunch();
     await app.storage.startAfresh();
     await wait();
-    expect(app.status().phase).toBe('off');
+    expect(app.backup.isRestoreOffered.getState()).toBe(true);
+    expect(await app.backup.findSnapshots()).toHaveLength(1);
+    expect(app.status().state.name).toBe('off');
     await expectOffered(app);
-  });
-
-  it('a journal copied to another phone', async () => {
-    const { cloud, folder } = await backedUp();
-    const copy = newFolder();
-    fs.cpSync(folder, copy, { recursive: true });
-    await expectOffered(await launch({ cloud, folder: copy }));
   });
 });
 
-it('erases nothing if backup cannot be turned off first', async () => {
-  const { backup, databaseHost, journal, status } = await backedUp();
-  databaseHost.intercept(statement => {
-    if (statement.includes('INTO settings')) {
-      throw new Error(FAULTS.full);
-    }
+describe('an older copy of a device', () => {
+  async function outdatedCopy() {
+    const original = await backedUp();
+    const copy = original.copy();
+    await original.log('second');
+    await original.backup.backUpNow();
+    return copy;
+  }
+
+  it('is offered the newer backup, and does not overwrite it', async () => {
+    const { cloud, restore } = await tempt(await launch(await outdatedCopy()));
+    expect(notesIn(cloud)).toEqual([['first', 'second']]);
+    await restore();
+    expect(notesIn(cloud)).toEqual([['first', 'new', 'second']]);
   });
-  await expect(backup.eraseJournal()).rejects.toMatchObject({ code: 'full' });
-  expect((await journal.overview()).entryCount).toBe(1);
-  expect(status().phase).toBe('idle');
+
+  it('spares a newer backup that is listed late, and offers it at a later launch', async () => {
+    const copy = await outdatedCopy();
+    copy.cloud.unlisted = new Set(copy.cloud.files.keys());
+    const { cloud, relaunch } = await tempt(await launch(copy));
+    expect(notesIn(cloud)).toEqual([
+      ['first', 'second'],
+      ['first', 'new'],
+    ]);
+
+    cloud.unlisted.clear();
+    const { state } = await relaunch();
+    await wait(1000);
+    expect(state().snapshots).toMatchObject([
+      { name: [...cloud.files.keys()][0] },
+    ]);
+  });
+});
+
+it.each([
+  ['cut short', 'found', file => (file.text = file.text.slice(0, -9))],
+  ['written again', 'found', file => (file.savedAt += 1)],
+  [
+    'only given a rounded time',
+    'up-to-date',
+    file => (file.savedAt -= file.savedAt % 1000),
+  ],
+])('takes its own file, if %s, for %s', async (_, expected, change) => {
+  await wait(1234);
+  const { cloud, relaunch } = await backedUp();
+  cloud.files.forEach(change);
+  const { state } = await relaunch();
+  expect(state().name).toBe('checking');
+  await wait(1000);
+  expect(state().name).toBe(expected);
+  expect(cloud.writes).toBe(1);
+});
+
+it.each([
+  ['replaces the file that version 1 wrote', 0, [['first']]],
+  ['offers that file if it has been written since', 60_000, [['old']]],
+])('%s', async (_, later, expected) => {
+  const { cloud, log, settings, secureStore, relaunch } = await launch();
+  const name = 'huefelt-backup-0a1b2c3d4e5f.json';
+  await log('first');
+  await settings.update({
+    backupEnabled: true,
+    backupClaim: { name, superseded: [] },
+  });
+  const status = {
+    phase: 'idle',
+    lastBackupAt: Date.now(),
+    pending: false,
+    deviceFile: name,
+  };
+  await secureStore.set('backup', JSON.stringify(status));
+  cloud.files.set(name, {
+    text: '{"entries": [{"note": "old"}]}',
+    savedAt: Date.now() + later,
+  });
+  await relaunch();
+  await wait(1000);
+  expect(notesIn(cloud)).toEqual(expected);
 });
 
 it('knows its own snapshot after a kill just as it was written', async () => {
   const { cloud, log, turn, status, relaunch } = await launch();
   await log('first');
-  cloud.afterPut = gate();
+  cloud.afterUpload = gate();
   await turn(true);
-  expect(status().phase).toBe('running');
-  cloud.afterPut = undefined;
+  expect(status().state.name).toBe('running');
+  cloud.afterUpload = undefined;
 
   const app = await relaunch();
-  expect(app.status()).toMatchObject({ phase: 'idle', pending: true });
+  expect(app.state().name).toBe('waiting');
   await app.log('second');
   await wait(30_000);
-  expect(app.status().found).toBeNull();
+  expect(app.state().name).toBe('up-to-date');
   expect(notesIn(cloud)).toEqual([['first', 'second']]);
 });
 
@@ -130,12 +195,10 @@ it('keeps backing up while encrypted storage fails', async () => {
 
 describe('restoring', () => {
   it('merges, and leaves one snapshot of both', async () => {
-    const { cloud, restore, status, settings } = await twoDevices();
-    expect((await settings.read()).suggestBackup).toBe(true);
+    const { cloud, restore, status } = await twoDevices();
     await restore();
     expect(notesIn(cloud)).toEqual([['first', 'new']]);
-    expect(status()).toMatchObject({ found: null, pending: false });
-    expect((await settings.read()).suggestBackup).toBe(false);
+    expect(status().state.name).toBe('up-to-date');
   });
 
   it('makes the other device ask in its turn', async () => {
@@ -148,50 +211,78 @@ describe('restoring', () => {
     expect(notesIn(cloud)).toEqual([['first', 'later', 'new']]);
   });
 
-  it('claims nothing until the plan is applied', async () => {
+  it('claims nothing until the import is confirmed', async () => {
     const { cloud, backup, status } = await twoDevices();
-    await backup.planRestore(status().found);
+    await finished(backup.restore(status().state.snapshots[0]));
     await backup.backUpNow();
     expect(notesIn(cloud)).toEqual([['first']]);
   });
 
   it('claims nothing that it could not read', async () => {
-    const { cloud, backup, status, restore } = await twoDevices();
+    const { cloud, backup, state, importStep } = await twoDevices();
+    const [found] = state().snapshots;
     cloud.before.read = refuse;
-    await expect(restore()).rejects.toThrow('Cloud unavailable');
+    await finished(backup.restore(found));
+    expect(importStep().message).toContain('Cloud unavailable');
     cloud.before.read = undefined;
-    cloud.files.get(status().found.name).text = '{"schemaVersion": 2}';
-    await expect(restore()).rejects.toThrow('newer version');
+    cloud.files.get(found.name).text = '{"schemaVersion": 99}';
+    await finished(backup.restore(found));
+    expect(importStep().message).toContain('newer version');
     await backup.backUpNow();
     expect(cloud.writes).toBe(1);
   });
 
-  it('offers each of several snapshots, the newest first', async () => {
-    const [one, other] = [await backedUp(), await launch()];
-    await wait(1000);
-    await other.log('other');
-    await other.turn(true);
-    other.cloud.files.forEach((file, name) => one.cloud.files.set(name, file));
+  it('can be cancelled while the backup is fetched', async () => {
+    const { cloud, backup, state, transfer, importStep } = await twoDevices();
+    cloud.before.read = gate();
+    backup.restore(state().snapshots[0]);
+    await wait();
+    transfer.importFlow.cancel();
+    cloud.before.read.release();
+    await wait(100);
+    expect(importStep()).toBeNull();
+    expect(state().name).toBe('found');
+  });
 
-    const { cloud, turn, restore, status } = await launch({ cloud: one.cloud });
+  it('works while backup is off, and only then turns it on', async () => {
+    const { cloud } = await backedUp();
+    const { backup, restore, state } = await launch({ cloud });
+    const [found] = await backup.findSnapshots();
+    expect(state().name).toBe('off');
+    await restore(found);
+    expect(state().name).toBe('up-to-date');
+    expect(notesIn(cloud)).toEqual([['first']]);
+  });
+
+  it('offers a good snapshot beside a newer, empty one, each with its count', async () => {
+    const [good, empty] = [await backedUp(), await launch()];
+    await wait(1000);
+    await empty.turn(true);
+    empty.cloud.files.forEach((file, name) => good.cloud.files.set(name, file));
+
+    const { cloud, backup, turn, restore, state } = await launch({
+      cloud: good.cloud,
+    });
     await turn(true);
-    expect(other.cloud.files.has(status().found.name)).toBe(true);
-    await restore();
-    expect(notesIn(cloud)).toEqual([['first'], ['other']]);
-    await restore();
-    expect(notesIn(cloud)).toEqual([['first', 'other']]);
+    const { snapshots } = state();
+    const counts = snapshots.map(snapshot => backup.countEntriesIn(snapshot));
+    expect(await finished(Promise.all(counts))).toEqual([0, 1]);
+    await restore(snapshots[1]);
+    expect(notesIn(cloud)).toEqual([['first'], []]);
+    await finished(backup.replace(state().snapshots));
+    expect(notesIn(cloud)).toEqual([['first']]);
   });
 });
 
 describe('replacing', () => {
   it('deletes the old snapshot only once the new one is written', async () => {
     const { cloud, backup, status } = await twoDevices();
-    cloud.before.put = refuse;
-    await backup.replace(status().found);
+    cloud.before.write = refuse;
+    await backup.replace(status().state.snapshots);
     await wait();
     expect(notesIn(cloud)).toEqual([['first']]);
 
-    cloud.before.put = undefined;
+    cloud.before.write = undefined;
     cloud.before.remove = refuse;
     await backup.backUpNow();
     expect(notesIn(cloud)).toEqual([['first'], ['new']]);
@@ -203,16 +294,16 @@ describe('replacing', () => {
 
   it('spares a snapshot that changed during the upload', async () => {
     const { cloud, backup, status, old } = await twoDevices();
-    const upload = (cloud.before.put = gate());
-    await backup.replace(status().found);
+    const upload = (cloud.before.write = gate());
+    await backup.replace(status().state.snapshots);
     await wait();
-    cloud.before.put = undefined;
+    cloud.before.write = undefined;
     await old.log('later');
     await old.backup.backUpNow();
     upload.release();
     await backup.backUpNow();
     expect(notesIn(cloud)).toEqual([['first', 'later'], ['new']]);
-    expect(status().found).not.toBeNull();
+    expect(status().state.name).toBe('found');
   });
 });
 
@@ -221,6 +312,6 @@ it('leaves other files alone, and offers no empty one', async () => {
   cloud.files.set('huefelt-2026-03-01.json', { text: '{}', savedAt: 1 });
   cloud.files.set('huefelt-backup-cut.json', { text: '', savedAt: 2 });
   await turn(true);
-  expect(status()).toMatchObject({ found: null, pending: false });
+  expect(status().state.name).toBe('up-to-date');
   expect(cloud.files.size).toBe(3);
 });

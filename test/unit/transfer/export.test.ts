@@ -18,7 +18,7 @@ describe('JSON', () => {
   it('has all four keys for an empty journal', async () => {
     const { exported } = await openTransfer();
     expect(JSON.parse(await exported())).toEqual({
-      schemaVersion: 1,
+      schemaVersion: 2,
       exportedAt: expect.stringMatching(/^\d{4}-.*Z$/),
       entries: [],
       tags: [],
@@ -27,7 +27,11 @@ describe('JSON', () => {
 
   it('holds the entry saved a moment before, with every field', async () => {
     const { log, exported } = await openTransfer();
-    const saving = log({ note: 'long commute', newTagNames: ['work'] });
+    const saving = log({
+      word: 'homesick',
+      note: 'long commute',
+      newTagNames: ['work'],
+    });
     const { entries, tags } = JSON.parse(await exported());
     const saved = await saving;
     expect(tags).toEqual([
@@ -39,6 +43,7 @@ describe('JSON', () => {
         emotionId: 'lonely',
         occurredAt: '2026-03-01T20:00:00.000-08:00',
         localDate: '2026-03-01',
+        word: 'homesick',
         note: 'long commute',
         tagIds: [tags[0].id],
         createdAt: saved.createdAt,
@@ -65,14 +70,20 @@ describe('CSV', () => {
     );
   });
 
-  it.each(['=1+1', '+44 20', '- milk\n- eggs', '@home', '\tx', '\rx'])(
-    'keeps %j from being a formula',
-    async note => {
-      const { load, exported } = await openTransfer();
-      await load(fileOf([{ ...manyEntries(1)[0], note }]));
-      expect(readCsv(await exported('csv'))[0].note).toBe(`'${note}`);
-    },
-  );
+  it.each([
+    '=1+1',
+    '+44 20',
+    '- milk\n- eggs',
+    '@home',
+    '\tx',
+    '\rx',
+    "'=1",
+    "''-x",
+  ])('keeps %j from being a formula', async note => {
+    const { load, exported } = await openTransfer();
+    await load(fileOf([{ ...manyEntries(1)[0], note }]));
+    expect(readCsv(await exported('csv'))[0].note).toBe(`'${note}`);
+  });
 });
 
 it('gives any journal back: whole from JSON, and from CSV but for its escapes', async () => {
@@ -92,7 +103,7 @@ it('gives any journal back: whole from JSON, and from CSV but for its escapes', 
     note: fc.string({ unit, maxLength: 30 }),
     newTagNames: fc.uniqueArray(tagName, { maxLength: 3, selector: tagKey }),
   });
-  const guarded = text => (/^[=+\-@\t\r]/.test(text) ? `'${text}` : text);
+  const guarded = text => (/^'*[=+\-@\t\r]/.test(text) ? `'${text}` : text);
 
   await fc.assert(
     fc.asyncProperty(fc.array(input, { maxLength: 6 }), async inputs => {
@@ -160,12 +171,12 @@ it('stops suggesting a backup only once an export is shared', async () => {
   await expect(transfer.exportAs('json')).rejects.toThrow(/free space/);
   files.failure = null;
   files.accepts = false;
-  expect(await transfer.exportAs('json')).toBe(false);
-  expect((await settings.read()).suggestBackup).toBe(true);
+  expect((await transfer.exportAs('json')).shared).toBe(false);
+  expect((await settings.read()).copyOfferAnswer).toBeNull();
 
   files.accepts = true;
-  expect(await transfer.exportAs('json')).toBe(true);
-  expect((await settings.read()).suggestBackup).toBe(false);
+  expect((await transfer.exportAs('json')).shared).toBe(true);
+  expect((await settings.read()).copyOfferAnswer).not.toBeNull();
   expect(record.mock.calls.map(([{ outcome }]) => outcome)).toEqual([
     'failed',
     'cancelled',

@@ -1,19 +1,25 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { useServices } from '@/contexts/ServicesContext';
-import { useStartRestore } from '@/hooks/useStartRestore';
+import { useBackupNeedsAttention } from '../hooks/useBackupNeedsAttention';
 
-/** Says on Home that backups wait for a choice. */
+// Most launches need neither.
+const BackupProblemCard = lazy(async () => ({
+  default: (await import('../components/BackupProblemCard')).BackupProblemCard,
+}));
+const RestoreBackupDialog = lazy(async () => ({
+  default: (await import('../components/RestoreBackupDialog'))
+    .RestoreBackupDialog,
+}));
+
+/** What backup has to tell or ask the user on Home. Usually that is nothing. */
 export function BackupNotice(): ReactNode {
-  const found = useStore(useServices().backup.state, status => status.found);
-  const startRestore = useStartRestore();
+  const needsAttention = useBackupNeedsAttention();
+  const isRestoreOffered = useStore(useServices().backup.isRestoreOffered);
   return (
-    found && (
-      <Card testID="backup-notice">
-        <Button kind="outline" label="Restore backup" onPress={startRestore} />
-      </Card>
-    )
+    <Suspense>
+      {needsAttention && <BackupProblemCard />}
+      {isRestoreOffered && <RestoreBackupDialog />}
+    </Suspense>
   );
 }

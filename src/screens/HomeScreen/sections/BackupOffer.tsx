@@ -1,64 +1,48 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { SectionLabel } from '@/components/SectionLabel';
-import { Text } from '@/components/Text';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useJournal } from '@/hooks/useJournal';
-import { useSetting } from '@/hooks/useSetting';
-import { space } from '@/theme';
+import { useSettings } from '@/hooks/useSettings';
+import { useStorage } from '@/hooks/useStorage';
+import { isCopyOfferDue } from '@/services/backup/copyOffer';
 import { countEntries } from '@/utils/time/format';
+import { BackupCard } from '../components/BackupCard';
 
-const DUE_AT = 10;
+const ON_A_DEVICE =
+  'live on this device. A backup or an export keeps them safe if it is lost.';
 
-export function BackupOffer(): ReactNode {
+const AT_RISK =
+  'live in this browser, which may delete them: Safari does after seven days of use without a visit. ' +
+  'Installing Huefelt prevents that: choose Install, or Add to Home Screen. ' +
+  'Export first, as the installed app may start empty.';
+
+function Offer({ entryCount }: { entryCount: number }): ReactNode {
   const navigation = useAppNavigation();
-  const [isSuggested, setSuggested] = useSetting('suggestBackup');
-  const count = useJournal('overview', []).data?.entryCount ?? 0;
-  if (!isSuggested || count < DUE_AT) {
-    return null;
-  }
-
+  const { mayBeDeleted } = useStorage();
+  const { mutate: dismiss } = useAction(useServices().backup.dismissCopyOffer);
   return (
-    <Card style={styles.card}>
-      <SectionLabel variant="title" tone="text">
-        Keep a copy of your journal
-      </SectionLabel>
-      <Text tone="textSecondary">
-        Your {countEntries(count)} live on this device. A backup or an export
-        keeps them safe if it is lost.
-      </Text>
-      <View style={styles.buttons}>
-        <Button
-          kind="outline"
-          label="Back up or export"
-          style={styles.button}
-          onPress={() =>
+    <BackupCard
+      title="Keep a copy of your journal"
+      help={`Your ${countEntries(entryCount)} ${mayBeDeleted ? AT_RISK : ON_A_DEVICE}`}
+      buttons={[
+        {
+          label: 'Back up or export',
+          onPress: () =>
             navigation.navigate('SettingsTab', {
               screen: 'Settings',
               pop: true,
-            })
-          }
-        />
-        <Button
-          kind="text"
-          label="Dismiss"
-          style={styles.button}
-          onPress={() => setSuggested(false)}
-        />
-      </View>
-    </Card>
+            }),
+        },
+        { label: 'Dismiss', onPress: () => dismiss() },
+      ]}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    marginTop: space.xs,
-  },
-  button: { flexGrow: 1, flexShrink: 1 },
-});
+/** Suggests a backup or an export, now and then, while backup is off. */
+export function BackupOffer(): ReactNode {
+  const entryCount = useJournal('overview', []).data?.entryCount ?? 0;
+  const isDue = isCopyOfferDue(useSettings(), entryCount, Date.now());
+  return isDue && <Offer entryCount={entryCount} />;
+}

@@ -4,10 +4,10 @@ import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 
 export function useErase(): UseMutationResult<void, Error, void> {
-  const { backup } = useServices();
+  const { erase } = useServices();
   const toast = useToast();
   return useAction(async () => {
-    await backup.eraseJournal();
+    await erase();
     toast({ text: 'Journal erased' });
   });
 }

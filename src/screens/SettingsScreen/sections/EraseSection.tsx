@@ -3,15 +3,13 @@ import { Dialog } from '@/components/Dialog';
 import { Field } from '@/components/Field';
 import { ActionRow, RowGroup } from '@/components/Rows';
 import { Text } from '@/components/Text';
-import { PLACES } from '../backupWords';
-import { useBackup } from '../hooks/useBackup';
+import { EraseBackupNote } from '../components/EraseBackupNote';
 import { useErase } from '../hooks/useErase';
 
 const WORD = 'ERASE';
 const PROMPT = `Type ${WORD} to confirm`;
 
 function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { place } = useBackup();
   const { mutate, isPending } = useErase();
   const [typed, setTyped] = useState('');
   const isConfirmed = typed.trim().toUpperCase() === WORD;
@@ -37,10 +35,7 @@ function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
       cancelLabel={isPending ? null : 'Cancel'}
       onCancel={onClose}
     >
-      <Text variant="small" tone="textSecondary" centered>
-        Cloud backup will be turned off. Any backup is kept: to remove it,{' '}
-        {PLACES[place].removal}.
-      </Text>
+      <EraseBackupNote />
       <Text variant="label">{PROMPT}</Text>
       <Field
         label={PROMPT}

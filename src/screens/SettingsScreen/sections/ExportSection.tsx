@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActionRow, RowGroup } from '@/components/Rows';
-import { useExport } from '../hooks/useExport';
+import { useExport } from '@/hooks/useExport';
 
 const EXPORTS = [
   {
