@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 const POOL_HEADER = 4096;
 
 /** Leaves the app for a page of the same origin, so that it lets go of its files. */
-async function findFile(page) {
+export async function leaveApp(page) {
   await page.route('/favicon.svg', route =>
     route.fulfill({
       contentType: 'text/html',
@@ -12,6 +12,10 @@ async function findFile(page) {
     }),
   );
   await page.goto('/favicon.svg');
+}
+
+async function findFile(page) {
+  await leaveApp(page);
   return page.evaluateHandle(async () => {
     await navigator.locks.request('huefelt-journal', () => {});
     const root = await navigator.storage.getDirectory();
@@ -20,7 +24,7 @@ async function findFile(page) {
       await pool.getDirectoryHandle('.opaque')
     ).values()) {
       const header = await (await handle.getFile()).slice(0, 64).text();
-      if (header.startsWith('/huefelt-1.sqlite\0')) {
+      if (/^\/huefelt-\d+\.sqlite\0/.test(header)) {
         return handle;
       }
     }
