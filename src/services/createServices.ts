@@ -14,6 +14,7 @@ import {
   type DiagnosticsHost,
   type DiagnosticsService,
 } from './diagnostics';
+import { createErase, type Erase } from './erase';
 import { createJournal } from './journal';
 import type { Journal } from './journal/types';
 import { createLock, type Authenticator, type Lock } from './lock';
@@ -57,6 +58,7 @@ export interface Services extends Pick<
 > {
   backup: Backup;
   diagnostics: DiagnosticsService;
+  erase: Erase;
   journal: Journal;
   lock: Lock;
   reminders: Reminders;
@@ -100,6 +102,7 @@ export function createServices(adapters: Adapters): Services {
     appActivity,
     backup,
     diagnostics,
+    erase: createErase({ ...base, backup }),
     haptics,
     journal,
     locale,
