@@ -5,6 +5,7 @@ import { files } from '@/services/platform/files';
 import { haptics } from '@/services/platform/haptics';
 import { locale } from '@/services/platform/locale';
 import { network } from '@/services/platform/network';
+import { viewCapture } from '@/services/platform/viewCapture';
 import { wheelLinks } from '@/services/platform/wheelLinks';
 import { printer } from '@/services/platform/printer';
 import { mount } from '../web/mount';
@@ -22,6 +23,7 @@ const services = createServices({
   haptics,
   locale,
   network,
+  viewCapture,
   wheelLinks,
   reminderHost: createTestNotifications(),
   printer,

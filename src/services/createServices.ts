@@ -18,6 +18,7 @@ import { createErase, type Erase } from './erase';
 import { createJournal } from './journal';
 import type { Journal } from './journal/types';
 import { createLock, type Authenticator, type Lock } from './lock';
+import { createPictures, type Pictures, type ViewCapture } from './pictures';
 import {
   createReminders,
   type ReminderHost,
@@ -49,6 +50,7 @@ export interface Adapters {
   reminderHost: ReminderHost;
   printer: Printer;
   secureStore: SecureStore;
+  viewCapture: ViewCapture;
   wheelLinks: WheelLinks;
 }
 
@@ -61,6 +63,7 @@ export interface Services extends Pick<
   erase: Erase;
   journal: Journal;
   lock: Lock;
+  pictures: Pictures;
   reminders: Reminders;
   patterns: PatternsService;
   search: Search;
@@ -107,6 +110,7 @@ export function createServices(adapters: Adapters): Services {
     journal,
     locale,
     lock,
+    pictures: createPictures(adapters),
     reminders,
     patterns,
     search,

@@ -10,4 +10,5 @@ export { network } from './network';
 export { reminderHost } from './reminderHost';
 export { printer } from './printer';
 export { secureStore } from './secureStore';
+export { viewCapture } from './viewCapture';
 export { wheelLinks } from './wheelLinks';
