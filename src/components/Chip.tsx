@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { lookOf, radius, size, space, type IconName } from '@/theme';
+import { fonts, lookOf, radius, size, space, type IconName } from '@/theme';
 import { EmotionDot } from './EmotionDot';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   emotionId?: string;
   icon?: IconName;
   trailingIcon?: IconName;
-  /** Takes this share of its row, in place of its label's width. */
+  /** Takes this share of its row, in place of its label's width, and smaller text. */
   flex?: number;
 }
 
@@ -67,7 +67,11 @@ export function Chip({
           />
         )}
         {emotionId && !leading && <EmotionDot emotionId={emotionId} />}
-        <Text variant="label" tone={tone} style={styles.label}>
+        <Text
+          variant={flex ? 'small' : 'label'}
+          tone={tone}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
@@ -102,5 +106,5 @@ const styles = StyleSheet.create({
   padded: { paddingHorizontal: space.md },
   asWideAsDot: { marginHorizontal: -3 },
   dashed: { borderStyle: 'dashed' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontFamily: fonts.semibold },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { DayCell } from '@/types/journal';
 import { paintBlank, paintCell, toPixel } from '@/utils/grid/cellShapes';
 import { Patches } from './Patches';
@@ -10,10 +10,17 @@ interface Props {
   height: number;
   radius: number;
   isAhead?: boolean;
+  /** Off, it shows the day's dominant colour alone. */
+  isSplit?: boolean;
 }
 
 /** One day's cell by itself, at any size. */
-export function DayTile({ cell, isAhead = false, ...shape }: Props): ReactNode {
+export function DayTile({
+  cell,
+  isAhead = false,
+  isSplit = true,
+  ...shape
+}: Props): ReactNode {
   const pixelRatio = useWindowDimensions().scale;
   const extent = {
     width: toPixel(shape.width, pixelRatio),
@@ -27,12 +34,11 @@ export function DayTile({ cell, isAhead = false, ...shape }: Props): ReactNode {
     pixelRatio,
     seam: toPixel(1, pixelRatio),
   };
+  const view = { isSplit, isolated: null };
   return (
-    <View aria-hidden style={extent}>
-      <Patches
-        {...extent}
-        patches={cell ? paintCell(cell, box) : paintBlank(box, isAhead)}
-      />
-    </View>
+    <Patches
+      {...extent}
+      patches={cell ? paintCell(cell, box, view) : paintBlank(box, isAhead)}
+    />
   );
 }

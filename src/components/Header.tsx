@@ -15,9 +15,10 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LEAST_LEAD_WIDTH = 150;
+/** With less room than this for the titles, the controls go below them. */
+const LEAST_TITLE_WIDTH = 104;
 
-/** Under this width, a circle that is only decoration gives way to the controls. */
+/** Under this width, the margins and a circle that is only decoration give way to the controls. */
 const CROWDED_BELOW = 350;
 
 interface Props {
@@ -45,11 +46,16 @@ export function Header({
   const scale = Math.min(useTextScale(), HEADER_MAX_SCALE);
   const isCrowded =
     useWindowDimensions().width < CROWDED_BELOW * scale && !!children;
-  const flexBasis = LEAST_LEAD_WIDTH * scale;
+  const hasCircle = !!onBack || (!!icon && !isCrowded);
+  const flexBasis = (LEAST_TITLE_WIDTH + (hasCircle ? size.touch : 0)) * scale;
   const circle = <IconCircle icon={icon ?? 'arrow-left'} />;
   return (
     <View
-      style={[styles.header, { paddingTop, backgroundColor: colors.header }]}
+      style={[
+        styles.header,
+        isCrowded && styles.crowded,
+        { paddingTop, backgroundColor: colors.header },
+      ]}
     >
       <View style={[styles.lead, !onBack && styles.inset, { flexBasis }]}>
         {onBack ? (
@@ -61,7 +67,7 @@ export function Header({
             {circle}
           </Touchable>
         ) : (
-          icon && !isCrowded && circle
+          hasCircle && circle
         )}
         <View aria-live="polite" collapsable={false} style={styles.titles}>
           <Text
@@ -83,7 +89,7 @@ export function Header({
           </Text>
         </View>
       </View>
-      {children}
+      {children ? <View style={styles.controls}>{children}</View> : null}
     </View>
   );
 }
@@ -94,18 +100,19 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: space.xs,
+    rowGap: space.xs,
     paddingHorizontal: space.md,
     paddingBottom: space.md,
     borderBottomLeftRadius: radius.dialog,
     borderBottomRightRadius: radius.dialog,
   },
+  crowded: { paddingHorizontal: 6 },
   lead: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: 6,
   },
   inset: { minHeight: size.touch, gap: 10, paddingStart: space.xs },
   circle: {
@@ -115,6 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   // A date in Arabic or Hebrew would drift to the other side.
   title: { textAlign: 'left' },

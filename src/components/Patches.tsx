@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
-import { lookOf, tint } from '@/theme';
+import { lookOf, tint, type Palette } from '@/theme';
 import { joinPatches, type Ink, type Patch } from '@/utils/grid/cellShapes';
 
 interface Props {
@@ -12,6 +12,13 @@ interface Props {
   outlined?: Ink | null;
 }
 
+export function colorOfInk(ink: Ink, { emptyDay }: Palette): string {
+  if (ink === 'ahead') {
+    return tint(emptyDay, 0.55);
+  }
+  return ink === 'empty' ? emptyDay : lookOf(ink).color;
+}
+
 /** Draws any number of days with one path for each colour. */
 export function Patches({
   patches,
@@ -19,22 +26,18 @@ export function Patches({
   height,
   outlined,
 }: Props): ReactNode {
-  const { emptyDay, textSecondary } = useTheme().colors;
-  const blanks: Partial<Record<Ink, string>> = {
-    empty: emptyDay,
-    ahead: tint(emptyDay, 0.55),
-  };
+  const { colors } = useTheme();
   const layers = joinPatches(patches).sort(
     (a, b) => Number(a.ink === outlined) - Number(b.ink === outlined),
   );
   return (
-    <Svg width={Math.ceil(width)} height={Math.ceil(height)}>
+    <Svg aria-hidden width={Math.ceil(width)} height={Math.ceil(height)}>
       {layers.map(({ ink, path }) => (
         <Path
           key={ink}
           d={path}
-          fill={blanks[ink] ?? lookOf(ink).color}
-          stroke={ink === outlined ? textSecondary : 'none'}
+          fill={colorOfInk(ink, colors)}
+          stroke={ink === outlined ? colors.textSecondary : 'none'}
           strokeWidth={0.5}
         />
       ))}

@@ -8,6 +8,7 @@ interface Props {
   id: string;
   diameter?: number;
   iconSize?: number;
+  isFaded?: boolean;
 }
 
 /** A primary's icon on its colour. */
@@ -15,12 +16,14 @@ export function PrimaryBadge({
   id,
   diameter = 22,
   iconSize = 14,
+  isFaded,
 }: Props): ReactNode {
   const { color, onColor, icon } = lookOf(id);
   return (
     <View
       style={[
         styles.badge,
+        isFaded && styles.faded,
         { width: diameter, height: diameter, backgroundColor: color },
       ]}
     >
@@ -35,4 +38,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  faded: { opacity: 0.35 },
 });

@@ -1,6 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
+import type { Services } from '@/services/createServices';
 import { readLogAgain, type LogAgainOffer } from '@/services/logAgain';
 import { useAction } from './useAction';
 
@@ -8,11 +9,16 @@ const queryKey = [JOURNAL_KEY, 'logAgain'];
 
 const NO_OFFER: LogAgainOffer = { places: [], pinned: [] };
 
+export function logAgainQuery(services: Services): {
+  queryKey: QueryKey;
+  queryFn(): Promise<LogAgainOffer>;
+} {
+  return { queryKey, queryFn: () => readLogAgain(services) };
+}
+
 /** The feelings under "Log again". There are none until they are read. */
 export function useLogAgain(): LogAgainOffer {
-  const services = useServices();
-  const queryFn = (): Promise<LogAgainOffer> => readLogAgain(services);
-  return useQuery({ queryKey, queryFn }).data ?? NO_OFFER;
+  return useQuery(logAgainQuery(useServices())).data ?? NO_OFFER;
 }
 
 /** Stores which leaves are pinned. */

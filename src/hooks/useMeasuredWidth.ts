@@ -13,6 +13,8 @@ export function useMeasuredWidth(
   const [measured, setMeasured] = useState(0);
   return [
     measured || guess,
-    ({ nativeEvent }) => setMeasured(nativeEvent.layout.width),
+    // A right guess needs no second drawing.
+    ({ nativeEvent: { layout } }) =>
+      setMeasured(layout.width === guess ? 0 : layout.width),
   ];
 }

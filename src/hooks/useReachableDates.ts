@@ -1,11 +1,8 @@
-import { EARLIEST_DATE } from '@/constants/limits';
 import type { DateRange, LocalDate } from '@/types/time';
-import { yearOf, yearRange } from '@/utils/time/calendar';
+import { reachableDates } from '@/utils/time/calendar';
 import { useJournal } from './useJournal';
 
-/** The days that can be browsed: to the end of this year, or of a later one that has entries. */
+/** The days that can be browsed in this journal. */
 export function useReachableDates(today: LocalDate): DateRange {
-  const last = useJournal('overview', []).data?.lastDate ?? today;
-  const { to } = yearRange(Math.max(yearOf(today), yearOf(last)));
-  return { from: EARLIEST_DATE, to };
+  return reachableDates(today, useJournal('overview', []).data?.lastDate);
 }

@@ -1,4 +1,4 @@
-import { arrangePlaces } from '@/utils/emotions/logAgain';
+import { arrangePlaces, byFamiliarity } from '@/utils/emotions/logAgain';
 import type { Journal } from './journal/types';
 import type { SettingsService } from './settings';
 
@@ -20,9 +20,13 @@ export async function readLogAgain({
 }: Needs): Promise<LogAgainOffer> {
   const [{ logAgainPlaces, pinnedLeaves }, recent] = await Promise.all([
     settings.read(),
-    journal.familiarLeaves(),
+    journal.recentLeaves(),
   ]);
-  const places = arrangePlaces(logAgainPlaces, pinnedLeaves, recent);
+  const places = arrangePlaces(
+    logAgainPlaces,
+    pinnedLeaves,
+    byFamiliarity(recent),
+  );
   if (places.join() !== logAgainPlaces.join()) {
     // The offer neither waits for the disk nor fails when that is full.
     void Promise.allSettled([settings.update({ logAgainPlaces: places })]);

@@ -10,7 +10,11 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 
 /** Pins any of the 42 leaves under "Log again", or lets them go. */
-export function PinSheet({ onClose }: { onClose: () => void }): ReactNode {
+export default function PinSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactNode {
   // As they were when the sheet opened, so that no chip moves under a finger.
   const [offer] = useState(useLogAgain());
   const [pinned, setPinned] = useState(offer.pinned);

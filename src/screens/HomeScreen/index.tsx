@@ -1,95 +1,109 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
+import { useAppWidth } from '@/hooks/useAppWidth';
 import { useToday } from '@/hooks/useToday';
-import { space } from '@/theme';
+import type { DayCell } from '@/types/journal';
 import type { ScreenProps } from '@/types/navigation';
 import { describeDays } from '@/utils/grid/describeDays';
 import { subtitleOf } from '@/utils/text/subtitleOf';
-import { YearGrid } from './components/YearGrid';
+import { countOf } from '@/utils/time/format';
+import { Callout } from './components/Callout';
 import { YearSwitcher } from './components/YearSwitcher';
 import { useHomeJournal } from './hooks/useHomeJournal';
-import { COVERED, useScrollToSavedDay } from './hooks/useScrollToSavedDay';
-import { useIsShort } from './hooks/useIsShort';
+import { useScrollToSavedDay } from './hooks/useScrollToSavedDay';
+import { useSideMargin } from './hooks/useSideMargin';
 import { useYearView } from './hooks/useYearView';
+import { BackupNotice } from './sections/BackupNotice';
 import { BackupOffer } from './sections/BackupOffer';
 import { DraftCards } from './sections/DraftCards';
-import { FirstRun } from './sections/FirstRun';
-import { LogAgain } from './sections/LogAgain';
+import { OtherDays } from './sections/OtherDays';
+import { QuickLog } from './sections/QuickLog';
 import { TodayEntries } from './sections/TodayEntries';
 import { YearCard } from './sections/YearCard';
 
-export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
+/** The narrowest screen whose header has room for the whole subtitle. */
+const ROOMY = 360;
+
+function describeYear(cells: DayCell[], width: number): string {
+  if (cells.length === 0) {
+    return width < ROOMY ? 'No entries' : 'Every day gets a colour';
+  }
+  return width < ROOMY ? countOf(cells.length, 'day') : describeDays(cells);
+}
+
+export function HomeScreen({
+  navigation,
+  route,
+}: ScreenProps<'Year'>): ReactNode {
   const saved = route.params?.saved;
   const today = useToday();
-  const shown = useYearView(today, saved);
-  const { cells, entryCount, familiarLeaves, todaysEntries, failure } =
-    useHomeJournal(shown.year, today);
+  const { year, view, showYear, isolate } = useYearView(today, route.params);
+  const query = useHomeJournal(year, today);
+  const journal = query.isError ? undefined : query.data;
+  const width = useAppWidth();
   const scroll = useScrollToSavedDay(saved);
-  const isShort = useIsShort();
-
-  const invitation =
-    entryCount === 0 ? (
-      <FirstRun isCompact={isShort} />
-    ) : (
-      <LogAgain leafIds={familiarLeaves} />
-    );
 
   return (
     <Screen>
       <Header
         title="Year in Pixels"
-        subtitle={subtitleOf(cells.query, days =>
-          days.length > 0 ? describeDays(days) : 'Every day gets a colour',
+        subtitle={subtitleOf(query, ({ yearCells }) =>
+          describeYear(yearCells, width),
         )}
-        icon="view-grid"
       >
+        <IconButton
+          icon="share-variant-outline"
+          label="Share year"
+          tone="accent"
+          onPress={() => navigation.navigate('YearPicture', { year })}
+        />
         <YearSwitcher
-          year={shown.year}
+          year={year}
           today={today}
-          onChange={shown.showYear}
+          lastDate={journal?.lastDate}
+          onChange={showYear}
         />
       </Header>
       <ScreenBody
         ref={scroll.body}
+        innerViewRef={scroll.content}
         onLayout={scroll.onBodyLayout}
-        contentContainerStyle={styles.body}
+        contentContainerStyle={{ paddingHorizontal: useSideMargin() }}
       >
-        {failure ? (
-          <LoadFailed query={failure} />
-        ) : (
-          <View ref={scroll.content} collapsable={false} style={styles.content}>
-            <DraftCards />
-            {isShort && invitation}
-            <YearCard
-              shown={shown}
-              cells={cells.query.data}
-              hasEntries={Boolean(entryCount)}
-            >
-              <YearGrid
-                ref={scroll.grid}
-                year={shown.year}
-                today={today}
-                cells={cells.byDate}
-                view={shown.view}
+        <BackupNotice />
+        <DraftCards />
+        {query.isError && <LoadFailed query={query} />}
+        {journal && (
+          <>
+            <QuickLog journal={journal} isSplit={view.isSplit}>
+              <YearCard
+                gridRef={scroll.grid}
+                journal={journal}
+                view={view}
                 saved={saved}
+                onIsolate={isolate}
               />
-            </YearCard>
-            {!isShort && invitation}
-            {Boolean(entryCount) && todaysEntries && (
-              <TodayEntries today={today} entries={todaysEntries} />
+            </QuickLog>
+            {journal.entryCount > 0 && (
+              <TodayEntries today={today} entries={journal.todaysEntries} />
             )}
+            <OtherDays
+              today={today}
+              onThisDay={journal.onThisDay}
+              lastDate={journal.lastDate}
+            />
             <BackupOffer />
-          </View>
+          </>
         )}
       </ScreenBody>
+      <Callout
+        cells={journal?.yearCells}
+        today={today}
+        isSplit={view.isSplit}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { paddingBottom: COVERED },
-  content: { flexGrow: 1, gap: space.md },
-});

@@ -1,20 +1,25 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Stepper } from '@/components/Stepper';
+import { useAppWidth } from '@/hooks/useAppWidth';
+import { useCalendarGutters } from '@/hooks/useCalendarGutters';
 import { useCells } from '@/hooks/useCells';
 import { useReachableDates } from '@/hooks/useReachableDates';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/types/navigation';
-import { monthRange, shiftMonth } from '@/utils/time/calendar';
+import { monthRange, shiftMonth, yearOf } from '@/utils/time/calendar';
 import { describeDays } from '@/utils/grid/describeDays';
 import { formatDate } from '@/utils/time/format';
 import { subtitleOf } from '@/utils/text/subtitleOf';
-import { useCalendarGutters } from '@/hooks/useCalendarGutters';
 import { Calendar } from './sections/Calendar';
 import { MonthMix } from './sections/MonthMix';
+
+/** The narrowest screen on which a long month's name fits the title. */
+const ROOMY = 375;
 
 export function MonthScreen({
   navigation,
@@ -22,19 +27,27 @@ export function MonthScreen({
 }: ScreenProps<'Month'>): ReactNode {
   const { month } = route.params;
   const name = formatDate(month, 'month');
+  const shortName = `${formatDate(month, 'monthShort')} ${yearOf(month)}`;
   const range = monthRange(month);
   const today = useToday();
   const reachable = useReachableDates(today);
   const { query, byDate } = useCells(range);
+  const isNarrow = useAppWidth() < ROOMY;
   const gutters = useCalendarGutters();
 
   return (
     <Screen>
       <Header
-        title={name}
+        title={isNarrow ? shortName : name}
         subtitle={subtitleOf(query, describeDays)}
         onBack={navigation.goBack}
       >
+        <IconButton
+          icon="share-variant-outline"
+          label="Share summary"
+          tone="accent"
+          onPress={() => navigation.navigate('Summary', range)}
+        />
         <Stepper
           unit="month"
           name={name}

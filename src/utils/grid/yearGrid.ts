@@ -86,7 +86,8 @@ export function dateAt(
   );
 }
 
-export interface YearPicture {
+/** What a year's grid shows. */
+export interface YearContents {
   year: number;
   today: LocalDate;
   cells: Map<LocalDate, DayCell>;
@@ -94,7 +95,7 @@ export interface YearPicture {
 }
 
 export function paintYear(
-  { year, today, cells, view }: YearPicture,
+  { year, today, cells, view }: YearContents,
   layout: GridLayout,
 ): Patch[] {
   return monthsOf(year)

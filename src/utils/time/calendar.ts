@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { EARLIEST_DATE } from '@/constants/limits';
 import type { DateRange, LocalDate, LocalMonth } from '@/types/time';
 
 /**
@@ -70,6 +71,15 @@ export function monthRange(month: LocalMonth): DateRange {
 
 export function yearRange(year: number): DateRange {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+/** The days that can be browsed: to the end of this year, or of a later one that has the last entry. */
+export function reachableDates(
+  today: LocalDate,
+  lastEntryDate: LocalDate | null | undefined,
+): DateRange {
+  const lastYear = Math.max(yearOf(today), yearOf(lastEntryDate ?? today));
+  return { from: EARLIEST_DATE, to: yearRange(lastYear).to };
 }
 
 /** `count` days that end on `last`. */

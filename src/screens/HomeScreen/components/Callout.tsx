@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DayTile } from '@/components/DayTile';
 import { EmotionDot } from '@/components/EmotionDot';
@@ -14,15 +13,15 @@ import { countLeaves } from '@/utils/grid/describeDays';
 import { emotionOf } from '@/utils/emotions/catalogue';
 import { formatDate, formatNumber } from '@/utils/time/format';
 import { COLUMNS } from '@/utils/grid/yearGrid';
+import { usePointedDay } from '../hooks/usePointedDay';
 
 const MOST_FEELINGS = 6;
 
 interface Props {
-  date: LocalDate;
-  cell: DayCell | undefined;
-  isAhead: boolean;
-  /** Where its lower edge goes, from the top of the window, if there is room. */
-  bottom: number;
+  /** Those of the year that is shown. */
+  cells: DayCell[] | undefined;
+  today: LocalDate;
+  isSplit: boolean;
 }
 
 function Feelings({ cell }: { cell: DayCell }): ReactNode {
@@ -51,47 +50,61 @@ function Feelings({ cell }: { cell: DayCell }): ReactNode {
   );
 }
 
-/** A day's date and feelings, floating over the screen and its header. */
-export function Callout({ date, cell, isAhead, bottom }: Props): ReactNode {
+/** The date and feelings of the day that is pointed at, floating over the screen and its header. */
+export function Callout({ cells, today, isSplit }: Props): ReactNode {
   const { colors, shadows } = useTheme();
   const paddingTop = useSafeAreaInsets().top + space.xs;
+  const pointed = usePointedDay();
+  if (!pointed) {
+    return null;
+  }
+
+  const { date, top, byFinger } = pointed;
+  const cell = cells?.find(each => each.date === date);
+  const lowerEdge = top - (byFinger ? space.xl : space.sm);
   const look = {
     backgroundColor: colors.card,
     borderColor: colors.outline,
     boxShadow: shadows.raised,
   };
   return (
-    <Portal>
-      <View
-        aria-hidden
-        style={[styles.place, { minHeight: bottom, paddingTop }]}
-      >
-        {/* The spare width is shared so that it stays over the day, and on screen. */}
-        <View style={{ flexGrow: dayOf(date) }} />
-        <View testID="day-callout" style={[styles.callout, look]}>
-          {cell && <DayTile cell={cell} width={28} height={40} radius={7} />}
-          <View style={styles.words}>
-            <Text variant="label">{formatDate(date, 'day')}</Text>
-            {cell ? (
-              <Feelings cell={cell} />
-            ) : (
-              <Text variant="small" tone="textSecondary">
-                {isAhead ? 'Still to come' : 'Nothing logged'}
-              </Text>
-            )}
-          </View>
+    <View
+      aria-hidden
+      style={[styles.place, { minHeight: lowerEdge, paddingTop }]}
+    >
+      {/* The spare width is shared so that it stays over the day, and on screen. */}
+      <View style={{ flexGrow: dayOf(date) }} />
+      <View testID="day-callout" style={[styles.callout, look]}>
+        {cell && (
+          <DayTile
+            cell={cell}
+            isSplit={isSplit}
+            width={28}
+            height={40}
+            radius={7}
+          />
+        )}
+        <View style={styles.words}>
+          <Text variant="label">{formatDate(date, 'day')}</Text>
+          {cell ? (
+            <Feelings cell={cell} />
+          ) : (
+            <Text variant="small" tone="textSecondary">
+              {date > today ? 'Still to come' : 'Nothing logged'}
+            </Text>
+          )}
         </View>
-        <View style={{ flexGrow: COLUMNS - dayOf(date) }} />
       </View>
-    </Portal>
+      <View style={{ flexGrow: COLUMNS - dayOf(date) }} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   place: {
+    position: 'absolute',
+    top: 0,
     width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'flex-end',
     paddingHorizontal: space.md,

@@ -1,71 +1,75 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { Animated, Easing, Platform, StyleSheet } from 'react-native';
 import { DayTile } from '@/components/DayTile';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { DayCell } from '@/types/journal';
 import type { CellBox } from '@/utils/grid/cellShapes';
 
 const ZOOM = 3;
-const DURATION_MS = 700;
 
-/** On a phone the form takes this long to slide away. */
-const WAIT_MS = Platform.OS === 'web' ? 0 : 250;
+const onPhone = Platform.OS !== 'web';
+
+const TIMING: Animated.TimingAnimationConfig = {
+  toValue: 1,
+  duration: 700,
+  easing: Easing.linear,
+  // On a phone the form takes this long to slide away.
+  delay: onPhone ? 250 : 0,
+  useNativeDriver: onPhone,
+};
 
 interface Props {
   box: CellBox;
   cell: DayCell | undefined;
+  isSplit: boolean;
 }
 
 /** Plays once: the cell swells, fills from its foot and settles back into the grid. */
-export function FillingCell({ box, cell }: Props): ReactNode {
+export function FillingCell({ box, ...day }: Props): ReactNode {
   const { colors, shadows } = useTheme();
   const [isOver, setOver] = useState(useReducedMotion());
-  const progress = useSharedValue(0);
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (!isOver) {
+      const filling = Animated.timing(progress, TIMING);
+      filling.start(({ finished }) => setOver(finished));
+      return filling.stop;
+    }
+  }, [isOver, progress]);
+
+  if (isOver) {
+    return null;
+  }
   const width = box.width * ZOOM;
   const height = box.height * ZOOM;
   const radius = box.radius * ZOOM;
-
-  useEffect(() => {
-    const timing = { duration: DURATION_MS, easing: Easing.linear };
-    progress.set(
-      withDelay(
-        WAIT_MS,
-        withTiming(1, timing, () => scheduleOnRN(setOver, true)),
-      ),
-    );
-  }, [progress]);
-
-  const swelling = useAnimatedStyle(() => {
-    const swell = interpolate(progress.get(), [0, 0.2, 0.75, 1], [0, 1, 1, 0]);
-    const eased = swell * (2 - swell);
-    return { transform: [{ scale: (1 + eased * (ZOOM - 1)) / ZOOM }] };
+  const scale = progress.interpolate({
+    inputRange: [0, 0.2, 0.75, 1],
+    outputRange: [1 / ZOOM, 1, 1, 1 / ZOOM],
   });
-  const lifting = useAnimatedStyle(() => {
-    const lift = interpolate(progress.get(), [0.1, 0.55], [0, height], 'clamp');
-    return { transform: [{ translateY: -lift }] };
+  const translateY = progress.interpolate({
+    inputRange: [0.1, 0.55],
+    outputRange: [0, -height],
+    extrapolate: 'clamp',
   });
-
-  const place = {
+  const swelling = {
     left: box.x + (box.width - width) / 2,
     top: box.y + (box.height - height) / 2,
     borderRadius: radius,
+    backgroundColor: colors.card,
     boxShadow: `0 0 0 3px ${colors.card}, ${shadows.raised}`,
+    transform: [{ scale }],
   };
-  const cover = { backgroundColor: colors.emptyDay };
-  return isOver ? null : (
-    <Animated.View testID="filling-cell" style={[styles.cell, place, swelling]}>
-      <DayTile cell={cell} width={width} height={height} radius={radius} />
-      <Animated.View style={[StyleSheet.absoluteFill, cover, lifting]} />
+  const cover = {
+    backgroundColor: colors.emptyDay,
+    transform: [{ translateY }],
+  };
+  return (
+    <Animated.View testID="filling-cell" style={[styles.cell, swelling]}>
+      <DayTile {...day} width={width} height={height} radius={radius} />
+      <Animated.View style={[StyleSheet.absoluteFill, cover]} />
     </Animated.View>
   );
 }

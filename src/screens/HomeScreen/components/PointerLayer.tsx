@@ -1,52 +1,61 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { space } from '@/theme';
-import {
-  boxOf,
-  type GridLayout,
-  type YearPicture,
-} from '@/utils/grid/yearGrid';
-import { usePointedDay, type PointedDay } from '../hooks/usePointedDay';
-import { Callout } from './Callout';
+import { memo, useEffect, type ReactNode } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { boxOf, dateAt, type GridLayout } from '@/utils/grid/yearGrid';
+import { clearPointedDay, usePointedDay } from '../hooks/usePointedDay';
 import { CellRing } from './CellRing';
+import { GridSurface } from './GridSurface';
+import type { GridPoint } from './GridSurface/types';
 
-interface Props extends Omit<YearPicture, 'view'> {
+interface Props {
+  year: number;
   layout: GridLayout;
 }
 
-/** Lies over the cells and holds all that a pointer changes, so that they are never redrawn. */
-export function PointerLayer({ year, today, cells, layout }: Props): ReactNode {
-  const { pointed, gesture, surface } = usePointedDay(year, layout);
-  const { width, height } = layout;
+/** Lies over the cells, rings the day that is pointed at, and opens the one that is chosen. */
+export const PointerLayer = memo(({ year, layout }: Props): ReactNode => {
+  const navigation = useAppNavigation();
+  const { haptics } = useServices();
+  const pointed = usePointedDay();
 
-  const highlight = ({ date, gridTop, byFinger }: PointedDay): ReactNode => {
-    const box = boxOf(date, layout);
-    return (
-      <>
-        <CellRing box={box} thickness={2.5} />
-        <Callout
-          date={date}
-          cell={cells.get(date)}
-          isAhead={date > today}
-          bottom={gridTop + box.y - (byFinger ? space.xl : space.sm)}
-        />
-      </>
-    );
-  };
+  // A keyboard can change the year or the screen under a resting mouse.
+  useEffect(() => clearPointedDay, [year]);
+  useEffect(
+    () => navigation.addListener('blur', clearPointedDay),
+    [navigation],
+  );
+
+  function pointAt(point: GridPoint): void {
+    const { gridTop, byFinger } = point;
+    const date = dateAt(point, year, layout);
+    if (!date) {
+      clearPointedDay();
+    } else if (date !== usePointedDay.getState()?.date) {
+      const top = gridTop + boxOf(date, layout).y;
+      usePointedDay.setState({ date, top, byFinger }, true);
+      if (byFinger) {
+        haptics.selection();
+      }
+    }
+  }
+
+  function open(point: GridPoint): void {
+    const date = dateAt(point, year, layout);
+    if (date) {
+      navigation.navigate('Day', { date });
+    }
+  }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          ref={surface}
-          collapsable={false}
-          style={[styles.surface, { width, height }]}
-        />
-      </GestureDetector>
-      {pointed && highlight(pointed)}
-    </View>
+    <>
+      <GridSurface
+        onPoint={pointAt}
+        onLeave={clearPointedDay}
+        onChoose={open}
+      />
+      {pointed && (
+        <CellRing box={boxOf(pointed.date, layout)} thickness={2.5} />
+      )}
+    </>
   );
-}
-
-const styles = StyleSheet.create({ surface: { cursor: 'pointer' } });
+});

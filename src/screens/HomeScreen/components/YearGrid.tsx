@@ -3,24 +3,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Patches } from '@/components/Patches';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { space, useTextScale } from '@/theme';
-import { yearOf } from '@/utils/time/calendar';
 import {
   boxOf,
   layOutGrid,
   paintYear,
   type GridLayout,
-  type YearPicture,
+  type YearContents,
 } from '@/utils/grid/yearGrid';
+import { yearOf } from '@/utils/time/calendar';
+import { useSideMargin } from '../hooks/useSideMargin';
 import type { SavedEntry } from '../hooks/useYearView';
-import { DayNumbers, MonthLabels } from './Axes';
 import { CellRing } from './CellRing';
 import { FillingCell } from './FillingCell';
+import { MONTH_LABELS_WIDTH, MonthLabels } from './MonthLabels';
 import { PointerLayer } from './PointerLayer';
 
 const LARGEST_LABEL_SCALE = 2;
-
-/** The screen's and the card's margins, and the month labels. */
-const USUAL_MARGINS = 77;
 
 const Cells = memo(function PaintedCells({
   year,
@@ -28,7 +26,7 @@ const Cells = memo(function PaintedCells({
   cells,
   view,
   ...layout
-}: YearPicture & GridLayout): ReactNode {
+}: YearContents & GridLayout): ReactNode {
   return (
     <Patches
       patches={paintYear({ year, today, cells, view }, layout)}
@@ -39,14 +37,16 @@ const Cells = memo(function PaintedCells({
   );
 });
 
-/** Twelve rows of up to 31 days, with their labels. */
+/** Twelve rows of up to 31 days, with the months' names. */
 export function YearGrid({
   saved,
   ref,
-  ...picture
-}: YearPicture & { saved: SavedEntry; ref: Ref<View> }): ReactNode {
-  const { year, today, cells } = picture;
-  const [room, onLayout] = useMeasuredWidth(USUAL_MARGINS);
+  ...contents
+}: YearContents & { saved: SavedEntry; ref: Ref<View> }): ReactNode {
+  const { year, today, cells, view } = contents;
+  const [room, onLayout] = useMeasuredWidth(
+    2 * useSideMargin() + MONTH_LABELS_WIDTH + space.sm,
+  );
   const scale = Math.min(useTextScale(), LARGEST_LABEL_SCALE);
   const rowHeight = Math.max(24, 16 * scale);
   const pixelRatio = useWindowDimensions().scale;
@@ -56,10 +56,7 @@ export function YearGrid({
   );
   const { width, height } = layout;
   // Centred to a whole point, since an edge between two pixels would blur every stripe.
-  const place = {
-    width: Math.ceil(width),
-    marginEnd: Math.floor((room - width) / 2),
-  };
+  const marginStart = Math.floor((room - width) / 2);
 
   return (
     <View style={styles.frame}>
@@ -70,38 +67,31 @@ export function YearGrid({
         scale={scale}
       />
       <View style={styles.room} onLayout={onLayout}>
-        <View style={place}>
-          <DayNumbers layout={layout} scale={scale} />
-          <View
-            ref={ref}
-            testID="year-grid"
-            accessible
-            role="img"
-            aria-label={`The days of ${year} in colour. Open a month to go through them.`}
-            style={{ width, height }}
-          >
-            <Cells {...picture} {...layout} />
-            {yearOf(today) === year && (
-              <CellRing
-                testID="today-mark"
-                box={boxOf(today, layout)}
-                thickness={1.5}
-              />
-            )}
-            <PointerLayer
-              year={year}
-              today={today}
-              cells={cells}
-              layout={layout}
+        <View
+          ref={ref}
+          testID="year-grid"
+          accessible
+          role="img"
+          aria-label={`The days of ${year} in colour. Open a month to go through them.`}
+          style={{ width, height, marginEnd: room - marginStart - width }}
+        >
+          <Cells {...contents} {...layout} />
+          {yearOf(today) === year && (
+            <CellRing
+              testID="today-mark"
+              box={boxOf(today, layout)}
+              thickness={1.5}
             />
-            {saved && (
-              <FillingCell
-                key={saved.entryId}
-                box={boxOf(saved.date, layout)}
-                cell={cells.get(saved.date)}
-              />
-            )}
-          </View>
+          )}
+          <PointerLayer year={year} layout={layout} />
+          {saved && (
+            <FillingCell
+              key={saved.entryId}
+              box={boxOf(saved.date, layout)}
+              cell={cells.get(saved.date)}
+              isSplit={view.isSplit}
+            />
+          )}
         </View>
       </View>
     </View>
@@ -109,11 +99,7 @@ export function YearGrid({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    paddingEnd: space.sm,
-  },
+  frame: { zIndex: 1, flexDirection: 'row', paddingEnd: space.sm },
+  // The names' width may be a fraction, so the grid is placed from the other side.
   room: { flex: 1, alignItems: 'flex-end' },
 });

@@ -10,26 +10,24 @@ import { countOf } from '@/utils/time/format';
 
 interface Props {
   year: number;
-  /** Undefined until they are read. */
-  cells: DayCell[] | undefined;
+  cells: DayCell[];
   view: CellView;
   hasEntries: boolean;
 }
 
 function wordsFor({ year, cells, view, hasEntries }: Props): string[] {
   const { isolated, isSplit } = view;
-  if (cells && isolated) {
+  if (isolated) {
     const { name } = emotionOf(isolated);
     const days = cells.filter(cell => shareOf(cell, isolated, isSplit) > 0);
-    const tally = `${name} on ${countOf(days.length, 'day')}`;
     return [
-      isSplit ? tally : `Mostly ${tally}`,
+      `${name} ${isSplit ? 'on' : 'dominant on'} ${countOf(days.length, 'day')}`,
       isSplit && days.length > 0
         ? 'The taller the bar, the more of the day.'
         : 'Tap it again to see every colour.',
     ];
   }
-  return hasEntries && cells?.length === 0
+  return hasEntries && cells.length === 0
     ? [`Nothing logged in ${year}`, 'Tap a day to fill it in.']
     : [];
 }

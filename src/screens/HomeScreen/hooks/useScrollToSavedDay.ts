@@ -6,12 +6,12 @@ import { monthIndexOf } from '@/utils/time/calendar';
 import { ROWS } from '@/utils/grid/yearGrid';
 import type { SavedEntry } from './useYearView';
 
-/** What "+" and a toast cover of the bottom of the screen. */
-export const COVERED = size.fab + 2 * space.lg;
+/** What a toast covers of the bottom of the screen. */
+const COVERED = size.button + space.xxl;
 
 interface SavedDayScroll {
   body: RefObject<ScrollView | null>;
-  content: RefObject<View | null>;
+  content: RefObject<View>;
   grid: RefObject<View | null>;
   onBodyLayout(event: LayoutChangeEvent): void;
 }
@@ -39,7 +39,7 @@ export function useScrollToSavedDay(saved: SavedEntry): SavedDayScroll {
 
   return {
     body,
-    content,
+    content: content as RefObject<View>,
     grid,
     onBodyLayout({ nativeEvent }) {
       bodyHeight.current = nativeEvent.layout.height || bodyHeight.current;

@@ -1,43 +1,54 @@
-import { useMemo, useState } from 'react';
-import { useSetting } from '@/hooks/useSetting';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSettings } from '@/hooks/useSettings';
 import type { PrimaryId } from '@/types/emotion';
 import type { HomeStackParams } from '@/types/navigation';
 import type { LocalDate } from '@/types/time';
-import { yearOf } from '@/utils/time/calendar';
 import type { CellView } from '@/utils/grid/cellShapes';
+import { yearOf } from '@/utils/time/calendar';
 
-export type SavedEntry = NonNullable<HomeStackParams['Year']>['saved'];
+type HomeParams = HomeStackParams['Year'];
+
+export type SavedEntry = NonNullable<HomeParams>['saved'];
 
 export interface YearView {
   year: number;
   view: CellView;
   showYear(year: number): void;
   isolate(id: PrimaryId | null): void;
-  setSplit(isSplit: boolean): void;
 }
 
-/** Which year the grid shows, and how. A newly saved entry is always brought into view. */
-export function useYearView(today: LocalDate, saved: SavedEntry): YearView {
+/** Which year the grid shows, and how. It turns to a year or an entry that the route names. */
+export function useYearView(today: LocalDate, params: HomeParams): YearView {
+  const { journal } = useServices();
   // Null follows today, into a new year too.
   const [otherYear, setOtherYear] = useState<number | null>(null);
   const [isolated, isolate] = useState<PrimaryId | null>(null);
-  const [isSplit, setSplit] = useSetting('splitCells');
-  const showYear = (year: number): void =>
-    setOtherYear(year === yearOf(today) ? null : year);
+  const isSplit = useSettings().splitCells;
+  const showYear = useCallback(
+    (year: number) => setOtherYear(year === yearOf(today) ? null : year),
+    [today],
+  );
 
-  const [shownEntryId, setShownEntryId] = useState<string>();
-  if (saved && saved.entryId !== shownEntryId) {
-    setShownEntryId(saved.entryId);
-    showYear(yearOf(saved.date));
+  const [followed, setFollowed] = useState<HomeParams>();
+  const wanted = params?.saved ? yearOf(params.saved.date) : params?.year;
+  if (wanted && params !== followed) {
+    setFollowed(params);
+    showYear(wanted);
     isolate(null);
   }
 
+  useEffect(
+    () =>
+      journal.subscribe(change => {
+        if (change === 'erased') {
+          setOtherYear(null);
+          isolate(null);
+        }
+      }),
+    [journal],
+  );
+
   const view = useMemo(() => ({ isSplit, isolated }), [isSplit, isolated]);
-  return {
-    year: otherYear ?? yearOf(today),
-    view,
-    showYear,
-    isolate,
-    setSplit,
-  };
+  return { year: otherYear ?? yearOf(today), view, showYear, isolate };
 }

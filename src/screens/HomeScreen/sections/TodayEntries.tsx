@@ -12,9 +12,11 @@ const MOST_SHOWN = 12;
 
 interface Props {
   today: LocalDate;
+  /** In time order. */
   entries: ListedEntry[];
 }
 
+/** Today's entries, the newest first. */
 export function TodayEntries({ today, entries }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
@@ -23,6 +25,12 @@ export function TodayEntries({ today, entries }: Props): ReactNode {
       {entries.length === 0 && (
         <Text tone="textSecondary">No entries yet. How do you feel?</Text>
       )}
+      {entries
+        .slice(-MOST_SHOWN)
+        .reverse()
+        .map(entry => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
       {entries.length > MOST_SHOWN && (
         <Button
           kind="outline"
@@ -30,9 +38,6 @@ export function TodayEntries({ today, entries }: Props): ReactNode {
           onPress={() => navigation.navigate('Day', { date: today })}
         />
       )}
-      {entries.slice(-MOST_SHOWN).map(entry => (
-        <EntryRow key={entry.id} entry={entry} />
-      ))}
     </>
   );
 }

@@ -1,49 +1,51 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { useMemo, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import { Card } from '@/components/Card';
-import { SwitchRow } from '@/components/Rows';
-import { space } from '@/theme';
-import type { DayCell } from '@/types/journal';
+import type { PrimaryId } from '@/types/emotion';
+import type { CellView } from '@/utils/grid/cellShapes';
+import { cellsByDate } from '@/utils/grid/dayCell';
 import { Legend } from '../components/Legend';
+import { YearGrid } from '../components/YearGrid';
 import { YearNote } from '../components/YearNote';
-import type { YearView } from '../hooks/useYearView';
+import type { HomeJournal } from '../hooks/useHomeJournal';
+import type { SavedEntry } from '../hooks/useYearView';
 
 interface Props {
-  shown: YearView;
-  cells: DayCell[] | undefined;
-  /** In any year. */
-  hasEntries: boolean;
-  /** The grid. */
-  children: ReactNode;
+  journal: HomeJournal;
+  view: CellView;
+  saved: SavedEntry;
+  gridRef: Ref<View>;
+  onIsolate: (id: PrimaryId | null) => void;
 }
 
+/** The year's grid, with its legend. */
 export function YearCard({
-  shown: { year, view, isolate, setSplit },
-  cells,
-  hasEntries,
-  children,
+  journal: { year, today, yearCells, entryCount },
+  view,
+  saved,
+  gridRef,
+  onIsolate,
 }: Props): ReactNode {
+  const byDate = useMemo(() => cellsByDate(yearCells), [yearCells]);
   return (
     <Card style={styles.card}>
-      {children}
-      <Legend isolated={view.isolated} onIsolate={isolate} />
-      <YearNote year={year} cells={cells} view={view} hasEntries={hasEntries} />
-      {hasEntries && (
-        <View style={styles.footer}>
-          <Divider />
-          <SwitchRow
-            title="Dominant colours only"
-            value={!view.isSplit}
-            onChange={isOn => setSplit(!isOn)}
-          />
-        </View>
-      )}
+      <YearGrid
+        ref={gridRef}
+        year={year}
+        today={today}
+        cells={byDate}
+        view={view}
+        saved={saved}
+      />
+      <Legend isolated={view.isolated} onIsolate={onIsolate} />
+      <YearNote
+        year={year}
+        cells={yearCells}
+        view={view}
+        hasEntries={entryCount > 0}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: 0, paddingTop: 10 },
-  footer: { paddingHorizontal: space.card },
-});
+const styles = StyleSheet.create({ card: { padding: 0, paddingTop: 10 } });

@@ -18,9 +18,16 @@ interface Props {
   cell: DayCell | undefined;
   /** Of the square tile. */
   side: number;
+  isSplit: boolean;
 }
 
-export function DayButton({ date, today, cell, side }: Props): ReactNode {
+export function DayButton({
+  date,
+  today,
+  cell,
+  side,
+  isSplit,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const isToday = date === today;
@@ -46,6 +53,7 @@ export function DayButton({ date, today, cell, side }: Props): ReactNode {
       </View>
       <DayTile
         cell={cell}
+        isSplit={isSplit}
         isAhead={date > today}
         width={side}
         height={side}

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useAppWidth } from '@/hooks/useAppWidth';
+import type { CalendarGutters } from '@/hooks/useCalendarGutters';
+import { useSettings } from '@/hooks/useSettings';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate, LocalMonth } from '@/types/time';
 import { monthOf, weeksOf } from '@/utils/time/calendar';
 import { firstWeekday, formatDate } from '@/utils/time/format';
 import { DayButton } from '../components/DayButton';
-import type { CalendarGutters } from '@/hooks/useCalendarGutters';
 
 const TILE_GAP = 7;
 
@@ -27,6 +28,7 @@ export function Calendar({
   padding,
 }: Props): ReactNode {
   const weeks = useMemo(() => weeksOf(month, firstWeekday()), [month]);
+  const { splitCells } = useSettings();
   const naming = useTextScale() > LARGE_TEXT ? 'weekdayInitial' : 'weekday';
   // Not measured: the height follows the width, so a scroll bar could come and go for ever.
   const width = useAppWidth() - 2 * (margin + padding);
@@ -58,6 +60,7 @@ export function Calendar({
                 today={today}
                 cell={cells.get(date)}
                 side={side}
+                isSplit={splitCells}
               />
             ) : (
               <View key={date} style={styles.column} />
