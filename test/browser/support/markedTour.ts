@@ -55,7 +55,7 @@ export async function logByEveryRoute(page, note) {
 }
 
 export async function reviewAndEdit(page, note) {
-  await button(page, 'March 2026').click();
+  await button(page, 'Mar 2026').click();
   await buttonStarting(page, 'March 14, 2026').click();
   await entryRows(page).last().click();
   await button(page, 'Delete').click();

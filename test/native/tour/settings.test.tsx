@@ -26,7 +26,7 @@ test('the lock', async () => {
 test('a screen that fails to draw', async () => {
   const services = await openApp(standIns);
   jest.spyOn(services.journal, 'day').mockResolvedValueOnce([{}]);
-  await press('March 2026', /^March 12, 2026/);
+  await press('Mar 2026', /^March 12, 2026/);
   see('Something went wrong');
   // React reports what its boundary caught.
   expect(complaints.splice(0)).toHaveLength(1);
