@@ -114,7 +114,7 @@ test('acceptance 12: an entry deleted from its day leaves the grid, Search and I
   await expect(button(page, 'Lonely, 1 entry')).toBeVisible();
 
   await goToTab(page, 'Home');
-  await button(page, 'June 2026').click();
+  await button(page, 'Jun 2026').click();
   await buttonStarting(page, 'June 15, 2026').click();
   await entryRows(page).click();
   await button(page, 'Delete').click();
