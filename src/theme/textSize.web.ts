@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 const DEFAULT_REM = 16;
 
 /** In `rem`, so that text follows the browser's font size. React Native's types know only numbers. */
@@ -10,11 +8,10 @@ export function textSize(points: number, maxScale?: number): number {
     : scaled) as unknown as number;
 }
 
+/** Read once, since asking makes the browser work out the whole page's styles. */
+const TEXT_SCALE =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_REM;
+
 export function useTextScale(): number {
-  const [scale] = useState(
-    () =>
-      parseFloat(getComputedStyle(document.documentElement).fontSize) /
-      DEFAULT_REM,
-  );
-  return scale;
+  return TEXT_SCALE;
 }
