@@ -22,6 +22,7 @@ const Stack = createNativeStackNavigator<AllParams>();
 const EntryScreen = later('EntryScreen');
 const ImportScreen = later('ImportScreen');
 const WheelScreen = later('WheelScreen');
+const YearPictureScreen = later('YearPictureScreen');
 
 function useNavigationTheme(): Theme {
   const { dark, colors } = useTheme();
@@ -55,6 +56,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Wheel" component={WheelScreen} />
         <Stack.Screen name="Entry" component={EntryScreen} />
+        <Stack.Screen name="YearPicture" component={YearPictureScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
       <ImportLayer />

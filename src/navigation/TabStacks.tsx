@@ -12,6 +12,7 @@ const AboutScreen = later('AboutScreen');
 const DayScreen = later('DayScreen');
 const DiagnosticsScreen = later('DiagnosticsScreen');
 const MonthScreen = later('MonthScreen');
+const OnThisDayScreen = later('OnThisDayScreen');
 const RemindersScreen = later('RemindersScreen');
 const SearchScreen = later('SearchScreen');
 const SettingsScreen = later('SettingsScreen');
@@ -22,6 +23,7 @@ export function HomeStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
       <Stack.Screen name="Year" component={HomeScreen} />
+      <Stack.Screen name="OnThisDay" component={OnThisDayScreen} />
       <Stack.Screen name="Month" component={MonthScreen} />
       <Stack.Screen name="Day" component={DayScreen} />
     </Stack.Navigator>

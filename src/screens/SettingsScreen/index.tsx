@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Header } from '@/components/Header';
+import { OnThisDaySwitch } from '@/components/OnThisDaySwitch';
 import { ActionRow, RowGroup } from '@/components/Rows';
 import { Screen, ScreenBody } from '@/components/Screen';
 import type { ScreenProps } from '@/types/navigation';
@@ -38,6 +39,7 @@ export function SettingsScreen({
             help="Rename, merge or delete"
             onPress={() => navigation.navigate('Tags')}
           />
+          <OnThisDaySwitch />
         </RowGroup>
         <RowGroup>
           <ActionRow
