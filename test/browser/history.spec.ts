@@ -14,6 +14,7 @@ import {
   range,
   row,
   tick,
+  watchPageReads,
 } from './support/search';
 import { expect, test } from './support/test';
 
@@ -66,6 +67,8 @@ test('the history scrolls both ways from a jump, and never blinks as you type', 
   await jumpTo('August 2025', 288);
   expect(await scrollToDay(page, 399)).toEqual(range(288, 399));
   await jumpTo('2025', 166);
+  await goToTab(page, 'Search');
+  await expect(row(page, 'Day 0.')).toBeInViewport();
   await jumpTo('February 2026', 107);
   expect((await scrollToDay(page, 0)).slice(0, 108)).toEqual(range(0, 107));
   await expect(count(page)).toHaveText('400 entries');
@@ -148,4 +151,38 @@ test('coming back finds the search as it was, with the change showing', async ({
   await logEntry(page, ['Peace', 'Restful', 'Calm'], { note: 'Just now' });
   await goToTab(page, 'Search');
   await expect(row(page, 'Just now')).toBeInViewport({ ratio: 1 });
+});
+
+test('Jump to offers only the months that have results', async ({ page }) => {
+  await openSearchOn(page, DAILY);
+  await field(page).fill('"Day 30');
+  await expect(count(page)).toHaveText('11 entries');
+  await button(page, 'Jump to').click();
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: / 20/, disabled: false }),
+  ).toHaveText(['May', 'Aug']);
+  await answer(page, 'Oldest');
+  await expect(row(page, 'Day 309.')).toBeInViewport();
+});
+
+test('a long scroll lets go of far pages, and loses no entry either way', async ({
+  page,
+}) => {
+  await openSearchOn(page, DAILY);
+  await expect(row(page, 'Day 0.')).toBeInViewport();
+  expect(await scrollToDay(page, 399)).toEqual(range(0, 399));
+
+  const reads = await watchPageReads(page);
+  await row(page, 'Day 398.').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Day 398. Rewritten');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Rewritten')).toBeInViewport();
+  expect(await reads.jsonValue()).toHaveLength(4);
+
+  const seen = await scrollToDay(page, 180);
+  expect(seen).toEqual(range(seen[0], seen.at(-1)));
+  await goToTab(page, 'Search');
+  await expect(row(page, 'Day 0.')).toBeInViewport();
 });

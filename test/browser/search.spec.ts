@@ -21,6 +21,7 @@ import {
   range,
   row,
   tick,
+  watchPageReads,
 } from './support/search';
 import { expect, test } from './support/test';
 
@@ -172,15 +173,7 @@ test('another screen can open Search on a filter, and while hidden it reads noth
   await expect(count(page)).toHaveText('1 entry');
 
   await goToTab(page, 'Settings');
-  const searches = await page.workers()[0].evaluateHandle(() => {
-    const heard = [];
-    globalThis.addEventListener('message', ({ data }) => {
-      if (JSON.stringify(data).includes('AS candidate')) {
-        heard.push(data);
-      }
-    });
-    return heard;
-  });
+  const searches = await watchPageReads(page);
   await button(page, 'Delete work').click();
   await answer(page, 'Delete');
   await expect(page.getByTestId('tag-row')).toHaveCount(0);
@@ -204,4 +197,62 @@ test('a row that is measured only after the results have shrunk throws nothing',
   await expect(entryRows(page)).toHaveCount(1);
   await page.clock.runFor(100);
   await expect(row(page, 'Day 3.')).toBeInViewport();
+});
+
+test('weekday, part of the day and a left-out tag can be set, seen and removed', async ({
+  page,
+}) => {
+  await openSearchOn(page, [
+    { emotionId: 'lonely', occurredAt: '2026-06-07T21:00:00.000-07:00' },
+    { emotionId: 'calm', occurredAt: '2026-06-07T08:00:00.000-07:00' },
+    { emotionId: 'drained', occurredAt: '2026-06-01T08:00:00.000-07:00' },
+    {
+      emotionId: 'furious',
+      occurredAt: '2026-05-31T09:00:00.000+09:00',
+      tags: ['work'],
+    },
+  ]);
+  await tick(page, 'Date filter', 'Sun', 'Morning');
+  await expect(entryRows(page)).toHaveText([/^Calm/, /^Furious/]);
+
+  await tick(page, 'Tag filter', 'work');
+  await expect(entryRows(page)).toHaveText([/^Furious/]);
+  await button(page, 'Tag filter').click();
+  await page.getByRole('radio', { name: 'Without' }).click();
+  await box(page, 'work').click();
+  await answer(page, 'Done');
+  await expect(entryRows(page)).toHaveText([/^Calm/]);
+
+  for (const [label, left] of [
+    ['Without work', '2 entries'],
+    ['Morning', '3 entries'],
+    ['Sun', '4 entries'],
+  ]) {
+    await button(page, `Remove ${label}`).click();
+    await expect(count(page)).toHaveText(left);
+  }
+});
+
+test('eight filters leave half of a small phone to the results', async ({
+  page,
+}) => {
+  const tags = ['work', 'family', 'sleep', 'friends', 'health'];
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSearchOn(
+    page,
+    range(1, 4).map(() => ({
+      emotionId: 'calm',
+      occurredAt: at('2026-06-07'),
+      tags,
+    })),
+  );
+  await tick(page, 'Tag filter', ...tags);
+  await tick(page, 'Emotion filter', 'Joy', 'Peace');
+  await tick(page, 'Date filter', 'Sun');
+  await expect(button(page, /^Remove/)).toHaveCount(8);
+  await expect(count(page)).toHaveText('4 entries');
+  await expect(entryRows(page).nth(1)).toBeInViewport({ ratio: 1 });
+  await expect(entryRows(page).nth(2)).toBeInViewport();
+  await button(page, 'Remove Sun').click();
+  await expect(button(page, /^Remove/)).toHaveCount(7);
 });

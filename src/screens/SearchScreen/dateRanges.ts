@@ -1,16 +1,20 @@
 import type { SearchFilters } from '@/types/search';
 import type { DateRange, LocalDate } from '@/types/time';
-import { lastDays, yearOf, yearRange } from '@/utils/time/calendar';
+import { lastDays, shiftDay, yearOf, yearRange } from '@/utils/time/calendar';
 import { formatDate } from '@/utils/time/format';
 
 export const ANY_DATE = { from: null, to: null };
 
+/** How far ahead of today an entry can lie after a flight west. */
+const DAYS_AHEAD = 2;
+
 export function datePresets(
   today: LocalDate,
 ): (DateRange & { label: string })[] {
+  const to = shiftDay(today, DAYS_AHEAD);
   return [
-    { label: 'Last 7 days', ...lastDays(7, today) },
-    { label: 'Last 30 days', ...lastDays(30, today) },
+    { label: 'Last 7 days', ...lastDays(7, today), to },
+    { label: 'Last 30 days', ...lastDays(30, today), to },
     { label: 'This year', ...yearRange(yearOf(today)) },
     { label: 'Last year', ...yearRange(yearOf(today) - 1) },
   ];

@@ -4,6 +4,12 @@ import type { SearchFilters } from '@/types/search';
 import type { LocalDate } from '@/types/time';
 import { emotionOf } from '@/utils/emotions/catalogue';
 import { ANY_DATE, describeDates } from './dateRanges';
+import {
+  describeChosen,
+  describeMonths,
+  PART_OF_DAY_CHOICES,
+  weekdayChoices,
+} from './timeFilters';
 
 export type FilterKind = 'emotion' | 'tag' | 'date';
 
@@ -16,13 +22,35 @@ export interface FilterSheetProps {
   onClose: () => void;
 }
 
+/** A filter that is on, as its chip shows it. */
 export interface ActiveFilter {
-  kind: FilterKind;
-  id: string;
+  key: string;
   label: string;
   icon: IconName;
   /** The change that takes it off. */
-  without: Partial<SearchFilters>;
+  removal: Partial<SearchFilters>;
+}
+
+/** The list with a value added, or taken out if it was there. */
+export function toggled<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+}
+
+/** The tag filters once one tag has been merged into another. Asking for a tag outranks leaving it out. */
+export function afterTagMerge(
+  filters: SearchFilters,
+  { fromId, intoId }: { fromId: string; intoId: string },
+): Partial<SearchFilters> {
+  const replaced = (ids: string[]): string[] => [
+    ...new Set(ids.map(id => (id === fromId ? intoId : id))),
+  ];
+  const tagIds = replaced(filters.tagIds);
+  const withoutTagIds = replaced(filters.withoutTagIds).filter(
+    id => !tagIds.includes(id),
+  );
+  return { tagIds, withoutTagIds };
 }
 
 export function activeFilters(
@@ -30,33 +58,58 @@ export function activeFilters(
   tags: readonly Tag[],
   today: LocalDate,
 ): ActiveFilter[] {
-  const { emotionIds, tagIds } = filters;
+  const { months, weekdays, partsOfDay } = filters;
   const dates = describeDates(filters, today);
+  const tagName = (id: string): string =>
+    tags.find(tag => tag.id === id)?.name ?? '…';
+  const chipForEach = (
+    name: 'emotionIds' | 'tagIds' | 'withoutTagIds',
+    look: (id: string) => Pick<ActiveFilter, 'label' | 'icon'>,
+  ): ActiveFilter[] =>
+    filters[name].map(id => ({
+      ...look(id),
+      key: name + id,
+      removal: { [name]: toggled(filters[name], id) },
+    }));
+  const chipForAll = (
+    name: 'months' | 'weekdays' | 'partsOfDay',
+    icon: IconName,
+    describe: () => string,
+  ): ActiveFilter[] =>
+    filters[name].length > 0
+      ? [{ key: name, label: describe(), icon, removal: { [name]: [] } }]
+      : [];
+  const dateChips: ActiveFilter[] = dates
+    ? [
+        {
+          key: 'dates',
+          label: dates,
+          icon: 'calendar-range',
+          removal: ANY_DATE,
+        },
+      ]
+    : [];
+
   return [
-    ...emotionIds.map<ActiveFilter>(id => ({
-      kind: 'emotion',
-      id,
+    ...chipForEach('emotionIds', id => ({
       label: emotionOf(id).name,
       icon: lookOf(id).icon,
-      without: { emotionIds: emotionIds.filter(other => other !== id) },
     })),
-    ...tagIds.map<ActiveFilter>(id => ({
-      kind: 'tag',
-      id,
-      label: tags.find(tag => tag.id === id)?.name ?? 'Tag',
+    ...chipForEach('tagIds', id => ({
+      label: tagName(id),
       icon: 'tag-outline',
-      without: { tagIds: tagIds.filter(other => other !== id) },
     })),
-    ...(dates
-      ? [
-          {
-            kind: 'date',
-            id: 'dates',
-            label: dates,
-            icon: 'calendar-range',
-            without: ANY_DATE,
-          } as const,
-        ]
-      : []),
+    ...chipForEach('withoutTagIds', id => ({
+      label: `Without ${tagName(id)}`,
+      icon: 'tag-off-outline',
+    })),
+    ...chipForAll('weekdays', 'calendar-week', () =>
+      describeChosen(weekdays, weekdayChoices()),
+    ),
+    ...chipForAll('partsOfDay', 'clock-outline', () =>
+      describeChosen(partsOfDay, PART_OF_DAY_CHOICES),
+    ),
+    ...dateChips,
+    ...chipForAll('months', 'calendar-month', () => describeMonths(months)),
   ];
 }

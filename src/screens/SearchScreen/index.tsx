@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
@@ -10,11 +16,12 @@ import { useToday } from '@/hooks/useToday';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
 import { RuleError } from '@/utils/errors';
+import { isWholeHistory } from '@/utils/search/searchQuery';
 import { SearchFrame } from './components/SearchFrame';
 import { activeFilters, type FilterKind } from './filters';
 import { useResults } from './hooks/useResults';
 import { useSearchRequest } from './hooks/useSearchRequest';
-import { useSpan } from './hooks/useSpan';
+import { ActiveFilters } from './sections/ActiveFilters';
 import { DateSheet } from './sections/DateSheet';
 import { EmotionSheet } from './sections/EmotionSheet';
 import { FilterBar } from './sections/FilterBar';
@@ -26,20 +33,33 @@ import { TagSheet } from './sections/TagSheet';
 
 type SheetName = FilterKind | 'jump';
 
+/** In a window lower than this, the filters that are on would crowd out the results. */
+const SHORT_WINDOW = 700;
+
 export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { request, tags, change, jumpTo } = useSearchRequest(props);
   const { query } = request;
-  const { pages, summary } = useResults(request);
-  const span = useSpan(query);
+  const pages = useResults(request);
   const { colors } = useTheme();
   const today = useToday();
   const hasLargeText = useTextScale() > LARGE_TEXT;
+  const filters = activeFilters(query, tags, today);
+  const isCrowded =
+    useWindowDimensions().height < SHORT_WINDOW && filters.length > 0;
+  const isCompact = isCrowded || hasLargeText;
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
   const hasFailed = pages.isLoadingError || pages.isRefetchError;
   const refusal = pages.error instanceof RuleError ? pages.error.message : null;
-  const answer = hasFailed ? undefined : pages.data?.pages[0];
+  const firstPage = hasFailed ? undefined : pages.data?.pages[0];
   const hasResults = pages.data?.pages.some(page => page.entries.length > 0);
+  const isJournalEmpty =
+    !hasResults && !!firstPage && isWholeHistory(firstPage.query);
+
+  // A write can remove every result from here back, and leave newer ones.
+  if (hasResults === false && pages.hasPreviousPage && !pages.isFetching) {
+    jumpTo(null);
+  }
 
   function open(name: SheetName): void {
     Keyboard.dismiss();
@@ -47,13 +67,16 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   }
   const onClose = (): void => setSheet(null);
   const filterSheet = { filters: query, onChange: change, onClose };
-  const jumpChip = span && (
+  const jumpChip = !isJournalEmpty && (
     <Chip
       icon="calendar-arrow-right"
       label="Jump to"
-      disabled={!hasResults}
+      disabled={!hasResults || hasFailed}
       onPress={() => open('jump')}
     />
+  );
+  const summary = firstPage && !isJournalEmpty && (
+    <ResultSummary query={firstPage.query} inHeader={isCrowded} />
   );
 
   return (
@@ -63,7 +86,8 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
         subtitle="Your whole history"
         icon="text-box-search"
       >
-        {!hasLargeText && jumpChip}
+        {!isCompact && jumpChip}
+        {isCrowded && summary}
       </Header>
       <View style={styles.field}>
         <SearchField
@@ -73,28 +97,33 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
           onChangeText={text => change({ text })}
         />
       </View>
-      <FilterBar
-        active={activeFilters(query, tags, today)}
-        offersClear={hasResults !== false}
-        onOpen={open}
-        onChange={change}
-      >
-        {hasLargeText && jumpChip}
-      </FilterBar>
+      <FilterBar onOpen={open}>{isCompact && jumpChip}</FilterBar>
+      {filters.length > 0 && (
+        <ActiveFilters
+          filters={filters}
+          inOneRow={isCompact}
+          offersClear={hasResults !== false}
+          onChange={change}
+        />
+      )}
+      {!isCrowded && summary}
 
-      {answer && (hasResults || span) && <ResultSummary summary={summary} />}
-      {answer && hasResults ? (
-        <ResultList pages={pages} answer={answer} />
+      {firstPage && hasResults ? (
+        <ResultList
+          pages={pages}
+          firstPage={firstPage}
+          onJumpToNewest={() => jumpTo(null)}
+        />
       ) : (
         <ScreenBody>
           {pages.isPending && (
             <ActivityIndicator aria-label="Loading" color={colors.accent} />
           )}
           {hasFailed && !refusal && <LoadFailed query={pages} />}
-          {answer && (
+          {firstPage && (
             <NoResults
-              text={answer.query.text}
-              filters={activeFilters(answer.query, tags, today)}
+              text={firstPage.query.text}
+              filters={activeFilters(firstPage.query, tags, today)}
               onChange={change}
             />
           )}
@@ -102,10 +131,10 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
       )}
 
       {sheet === 'emotion' && <EmotionSheet {...filterSheet} />}
-      {sheet === 'tag' && <TagSheet {...filterSheet} tagCount={tags.length} />}
+      {sheet === 'tag' && <TagSheet {...filterSheet} />}
       {sheet === 'date' && <DateSheet {...filterSheet} />}
-      {sheet === 'jump' && span && (
-        <JumpSheet span={span} onJump={jumpTo} onClose={onClose} />
+      {sheet === 'jump' && firstPage && (
+        <JumpSheet query={firstPage.query} onJump={jumpTo} onClose={onClose} />
       )}
     </SearchFrame>
   );

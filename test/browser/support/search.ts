@@ -32,6 +32,18 @@ export async function openSearchOn(page, rows) {
   await goToTab(page, 'Search');
 }
 
+/** A handle on the statements that read a page of results, from here on. */
+export const watchPageReads = page =>
+  page.workers()[0].evaluateHandle(() => {
+    const heard = [];
+    globalThis.addEventListener('message', ({ data }) => {
+      if (JSON.stringify(data).includes('AS is_cut')) {
+        heard.push(data);
+      }
+    });
+    return heard;
+  });
+
 export const at = date => `${date}T12:00:00.000-07:00`;
 
 /** One entry a day. "Day 0." is today's, and "Day 399." the first, on 12 May 2025. */

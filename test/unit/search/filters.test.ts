@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { datePresets, describeDates } from '@/screens/SearchScreen/dateRanges';
+import { activeFilters, afterTagMerge } from '@/screens/SearchScreen/filters';
 import {
   coverage,
   leafIdsOf,
   toggleEmotion,
 } from '@/utils/emotions/emotionChoice';
 import { EMOTIONS } from '@/utils/emotions/catalogue';
+import { hasFilters, NO_FILTERS } from '@/utils/search/searchQuery';
 import { formatDate } from '@/utils/time/format';
 
 describe('ticking an emotion', () => {
@@ -41,10 +43,10 @@ describe('ticking an emotion', () => {
   });
 });
 
-test('the presets count today in', () => {
+test('the presets take in today, and entries up to two days ahead', () => {
   expect(datePresets('2027-01-03')).toEqual([
-    { label: 'Last 7 days', from: '2026-12-28', to: '2027-01-03' },
-    { label: 'Last 30 days', from: '2026-12-05', to: '2027-01-03' },
+    { label: 'Last 7 days', from: '2026-12-28', to: '2027-01-05' },
+    { label: 'Last 30 days', from: '2026-12-05', to: '2027-01-05' },
     { label: 'This year', from: '2027-01-01', to: '2027-12-31' },
     { label: 'Last year', from: '2026-01-01', to: '2026-12-31' },
   ]);
@@ -63,3 +65,36 @@ test.each([
 ])('%s to %s reads %j', (from, to, words) => {
   expect(describeDates({ from, to }, '2027-01-03')).toBe(words);
 });
+
+test.each([
+  [{ weekdays: [0] }, 'Sun'],
+  [{ weekdays: [3, 1] }, 'Mon, Wed'],
+  [{ weekdays: [1, 2, 3, 4, 5, 6] }, 'Except Sun'],
+  [{ partsOfDay: ['night', null] }, 'Night, No time given'],
+  [{ partsOfDay: ['afternoon', 'evening', 'night', null] }, 'Except Morning'],
+  [{ withoutTagIds: ['w'] }, 'Without work'],
+  [{ months: ['2026-03'] }, 'March 2026'],
+  [{ months: ['2026-03', '2026-05'] }, '2 months only'],
+])('%j shows as the chip %j, which takes it off', (given, label) => {
+  const filters = { ...NO_FILTERS, ...given };
+  const chips = activeFilters(filters, [{ id: 'w', name: 'work' }], MAY);
+  expect(chips).toMatchObject([{ label }]);
+  expect(hasFilters(filters)).toBe(true);
+  expect(hasFilters({ ...filters, ...chips[0].removal })).toBe(false);
+});
+
+test.each([
+  [['job', 'x'], [], ['work', 'x'], []],
+  [['job', 'work'], [], ['work'], []],
+  [[], ['job'], [], ['work']],
+  [['job'], ['work'], ['work'], []],
+])(
+  'merging job into work turns with %j, without %j into %j, %j',
+  (tagIds, withoutTagIds, ...expected) => {
+    const after = afterTagMerge(
+      { ...NO_FILTERS, tagIds, withoutTagIds },
+      { fromId: 'job', intoId: 'work' },
+    );
+    expect([after.tagIds, after.withoutTagIds]).toEqual(expected);
+  },
+);

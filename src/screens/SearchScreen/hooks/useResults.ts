@@ -12,6 +12,7 @@ import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PageStart, SearchPage, SearchSummary } from '@/services/search';
 import type { SearchQuery } from '@/types/search';
+import type { LocalMonth } from '@/types/time';
 import { parseKeywords } from '@/utils/search/keywords';
 import { hasFilters, withOrderedDates } from '@/utils/search/searchQuery';
 import type { SearchRequest } from './useSearchRequest';
@@ -19,44 +20,46 @@ import type { SearchRequest } from './useSearchRequest';
 /** Longer than the first page, to stay ahead of a fling. */
 const LATER_PAGE_SIZE = 60;
 
-/** The last answer stays on screen until the next replaces it, and is then forgotten. */
-const ONE_ANSWER_AT_A_TIME = { placeholderData: keepPreviousData, gcTime: 0 };
+/** The pages around the one in view are kept, and read again after a write. The rest are let go. */
+const MOST_PAGES = 4;
 
-/** A page with what it answers, which may be a keystroke behind the field. */
-export interface AnsweredPage extends SearchPage {
+/** The last result stays on screen until the next replaces it, and is then forgotten. */
+const KEEP_LAST_RESULT = { placeholderData: keepPreviousData, gcTime: 0 };
+
+/** A page with the search that it belongs to, which may be a keystroke behind the field. */
+export interface ResultPage extends SearchPage {
   query: SearchQuery;
   listKey: string;
 }
 
-export type Pages = UseInfiniteQueryResult<InfiniteData<AnsweredPage>>;
+export type Pages = UseInfiniteQueryResult<InfiniteData<ResultPage>>;
 
-interface Results {
-  pages: Pages;
-  summary: UseQueryResult<SearchSummary>;
+function searchKey(query: SearchQuery): unknown[] {
+  const text = parseKeywords(query.text);
+  return [JOURNAL_KEY, 'search', { ...query, text }];
 }
 
-/** While the screen is hidden, a write only marks the results to be read again on return. */
-export function useResults(request: SearchRequest): Results {
+/** The entries that match. While the screen is hidden, a write only marks them to be read again on return. */
+export function useResults(request: SearchRequest): Pages {
   const { search, diagnostics } = useServices();
-  const isFocused = useIsFocused();
   const query = withOrderedDates(request.query);
-  const keywords = parseKeywords(query.text);
-  const key = [JOURNAL_KEY, 'search', { ...query, text: keywords }];
 
   function report(milliseconds: number): void {
+    const hasKeyword = parseKeywords(query.text).length > 0;
     const withKeyword = hasFilters(query) ? 'both' : 'keyword';
-    if (keywords.length > 0 || hasFilters(query)) {
-      const by = keywords.length > 0 ? withKeyword : 'filters';
+    if (hasKeyword || hasFilters(query)) {
+      const by = hasKeyword ? withKeyword : 'filters';
       diagnostics.record({ name: 'search_run', by });
       diagnostics.time('search', milliseconds);
     }
   }
 
-  const pages = useInfiniteQuery({
-    ...ONE_ANSWER_AT_A_TIME,
-    enabled: isFocused,
-    queryKey: [...key, request.start, request.visit],
+  return useInfiniteQuery({
+    ...KEEP_LAST_RESULT,
+    enabled: useIsFocused(),
+    queryKey: [...searchKey(query), request.start, request.resets],
     initialPageParam: request.start as PageStart,
+    maxPages: MOST_PAGES,
     async queryFn({ pageParam: start, signal, client, queryKey }) {
       const limit = start === request.start ? undefined : LATER_PAGE_SIZE;
       const began = performance.now();
@@ -69,13 +72,29 @@ export function useResults(request: SearchRequest): Results {
     getNextPageParam: ({ older }) => older,
     getPreviousPageParam: ({ newer }) => newer,
   });
+}
 
-  const summary = useQuery({
-    ...ONE_ANSWER_AT_A_TIME,
-    enabled: isFocused && pages.isSuccess && !pages.isFetching,
-    queryKey: [...key, 'summary'],
+/** The count and the mix of feelings. */
+export function useResultSummary(
+  query: SearchQuery,
+): UseQueryResult<SearchSummary> {
+  const { search } = useServices();
+  return useQuery({
+    ...KEEP_LAST_RESULT,
+    enabled: useIsFocused(),
+    queryKey: [...searchKey(query), 'summary'],
     queryFn: ({ signal }) => search.summary(query, signal),
   });
+}
 
-  return { pages, summary };
+/** The months that have a result, oldest first. */
+export function useResultMonths(
+  query: SearchQuery,
+): UseQueryResult<LocalMonth[]> {
+  const { search } = useServices();
+  return useQuery({
+    gcTime: 0,
+    queryKey: [...searchKey(query), 'months'],
+    queryFn: ({ signal }) => search.months(query, signal),
+  });
 }

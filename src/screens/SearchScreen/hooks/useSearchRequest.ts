@@ -12,11 +12,12 @@ export interface SearchRequest {
   /** The day at which the list opens, or null for the newest entry. */
   start: LocalDate | null;
   /** Goes up to open the list afresh, even at the same place. */
-  visit: number;
+  resets: number;
 }
 
 interface Controls {
   request: SearchRequest;
+  /** The journal's tags, read once a filter needs one's name. */
   tags: Tag[];
   change: (changes: Partial<SearchQuery>) => void;
   jumpTo: (start: LocalDate | null) => void;
@@ -24,9 +25,13 @@ interface Controls {
 
 function requestFor(
   filters: Partial<SearchFilters> | undefined,
-  visit: number,
+  resets: number,
 ): SearchRequest {
-  return { query: { ...NO_FILTERS, ...filters, text: '' }, start: null, visit };
+  return {
+    query: { ...NO_FILTERS, ...filters, text: '' },
+    start: null,
+    resets,
+  };
 }
 
 /** What is being searched for. It lives here and is never stored. */
@@ -36,21 +41,25 @@ export function useSearchRequest({
 }: ScreenProps<'Search'>): Controls {
   const given = route.params?.filters;
   const [request, setRequest] = useState(() => requestFor(given, 0));
-  const tags = useJournal('tags', [], { enabled: useIsFocused() });
+  const { tagIds, withoutTagIds } = request.query;
+  const filteredTagIds = [...tagIds, ...withoutTagIds];
+  const tags = useJournal('tags', [], {
+    enabled: useIsFocused() && filteredTagIds.length > 0,
+  });
 
   const change = useCallback((changes: Partial<SearchQuery>) => {
-    setRequest(({ query, visit }) => ({
+    setRequest(({ query, resets }) => ({
       query: { ...query, ...changes },
       start: null,
-      visit,
+      resets,
     }));
   }, []);
 
-  const [taken, setTaken] = useState(given);
-  if (given !== taken) {
-    setTaken(given);
+  const [applied, setApplied] = useState(given);
+  if (given !== applied) {
+    setApplied(given);
     if (given) {
-      setRequest(requestFor(given, request.visit + 1));
+      setRequest(requestFor(given, request.resets + 1));
     }
   }
   useEffect(() => {
@@ -59,12 +68,15 @@ export function useSearchRequest({
     }
   }, [given, navigation]);
 
-  // A tag that was deleted or merged away stops being a filter.
-  const { tagIds } = request.query;
-  if (tags.isSuccess && tags.isEnabled && !tags.isStale) {
-    const living = tagIds.filter(id => tags.data.some(tag => tag.id === id));
-    if (living.length < tagIds.length && given === taken) {
-      change({ tagIds: living });
+  // A tag that was deleted stops being a filter.
+  if (tags.isSuccess && tags.isEnabled && !tags.isStale && given === applied) {
+    const exists = (id: string): boolean =>
+      tags.data.some(tag => tag.id === id);
+    if (!filteredTagIds.every(exists)) {
+      change({
+        tagIds: tagIds.filter(exists),
+        withoutTagIds: withoutTagIds.filter(exists),
+      });
     }
   }
 
@@ -73,6 +85,6 @@ export function useSearchRequest({
     tags: tags.data ?? [],
     change,
     jumpTo: start =>
-      setRequest(({ query, visit }) => ({ query, start, visit: visit + 1 })),
+      setRequest(({ query, resets }) => ({ query, start, resets: resets + 1 })),
   };
 }

@@ -7,9 +7,15 @@ import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
 import { space, useTextScale } from '@/theme';
 import { withOrderedDates } from '@/utils/search/searchQuery';
+import { ChoiceChips } from '../components/ChoiceChips';
 import { SheetBody } from '../components/SheetBody';
 import { ANY_DATE, datePresets } from '../dateRanges';
 import type { FilterSheetProps } from '../filters';
+import {
+  listMonths,
+  PART_OF_DAY_CHOICES,
+  weekdayChoices,
+} from '../timeFilters';
 
 const ENDS = [
   { end: 'from', label: 'From' },
@@ -70,6 +76,23 @@ export function DateSheet({
             </View>
           ))}
         </View>
+        {filters.months.length > 0 && (
+          <Text variant="small" tone="textSecondary">
+            Only these months: {listMonths(filters.months)}.
+          </Text>
+        )}
+        <ChoiceChips
+          label="Day of the week"
+          choices={weekdayChoices()}
+          chosen={filters.weekdays}
+          onChange={weekdays => onChange({ weekdays })}
+        />
+        <ChoiceChips
+          label="Part of the day"
+          choices={PART_OF_DAY_CHOICES}
+          chosen={filters.partsOfDay}
+          onChange={partsOfDay => onChange({ partsOfDay })}
+        />
       </SheetBody>
     </Sheet>
   );

@@ -11,7 +11,7 @@ import {
 } from '@/utils/emotions/emotionChoice';
 import { childrenOf, PRIMARIES } from '@/utils/emotions/catalogue';
 import { CheckRow } from '../components/CheckRow';
-import { PrimaryIndex } from '../components/PrimaryIndex';
+import { PrimaryShortcuts } from '../components/PrimaryShortcuts';
 import { SheetBody } from '../components/SheetBody';
 import type { FilterSheetProps } from '../filters';
 
@@ -38,7 +38,7 @@ export function EmotionSheet({
 
   return (
     <Sheet tall title="Emotions" onClose={onClose}>
-      <PrimaryIndex
+      <PrimaryShortcuts
         onPress={id =>
           body.current?.scrollTo({
             y: offsets.current.get(id),

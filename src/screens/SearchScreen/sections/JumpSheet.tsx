@@ -1,29 +1,34 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
+import { LoadFailed } from '@/components/LoadFailed';
 import { Sheet } from '@/components/Sheet';
+import { EARLIEST_DATE } from '@/constants/limits';
+import { useTheme } from '@/contexts/ThemeContext';
 import { LARGE_TEXT, space, useTextScale } from '@/theme';
-import type { DateRange, LocalDate } from '@/types/time';
+import type { SearchQuery } from '@/types/search';
+import type { LocalDate, LocalMonth } from '@/types/time';
 import { monthRange, monthsOf, yearOf, yearRange } from '@/utils/time/calendar';
 import { formatDate } from '@/utils/time/format';
+import { useResultMonths } from '../hooks/useResults';
 
 /** The most letters that fit four abreast. Some languages do not shorten their months. */
 const SHORT_NAME = 4;
 
 interface Props {
-  /** The days that the list can hold. */
-  span: DateRange;
+  query: SearchQuery;
   /** The list runs newest first, so it opens at the last day of a month or a year. */
   onJump: (start: LocalDate | null) => void;
   onClose: () => void;
 }
 
-function Year({
-  year,
-  span,
-  onJump,
-}: Omit<Props, 'onClose'> & { year: number }): ReactNode {
+interface YearProps extends Pick<Props, 'onJump'> {
+  year: number;
+  resultMonths: LocalMonth[];
+}
+
+function Year({ year, resultMonths, onJump }: YearProps): ReactNode {
   const months = monthsOf(year);
   const hasLongNames = months.some(
     month => formatDate(month, 'monthShort').length > SHORT_NAME,
@@ -38,30 +43,27 @@ function Year({
         style={styles.year}
       />
       <View style={styles.months}>
-        {months.map(month => {
-          const { from, to } = monthRange(month);
-          return (
-            <Chip
-              key={month}
-              label={formatDate(month, 'monthShort')}
-              aria-label={formatDate(month, 'month')}
-              disabled={to < span.from || from > span.to}
-              onPress={() => onJump(to)}
-              style={[styles.month, { width: `${Math.floor(100 / columns)}%` }]}
-            />
-          );
-        })}
+        {months.map(month => (
+          <Chip
+            key={month}
+            label={formatDate(month, 'monthShort')}
+            aria-label={formatDate(month, 'month')}
+            disabled={!resultMonths.includes(month)}
+            onPress={() => onJump(monthRange(month).to)}
+            style={[styles.month, { width: `${Math.floor(100 / columns)}%` }]}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
-export function JumpSheet({ span, onJump, onClose }: Props): ReactNode {
-  const newest = yearOf(span.to);
-  const years = Array.from(
-    { length: newest - yearOf(span.from) + 1 },
-    (_, index) => newest - index,
-  );
+/** Offers the years and months that have results. */
+export function JumpSheet({ query, onJump, onClose }: Props): ReactNode {
+  const { colors } = useTheme();
+  const months = useResultMonths(query);
+  const resultMonths = months.data ?? [];
+  const years = [...new Set(resultMonths.map(yearOf))].reverse();
 
   function jump(start: LocalDate | null): void {
     onJump(start);
@@ -86,12 +88,20 @@ export function JumpSheet({ span, onJump, onClose }: Props): ReactNode {
             <Chip
               icon="arrow-collapse-down"
               label="Oldest"
-              onPress={() => jump(span.from)}
+              onPress={() => jump(EARLIEST_DATE)}
             />
           </ChipRow>
         }
+        ListFooterComponent={
+          <>
+            {months.isPending && (
+              <ActivityIndicator aria-label="Loading" color={colors.accent} />
+            )}
+            {months.isError && <LoadFailed query={months} />}
+          </>
+        }
         renderItem={({ item }) => (
-          <Year year={item} span={span} onJump={jump} />
+          <Year year={item} resultMonths={resultMonths} onJump={jump} />
         )}
       />
     </Sheet>

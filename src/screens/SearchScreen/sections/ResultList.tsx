@@ -1,6 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/EntryRow';
@@ -8,9 +14,9 @@ import { space } from '@/theme';
 import { parseKeywords } from '@/utils/search/keywords';
 import { DayHeading } from '../components/DayHeading';
 import { ListCell } from '../components/ListCell';
-import { useFreshStart } from '../hooks/useFreshStart';
+import { useListReset } from '../hooks/useListReset';
 import { usePaging } from '../hooks/usePaging';
-import type { AnsweredPage, Pages } from '../hooks/useResults';
+import type { ResultPage, Pages } from '../hooks/useResults';
 import { listItemsOf, type ListItem } from '../listItems';
 
 /** How many screens from either end the next page is asked for. */
@@ -21,15 +27,27 @@ const kindOf = ({ kind }: ListItem): string => kind;
 
 interface Props {
   pages: Pages;
-  /** The first of them. */
-  answer: AnsweredPage;
+  firstPage: ResultPage;
+  onJumpToNewest: () => void;
 }
 
-export function ResultList({ pages, answer }: Props): ReactNode {
+export function ResultList({
+  pages,
+  firstPage,
+  onJumpToNewest,
+}: Props): ReactNode {
   const list = useRef<FlashListRef<ListItem>>(null);
-  useScrollToTop(list);
-  const { text } = answer.query;
-  const { key, onScroll } = useFreshStart(answer);
+  // Pressing the Search tab returns to the newest, which the list may not hold.
+  const scroller = useRef<{ scrollToTop: () => void }>(null);
+  useImperativeHandle(scroller, () => ({
+    scrollToTop: pages.hasPreviousPage
+      ? onJumpToNewest
+      : () => list.current?.scrollToTop({ animated: true }),
+  }));
+  useScrollToTop(scroller);
+
+  const { text } = firstPage.query;
+  const { key, onScroll } = useListReset(firstPage);
   const paging = usePaging(pages);
   const items = useMemo(
     () => listItemsOf(pages.data?.pages ?? []),

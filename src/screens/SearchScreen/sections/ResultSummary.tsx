@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
@@ -6,23 +5,28 @@ import { Icon } from '@/components/Icon';
 import { describeMix, MixBar } from '@/components/MixBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { SearchSummary } from '@/services/search';
 import { radius, size, space } from '@/theme';
+import type { SearchQuery } from '@/types/search';
 import { countEntries } from '@/utils/time/format';
+import { useResultSummary } from '../hooks/useResults';
 import { MixSheet } from './MixSheet';
 
 interface Props {
-  summary: UseQueryResult<SearchSummary>;
+  query: SearchQuery;
+  /** Beside the title, it is no wider than it must be. */
+  inHeader: boolean;
 }
 
 /** The count, and a bar of the primaries that opens their figures. */
-export function ResultSummary({ summary }: Props): ReactNode {
+export function ResultSummary({ query, inHeader }: Props): ReactNode {
+  const summary = useResultSummary(query);
   const [isOpen, setOpen] = useState(false);
   const { data } = summary;
+  const line = [styles.line, !inHeader && styles.ownLine];
 
   if (summary.isError) {
     return (
-      <View style={styles.line}>
+      <View style={line}>
         <Chip
           icon="refresh"
           label="Couldn't count these. Try again"
@@ -33,7 +37,7 @@ export function ResultSummary({ summary }: Props): ReactNode {
   }
 
   return (
-    <View aria-busy={summary.isFetching} style={styles.line}>
+    <View aria-busy={summary.isFetching} style={line}>
       <Text
         testID="result-count"
         aria-live="polite"
@@ -49,7 +53,9 @@ export function ResultSummary({ summary }: Props): ReactNode {
           style={styles.mix}
         >
           <MixBar mix={data.mix} style={styles.bar} />
-          <Icon name="chevron-right" size={18} tone="textSecondary" />
+          {!inHeader && (
+            <Icon name="chevron-right" size={18} tone="textSecondary" />
+          )}
         </Touchable>
       )}
       {data && isOpen && <MixSheet {...data} onClose={() => setOpen(false)} />}
@@ -63,10 +69,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
   },
+  ownLine: { paddingHorizontal: space.lg },
   mix: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: size.touch,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',

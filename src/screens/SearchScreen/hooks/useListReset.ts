@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import type { AnsweredPage } from './useResults';
+import type { ResultPage } from './useResults';
 
-interface FreshStart extends Pick<ScrollViewProps, 'onScroll'> {
+interface ListReset extends Pick<ScrollViewProps, 'onScroll'> {
   key: number;
 }
 
@@ -10,7 +10,7 @@ interface FreshStart extends Pick<ScrollViewProps, 'onScroll'> {
  * A new search shows from its first entry. A list at its top just takes the new
  * rows. Any other is mounted afresh, as scrolling it back would show a blank frame.
  */
-export function useFreshStart({ listKey, newer }: AnsweredPage): FreshStart {
+export function useListReset({ listKey, newer }: ResultPage): ListReset {
   const [shown, setShown] = useState({ listKey, key: 0 });
   const [isScrolled, setScrolled] = useState(false);
   if (listKey !== shown.listKey) {

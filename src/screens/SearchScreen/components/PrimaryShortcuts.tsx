@@ -11,9 +11,9 @@ interface Props {
 }
 
 /** Short cuts to each primary's part of the tree. */
-export function PrimaryIndex({ onPress }: Props): ReactNode {
+export function PrimaryShortcuts({ onPress }: Props): ReactNode {
   return (
-    <View style={styles.index}>
+    <View style={styles.row}>
       {PRIMARIES.map(({ id, name }) => (
         <Touchable
           key={id}
@@ -33,7 +33,7 @@ export function PrimaryIndex({ onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  index: {
+  row: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
     paddingBottom: space.sm,
