@@ -1,7 +1,9 @@
 import type { SearchFilters } from '@/types/search';
 import type { DateRange, LocalDate } from '@/types/time';
 import { lastDays, shiftDay, yearOf, yearRange } from '@/utils/time/calendar';
+import { describeRange } from '@/utils/time/describeRange';
 import { formatDate } from '@/utils/time/format';
+import { isSameRange } from '@/utils/time/ranges';
 
 export const ANY_DATE = { from: null, to: null };
 
@@ -25,17 +27,14 @@ export function describeDates(
   { from, to }: Pick<SearchFilters, 'from' | 'to'>,
   today: LocalDate,
 ): string | null {
-  const [first, last] = [from, to].map(
-    date => date && formatDate(date, 'short'),
-  );
-  if (first && last) {
-    const preset = datePresets(today).find(
-      range => range.from === from && range.to === to,
+  if (from && to) {
+    const preset = datePresets(today).find(range =>
+      isSameRange(range, { from, to }),
     );
-    return preset?.label ?? (from === to ? first : `${first} to ${last}`);
+    return preset?.label ?? describeRange({ from, to });
   }
-  if (first) {
-    return `From ${first}`;
+  if (from) {
+    return `From ${formatDate(from, 'short')}`;
   }
-  return last ? `Until ${last}` : null;
+  return to && `Until ${formatDate(to, 'short')}`;
 }

@@ -38,21 +38,6 @@ export function toggled<Value>(values: Value[], value: Value): Value[] {
     : [...values, value];
 }
 
-/** The tag filters once one tag has been merged into another. Asking for a tag outranks leaving it out. */
-export function afterTagMerge(
-  filters: SearchFilters,
-  { fromId, intoId }: { fromId: string; intoId: string },
-): Partial<SearchFilters> {
-  const replaced = (ids: string[]): string[] => [
-    ...new Set(ids.map(id => (id === fromId ? intoId : id))),
-  ];
-  const tagIds = replaced(filters.tagIds);
-  const withoutTagIds = replaced(filters.withoutTagIds).filter(
-    id => !tagIds.includes(id),
-  );
-  return { tagIds, withoutTagIds };
-}
-
 export function activeFilters(
   filters: SearchFilters,
   tags: readonly Tag[],

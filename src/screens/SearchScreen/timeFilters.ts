@@ -1,7 +1,7 @@
-import type { SearchFilters } from '@/types/search';
-import type { LocalMonth } from '@/types/time';
-import { shiftDay } from '@/utils/time/calendar';
-import { countOf, firstWeekday, formatDate } from '@/utils/time/format';
+import type { LocalMonth, PartOfDay } from '@/types/time';
+import { countOf, formatDate } from '@/utils/time/format';
+import { PART_OF_DAY_NAMES, PARTS_OF_DAY } from '@/utils/time/partOfDay';
+import { weekdayName, weekdaysInOrder } from '@/utils/time/weekdays';
 
 /** One of the values that a filter can hold, with its name on screen. */
 export interface Choice<Value> {
@@ -9,25 +9,13 @@ export interface Choice<Value> {
   label: string;
 }
 
-const A_SUNDAY = '2023-01-01';
-
-export const PART_OF_DAY_CHOICES: Choice<
-  SearchFilters['partsOfDay'][number]
->[] = [
-  { value: 'morning', label: 'Morning' },
-  { value: 'afternoon', label: 'Afternoon' },
-  { value: 'evening', label: 'Evening' },
-  { value: 'night', label: 'Night' },
+export const PART_OF_DAY_CHOICES: Choice<PartOfDay | null>[] = [
+  ...PARTS_OF_DAY.map(value => ({ value, label: PART_OF_DAY_NAMES[value] })),
   { value: null, label: 'No time given' },
 ];
 
-/** The seven days, from the first of the device's week. */
 export function weekdayChoices(): Choice<number>[] {
-  const first = firstWeekday();
-  return Array.from({ length: 7 }, (_, index) => {
-    const value = (first + index) % 7;
-    return { value, label: formatDate(shiftDay(A_SUNDAY, value), 'weekday') };
-  });
+  return weekdaysInOrder().map(value => ({ value, label: weekdayName(value) }));
 }
 
 /** "Sat, Sun", or "Except Sun" where just one is left out. */

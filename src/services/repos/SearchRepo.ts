@@ -1,12 +1,13 @@
 import type { Sql, SqlValue } from '@/services/db/types';
 import type { ListedEntry } from '@/types/journal';
+import { MONTH } from './entryClock';
 import {
   LISTED_ENTRY_COLUMNS,
-  toListedEntry,
+  readListedEntry,
   type EntryRow,
 } from './entryRows';
 import { selectCandidates } from './search/candidateSql';
-import { isMatch, MONTH } from './search/matchSql';
+import { isMatch } from './search/matchSql';
 import type { Bind, Criteria, Range } from './search/types';
 
 /** The most candidates that one statement tests: a few milliseconds of the database's time. */
@@ -18,7 +19,8 @@ export type CountedField = keyof typeof FIELDS;
 
 export interface Match {
   position: number;
-  entry: ListedEntry;
+  /** Null if it is damaged. */
+  entry: ListedEntry | null;
 }
 
 /** What the first candidates in a range gave. */
@@ -69,7 +71,10 @@ export function searchRepo(sql: Sql): SearchRepo {
       return {
         items: rows
           .filter(row => !row.is_cut)
-          .map(row => ({ position: row.position, entry: toListedEntry(row) })),
+          .map(row => ({
+            position: row.position,
+            entry: readListedEntry(sql, row),
+          })),
         cutAt: rows.find(row => row.is_cut)?.position ?? null,
       };
     },

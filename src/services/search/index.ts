@@ -84,7 +84,7 @@ export function createSearch({
       match => matches.push(match),
     );
 
-    const entries = matches.map(({ entry }) => entry);
+    const entries = matches.flatMap(({ entry }) => entry ?? []);
     const last = matches[limit - 1];
     const onward = last ? cursorAfter(last.position, cursor.direction) : null;
     if (cursor.direction === 'newer') {

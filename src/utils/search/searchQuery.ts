@@ -30,3 +30,18 @@ export function withOrderedDates<Filters extends SearchFilters>(
   const { from, to } = filters;
   return from && to && from > to ? { ...filters, from: to, to: from } : filters;
 }
+
+/** The tag filters once one tag has been merged into another. Asking for a tag outranks leaving it out. */
+export function afterTagMerge(
+  filters: SearchFilters,
+  { fromId, intoId }: { fromId: string; intoId: string },
+): Partial<SearchFilters> {
+  const replaced = (ids: string[]): string[] => [
+    ...new Set(ids.map(id => (id === fromId ? intoId : id))),
+  ];
+  const tagIds = replaced(filters.tagIds);
+  const withoutTagIds = replaced(filters.withoutTagIds).filter(
+    id => !tagIds.includes(id),
+  );
+  return { tagIds, withoutTagIds };
+}

@@ -30,16 +30,18 @@ test('Search with its sheets', async () => {
   see('No matching entries');
 });
 
-test('Tags', async () => {
+test('Tags, and a filter that follows a merge', async () => {
   const [{ name: first }, { name: second }] = journal.tags;
   await openApp(standIns, journal);
-  await press('Settings', 'Tags');
+  await press('Search', 'Tag filter', first, 'Done', 'Settings', 'Tags');
   await fill('Filter tags', first);
   await press(`Rename ${first}`);
   see(`Rename “${first}”`);
   await fill('Tag name', second);
   await press('Save');
   see(`Merge into “${second}”?`);
-  await press('Merge', `Delete ${second}`);
+  await press('Merge', 'Search', `Remove ${second}`);
+  see('14 entries');
+  await press('Settings', `Delete ${second}`);
   see(`Delete “${second}”?`);
 });

@@ -103,6 +103,7 @@ const save = fc.record({
       fc.constantFrom('+13:00', '-10:00'),
     )
     .map(([day, time, offset]) => `${day}T${time}:00.000${offset}`),
+  word: seldom(word, undefined),
   note: sentence(10),
   tags: fc.array(word, { maxLength: 3 }),
 });

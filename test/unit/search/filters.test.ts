@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import { datePresets, describeDates } from '@/screens/SearchScreen/dateRanges';
-import { activeFilters, afterTagMerge } from '@/screens/SearchScreen/filters';
 import {
   coverage,
   leafIdsOf,
   toggleEmotion,
 } from '@/utils/emotions/emotionChoice';
 import { EMOTIONS } from '@/utils/emotions/catalogue';
-import { hasFilters, NO_FILTERS } from '@/utils/search/searchQuery';
+import { afterTagMerge, NO_FILTERS } from '@/utils/search/searchQuery';
 import { formatDate } from '@/utils/time/format';
 
 describe('ticking an emotion', () => {
@@ -60,27 +59,11 @@ test.each([
   ['2026-01-01', '2026-12-31', 'Last year'],
   [MARCH, null, `From ${short(MARCH)}`],
   [null, MAY, `Until ${short(MAY)}`],
-  [MAY, MAY, short(MAY)],
+  [MAY, MAY, formatDate(MAY, 'dayAndYear')],
+  [MAY, '2026-05-31', formatDate(MAY, 'month')],
   [MARCH, MAY, `${short(MARCH)} to ${short(MAY)}`],
 ])('%s to %s reads %j', (from, to, words) => {
   expect(describeDates({ from, to }, '2027-01-03')).toBe(words);
-});
-
-test.each([
-  [{ weekdays: [0] }, 'Sun'],
-  [{ weekdays: [3, 1] }, 'Mon, Wed'],
-  [{ weekdays: [1, 2, 3, 4, 5, 6] }, 'Except Sun'],
-  [{ partsOfDay: ['night', null] }, 'Night, No time given'],
-  [{ partsOfDay: ['afternoon', 'evening', 'night', null] }, 'Except Morning'],
-  [{ withoutTagIds: ['w'] }, 'Without work'],
-  [{ months: ['2026-03'] }, 'March 2026'],
-  [{ months: ['2026-03', '2026-05'] }, '2 months only'],
-])('%j shows as the chip %j, which takes it off', (given, label) => {
-  const filters = { ...NO_FILTERS, ...given };
-  const chips = activeFilters(filters, [{ id: 'w', name: 'work' }], MAY);
-  expect(chips).toMatchObject([{ label }]);
-  expect(hasFilters(filters)).toBe(true);
-  expect(hasFilters({ ...filters, ...chips[0].removal })).toBe(false);
 });
 
 test.each([

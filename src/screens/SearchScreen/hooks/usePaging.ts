@@ -7,8 +7,8 @@ interface Paging {
 }
 
 /**
- * The list says only once that it is near an end, and a query reads one thing
- * at a time, so each call waits here for its turn.
+ * Reads the next page when the list nears an end. The list says so only once,
+ * and a query reads one thing at a time, so each call waits here for its turn.
  */
 export function usePaging(pages: Pages): Paging {
   const { hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage } =
@@ -42,7 +42,8 @@ export function usePaging(pages: Pages): Paging {
   ]);
 
   return {
-    onStartReached: () => setWantsNewer(hasPreviousPage),
-    onEndReached: () => setWantsOlder(hasNextPage),
+    onStartReached: () =>
+      setWantsNewer(hasPreviousPage && !pages.isFetchingPreviousPage),
+    onEndReached: () => setWantsOlder(hasNextPage && !pages.isFetchingNextPage),
   };
 }

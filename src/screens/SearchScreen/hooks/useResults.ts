@@ -21,7 +21,7 @@ import type { SearchRequest } from './useSearchRequest';
 const LATER_PAGE_SIZE = 60;
 
 /** The pages around the one in view are kept, and read again after a write. The rest are let go. */
-const MOST_PAGES = 4;
+export const MOST_PAGES = 4;
 
 /** The last result stays on screen until the next replaces it, and is then forgotten. */
 const KEEP_LAST_RESULT = { placeholderData: keepPreviousData, gcTime: 0 };

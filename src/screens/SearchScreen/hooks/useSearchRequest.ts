@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
 import { useJournal } from '@/hooks/useJournal';
 import type { Tag } from '@/types/journal';
 import type { ScreenProps } from '@/types/navigation';
 import type { SearchFilters, SearchQuery } from '@/types/search';
 import type { LocalDate } from '@/types/time';
-import { NO_FILTERS } from '@/utils/search/searchQuery';
+import { afterTagMerge, NO_FILTERS } from '@/utils/search/searchQuery';
 
 export interface SearchRequest {
   query: SearchQuery;
@@ -39,6 +40,7 @@ export function useSearchRequest({
   route,
   navigation,
 }: ScreenProps<'Search'>): Controls {
+  const { journal } = useServices();
   const given = route.params?.filters;
   const [request, setRequest] = useState(() => requestFor(given, 0));
   const { tagIds, withoutTagIds } = request.query;
@@ -67,6 +69,19 @@ export function useSearchRequest({
       navigation.setParams({ filters: undefined });
     }
   }, [given, navigation]);
+
+  useEffect(
+    () =>
+      journal.subscribe((_, merge) => {
+        if (merge) {
+          setRequest(({ query, ...rest }) => ({
+            ...rest,
+            query: { ...query, ...afterTagMerge(query, merge) },
+          }));
+        }
+      }),
+    [journal],
+  );
 
   // A tag that was deleted stops being a filter.
   if (tags.isSuccess && tags.isEnabled && !tags.isStale && given === applied) {

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
-import { DateField } from '@/components/DateField';
+import { DateRangeFields } from '@/components/DateRangeFields';
+import { RadioGroup } from '@/components/RadioGroup';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
-import { space, useTextScale } from '@/theme';
 import { withOrderedDates } from '@/utils/search/searchQuery';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { SheetBody } from '../components/SheetBody';
@@ -17,20 +16,11 @@ import {
   weekdayChoices,
 } from '../timeFilters';
 
-const ENDS = [
-  { end: 'from', label: 'From' },
-  { end: 'to', label: 'To' },
-] as const;
-
-/** Room for a whole date. The two fields share a line where they fit. */
-const FIELD_WIDTH = 164;
-
 export function DateSheet({
   filters,
   onChange,
   onClose,
 }: FilterSheetProps): ReactNode {
-  const flexBasis = FIELD_WIDTH * useTextScale();
   const presets = [
     { label: 'Any time', ...ANY_DATE },
     ...datePresets(useToday()),
@@ -48,7 +38,7 @@ export function DateSheet({
   return (
     <Sheet title="Dates" onClose={close}>
       <SheetBody hint="Shows entries in a range, its first and last days included.">
-        <View role="radiogroup" aria-label="Period">
+        <RadioGroup label="Period">
           <ChipRow>
             {presets.map(({ label, from, to }) => (
               <Chip
@@ -60,22 +50,8 @@ export function DateSheet({
               />
             ))}
           </ChipRow>
-        </View>
-        <View style={styles.ends}>
-          {ENDS.map(({ end, label }) => (
-            <View key={end} style={[styles.end, { flexBasis }]}>
-              <Text aria-hidden variant="label" tone="textSecondary">
-                {label}
-              </Text>
-              <DateField
-                optional
-                label={label}
-                value={filters[end]}
-                onChange={date => onChange({ [end]: date })}
-              />
-            </View>
-          ))}
-        </View>
+        </RadioGroup>
+        <DateRangeFields optional dates={filters} onChange={onChange} />
         {filters.months.length > 0 && (
           <Text variant="small" tone="textSecondary">
             Only these months: {listMonths(filters.months)}.
@@ -97,8 +73,3 @@ export function DateSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  ends: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  end: { flexGrow: 1, flexShrink: 1, gap: space.xs },
-});

@@ -14,13 +14,17 @@ import { space } from '@/theme';
 import { parseKeywords } from '@/utils/search/keywords';
 import { DayHeading } from '../components/DayHeading';
 import { ListCell } from '../components/ListCell';
+import { useListItems } from '../hooks/useListItems';
 import { useListReset } from '../hooks/useListReset';
 import { usePaging } from '../hooks/usePaging';
 import type { ResultPage, Pages } from '../hooks/useResults';
-import { listItemsOf, type ListItem } from '../listItems';
+import type { ListItem } from '../listItems';
 
 /** How many screens from either end the next page is asked for. */
 const READ_AHEAD = 2;
+
+/** A screenful is drawn in one pass, where the default is two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 const keyOf = ({ key }: ListItem): string => key;
 const kindOf = ({ kind }: ListItem): string => kind;
@@ -49,10 +53,7 @@ export function ResultList({
   const { text } = firstPage.query;
   const { key, onScroll } = useListReset(firstPage);
   const paging = usePaging(pages);
-  const items = useMemo(
-    () => listItemsOf(pages.data?.pages ?? []),
-    [pages.data],
-  );
+  const items = useListItems(pages);
   const keywords = useMemo(() => parseKeywords(text), [text]);
 
   const renderItem = useCallback(
@@ -84,6 +85,7 @@ export function ResultList({
         keyExtractor={keyOf}
         getItemType={kindOf}
         CellRendererComponent={ListCell}
+        overrideProps={FIRST_DRAW}
         onScroll={onScroll}
         {...paging}
         onStartReachedThreshold={READ_AHEAD}

@@ -1,24 +1,16 @@
-import { NO_TIME_GIVEN, partOfDayAt } from '@/utils/time/partOfDay';
+import type { SqlValue } from '@/services/db/types';
+import { MONTH, PART_OF_DAY, WEEKDAY } from '../entryClock';
 import type { PositionBounds } from '../position';
 import type { Bind, Condition, Criteria } from './types';
 
 const FOLDED_TEXT =
-  '(SELECT folded_note FROM notes WHERE id = entries.note_id)';
-const LOCAL_DATE = 'substr(entries.occurred_at, 1, 10)';
-export const MONTH = `substr(${LOCAL_DATE}, 1, 7)`;
-const WEEKDAY = `strftime('%w', ${LOCAL_DATE})`;
-const HOUR = 'substr(entries.occurred_at, 12, 2)';
-const WALL_TIME = 'substr(entries.occurred_at, 12, 8)';
-
-const HOURS = Array.from({ length: 24 }, (_, hour) =>
-  String(hour).padStart(2, '0'),
-);
+  '(SELECT folded_text FROM notes WHERE id = entries.note_id)';
 
 export function isWithin({ first, last }: PositionBounds, bind: Bind): string {
   return `BETWEEN ${bind(first)} AND ${bind(last)}`;
 }
 
-function isOneOf(values: string[], bind: Bind): string {
+function isOneOf(values: SqlValue[], bind: Bind): string {
   const [only] = values;
   return only !== undefined && values.length === 1
     ? `= ${bind(only)}`
@@ -32,10 +24,8 @@ function hasAnyTag(tagIds: string[], bind: Bind): string {
 }
 
 function isInPartsOfDay(parts: Criteria['partsOfDay'], bind: Bind): string {
-  const hours = HOURS.filter(hour =>
-    parts.includes(partOfDayAt(`${hour}:30:00`)),
-  );
-  return `iif(${WALL_TIME} = ${bind(NO_TIME_GIVEN)}, ${parts.includes(null)}, ${HOUR} ${isOneOf(hours, bind)})`;
+  const names = parts.map(part => part ?? '');
+  return `ifnull(${PART_OF_DAY}, '') ${isOneOf(names, bind)}`;
 }
 
 /** The cheapest parts come first. */
@@ -57,7 +47,7 @@ export function isMatch(criteria: Criteria, bind: Bind): string {
   const { conditions, withoutTagIds, months, weekdays, partsOfDay } = criteria;
   const tests = [
     months.length && `${MONTH} ${isOneOf(months, bind)}`,
-    weekdays.length && `${WEEKDAY} ${isOneOf(weekdays.map(String), bind)}`,
+    weekdays.length && `${WEEKDAY} ${isOneOf(weekdays, bind)}`,
     partsOfDay.length && isInPartsOfDay(partsOfDay, bind),
     withoutTagIds.length && `NOT ${hasAnyTag(withoutTagIds, bind)}`,
     ...conditions.map(condition => meets(condition, bind)),
