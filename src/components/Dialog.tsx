@@ -10,7 +10,7 @@ import { Rise } from './Rise';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
-const LEAST_BUTTON_WIDTH = 120;
+const MIN_BUTTON_WIDTH = 120;
 
 interface Props {
   icon: IconName;
@@ -41,7 +41,7 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const button = [
     styles.button,
-    { flexBasis: LEAST_BUTTON_WIDTH * useTextScale() },
+    { flexBasis: MIN_BUTTON_WIDTH * useTextScale() },
   ];
   return (
     <Overlay

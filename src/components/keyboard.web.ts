@@ -1,4 +1,4 @@
-// A browser shrinks the page for its keyboard, and keeps the cursor in view itself.
+// The page shrinks for the keyboard (web/fitAboveKeyboard.ts), and a browser keeps the cursor in view itself.
 export { Fragment as KeyboardProvider } from 'react';
 export {
   ScrollView as KeyboardAwareScrollView,

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from '@/components/keyboard';
 import { space } from '@/theme';
@@ -8,10 +8,13 @@ import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
 import { DeleteButton } from './components/DeleteButton';
 import { FormFrame } from './components/FormFrame';
 import { LeaveGuard } from './components/LeaveGuard';
+import { TagQuestion } from './components/TagQuestion';
 import { useDelete } from './hooks/useDelete';
 import { useDraft } from './hooks/useDraft';
+import { useExit } from './hooks/useExit';
 import { useSave } from './hooks/useSave';
-import { EmotionSection } from './sections/EmotionSection';
+import { useTypedTagCheck } from './hooks/useTypedTagCheck';
+import { FeelingSection } from './sections/FeelingSection';
 import { FormHeader } from './sections/FormHeader';
 import { NoteSection } from './sections/NoteSection';
 import { SaveBar } from './sections/SaveBar';
@@ -23,31 +26,38 @@ interface Props {
   params: AllParams['Entry'];
 }
 
-/** A Save or a Delete under way cannot be discarded, and leaves by itself. */
-const wait = (): void => {};
+/** What Back does during a Save or a Delete, which cannot be discarded and leaves by itself. */
+const stay = (): void => {};
 
-/** Each section watches its own field, so a keystroke redraws nothing here. */
+/** The form of a new entry, an edit or a draft. Each section watches its own field, so a keystroke redraws nothing here. */
 export function EntryForm({ initial, params }: Props): ReactNode {
   const form = useForm<EntryValues>({
     defaultValues: initial.values,
     mode: 'onChange',
   });
+  const exit = useExit();
   const draft = useDraft(form, initial);
-  const saving = useSave(initial, params.via);
-  const deleting = useDelete(initial);
-  const [isWriting, setWriting] = useState(false);
-  const stopWriting = isWriting ? () => setWriting(false) : undefined;
+  const saving = useSave({ initial, draft, exit, via: params.via });
+  const deleting = useDelete(initial, exit);
+  const typedTag = useTypedTagCheck(form, initial, saving.save);
+  const [isFullScreen, setFullScreen] = useState(false);
+  const leaveFullScreen = isFullScreen ? () => setFullScreen(false) : undefined;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const whenTop = useRef(0);
+  const details = useRef<View>(null);
 
-  const save = form.handleSubmit(
-    values => saving.mutate(values),
-    ({ when, typedTag }) => {
-      if (when || typedTag) {
-        setWriting(false);
-        scroller.current?.scrollTo({ y: whenTop.current, animated: false });
-      }
-    },
+  function showErrors({ feelings }: FieldErrors<EntryValues>): void {
+    setFullScreen(false);
+    requestAnimationFrame(() =>
+      details.current?.measure((_, top) =>
+        scroller.current?.scrollTo({ y: feelings ? 0 : top, animated: false }),
+      ),
+    );
+  }
+
+  // People open a saved entry to read it.
+  const isNoteFirst = initial.isEdit && initial.values.note !== '';
+  const note = (
+    <NoteSection isFullScreen={isFullScreen} setFullScreen={setFullScreen} />
   );
 
   return (
@@ -55,7 +65,7 @@ export function EntryForm({ initial, params }: Props): ReactNode {
       <FormFrame
         scroller={scroller}
         header={
-          <FormHeader initial={initial} onStopWriting={stopWriting}>
+          <FormHeader initial={initial} onLeaveFullScreen={leaveFullScreen}>
             {initial.isEdit && (
               <DeleteButton
                 onDelete={() => deleting.mutate(form.getValues())}
@@ -65,38 +75,43 @@ export function EntryForm({ initial, params }: Props): ReactNode {
         }
         footer={
           <SaveBar
-            busy={saving.isPending || saving.isSuccess}
+            busy={saving.isBusy}
             saveError={saving.error}
             draftFailure={draft.failure}
-            onSave={save}
+            onSave={form.handleSubmit(typedTag.check, showErrors)}
           />
         }
       >
-        <View style={isWriting ? styles.hidden : styles.details}>
-          <EmotionSection params={params} />
-          <View onLayout={e => (whenTop.current = e.nativeEvent.layout.y)}>
-            <WhenSection times={initial.times} />
-          </View>
+        {!isFullScreen && (
+          <FeelingSection
+            params={params}
+            isNew={!initial.isEdit}
+            hasBodyLine={!isNoteFirst}
+          />
+        )}
+        {isNoteFirst && note}
+        <View
+          ref={details}
+          collapsable={false}
+          style={isFullScreen ? styles.hidden : styles.details}
+        >
+          <WhenSection initial={initial} />
           <TagsSection initial={initial} />
         </View>
-        <NoteSection
-          initial={initial.values.note}
-          isWriting={isWriting}
-          onWritingChange={setWriting}
-        />
+        {!isNoteFirst && note}
       </FormFrame>
-      {!saving.isSuccess && !deleting.isSuccess && (
-        <LeaveGuard
-          initial={initial}
-          draft={draft}
-          instead={saving.isPending || deleting.isPending ? wait : stopWriting}
-        />
-      )}
+      {typedTag.question && <TagQuestion {...typedTag.question} />}
+      <LeaveGuard
+        initial={initial}
+        draft={draft}
+        exit={exit}
+        onBack={saving.isBusy || deleting.isPending ? stay : leaveFullScreen}
+      />
     </FormProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: space.lg },
+  details: { gap: space.xs, marginTop: space.sm },
   hidden: { display: 'none' },
 });

@@ -20,7 +20,7 @@ export function EntryScreen({
     <Screen>
       <Header
         title={params.entryId ? 'Entry' : 'New entry'}
-        subtitle={initial.isPending ? 'InitialForm…' : 'Nothing to show'}
+        subtitle={initial.isPending ? 'Opening…' : 'Nothing to show'}
         onBack={navigation.goBack}
       />
       <ScreenBody>

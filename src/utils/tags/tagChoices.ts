@@ -1,8 +1,9 @@
+import type { Tag } from '@/types/journal';
 import { fold } from '@/utils/text/fold';
 import { nameHolds } from './tagList';
 import { tagKey } from './tagName';
 
-/** Offered to a journal with no tags. Each becomes a tag only once it is used. */
+/** Offered until the journal has as many tags of its own. Each becomes a tag only once it is used. */
 export const STARTER_TAGS = [
   'work',
   'family',
@@ -12,20 +13,40 @@ export const STARTER_TAGS = [
   'exercise',
 ];
 
-/** About three rows of a phone, and a chip's icon and padding, in letters. */
-const ROOM = 100;
-const CHIP_EXTRA = 7;
+/** The width of about three rows of a phone, and of a chip's padding, in letters. */
+const FEW_ROWS_WIDTH = 100;
+const CHIP_PADDING = 5;
 
 /** The first names, as many as fill a few rows of chips. */
 export function fewRowsOf(names: string[]): string[] {
   let used = 0;
-  return names.filter(name => (used += name.length + CHIP_EXTRA) <= ROOM);
+  return names.filter(
+    name => (used += name.length + CHIP_PADDING) <= FEW_ROWS_WIDTH,
+  );
 }
 
 /** The name as `names` spell it, if it is among them. */
 export function findName(names: string[], name: string): string | undefined {
   const key = tagKey(name);
   return names.find(other => tagKey(other) === key);
+}
+
+function unusedStarters(names: string[]): string[] {
+  return names.length < STARTER_TAGS.length
+    ? STARTER_TAGS.filter(starter => !findName(names, starter))
+    : [];
+}
+
+/** Every name that a form offers: the journal's tags, then the unused starters. */
+export function namesOnOffer(tags: Tag[]): string[] {
+  const names = tags.map(tag => tag.name);
+  return [...names, ...unusedStarters(names)];
+}
+
+/** The chips that a form opens with. */
+export function firstChips(tags: Tag[]): string[] {
+  const names = tags.map(tag => tag.name);
+  return [...fewRowsOf(names), ...unusedStarters(names)];
 }
 
 export function withName(names: string[], name: string): string[] {
@@ -38,11 +59,22 @@ export function withChip(chips: string[], name: string): string[] {
   return withName(respelt, name);
 }
 
+function namesStartingWith(names: string[], typed: string): string[] {
+  const start = fold(typed.trim());
+  return names.filter(name => fold(name).startsWith(start));
+}
+
+/** The names that `typed` may be the unfinished start of. None if it is one of them whole. */
+export function completionsOf(names: string[], typed: string): string[] {
+  return findName(names, typed)
+    ? []
+    : [...new Set(namesStartingWith(names, typed))];
+}
+
 /** The names that hold `typed`: the same name first, then those that start with it. */
 export function suggestNames(names: string[], typed: string): string[] {
   const same = findName(names, typed);
-  const sought = fold(typed.trim());
   const holding = names.filter(name => nameHolds(name, typed));
-  const starting = holding.filter(name => fold(name).startsWith(sought));
+  const starting = namesStartingWith(holding, typed);
   return [...new Set([...(same ? [same] : []), ...starting, ...holding])];
 }

@@ -1,7 +1,4 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -14,42 +11,46 @@ import {
   type EntryValues,
   type InitialForm,
 } from '@/utils/entry/entryForm';
-import type { DraftKeeper } from '../hooks/useDraft';
+import type { FormDraft } from '../hooks/useDraft';
+import type { FormExit } from '../hooks/useExit';
 
 interface Props {
   initial: InitialForm;
-  draft: DraftKeeper;
-  /** What going back does for now, in place of leaving. */
-  instead?: () => void;
+  draft: FormDraft;
+  exit: FormExit;
+  /** While it is given, going back calls it and does not leave. */
+  onBack?: () => void;
 }
 
 /** Asks before any way out of an edited form: Cancel, a back button or a swipe. */
-export function LeaveGuard({ initial, draft, instead }: Props): ReactNode {
+export function LeaveGuard({ initial, draft, exit, onBack }: Props): ReactNode {
   const navigation = useAppNavigation();
-  const [exit, setExit] = useState<NavigationAction | null>(null);
+  const [isAsking, setAsking] = useState(false);
   const discarding = useAction(draft.discard);
   const keeping = useAction(draft.store);
   const hasEdits = useWatch({
     compute: (values: EntryValues) => isUnsaved(values, initial),
   });
 
-  usePreventRemove(hasEdits || !!instead, ({ data }) => {
+  usePreventRemove(hasEdits || !!onBack, ({ data }) => {
     Keyboard.dismiss();
-    if (instead) {
-      instead();
+    if (exit.isLeaving) {
+      navigation.dispatch(data.action);
+    } else if (onBack) {
+      onBack();
     } else {
-      setExit(data.action);
+      setAsking(true);
     }
   });
 
-  if (!exit) {
+  if (!isAsking) {
     return null;
   }
 
   const close = (shouldLeave: boolean): void => {
-    setExit(null);
+    setAsking(false);
     if (shouldLeave) {
-      navigation.dispatch(exit);
+      exit.close();
     }
   };
 

@@ -1,9 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Entry } from '@/types/journal';
 import {
   isUnsaved,
@@ -11,50 +9,40 @@ import {
   type EntryValues,
   type InitialForm,
 } from '@/utils/entry/entryForm';
-import { explain } from '@/utils/errors';
+import type { FormExit } from './useExit';
+import { useUndoToast } from './useUndoToast';
 
 /** Deletes the entry, then leaves. Undo brings it back, with any unsaved edits as its draft. */
 export function useDelete(
   initial: InitialForm,
+  exit: FormExit,
 ): UseMutationResult<void, Error, EntryValues> {
   const { journal } = useServices();
-  const { goBack } = useAppNavigation();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
 
-  function undoOf(entry: Entry, values: EntryValues) {
-    const action = {
-      label: 'Undo',
-      async onPress() {
-        try {
-          await journal.restoreEntry(entry);
-          if (isUnsaved(values, initial)) {
-            await journal.saveDraft(toInput(values, initial));
-          }
-          toast({ text: 'Entry restored' });
-        } catch (error) {
-          // Nothing else holds the entry now, so Undo stays on offer.
-          toast({ text: explain(error), failed: true, action, keep: true });
-        }
-      },
-    };
-    return action;
+  async function restore(entry: Entry, values: EntryValues): Promise<void> {
+    await journal.restoreEntry(entry);
+    if (isUnsaved(values, initial)) {
+      await journal.saveDraft(toInput(values, initial));
+    }
   }
 
   const deleting = useAction(async (values: EntryValues) => {
     const entry = await journal.deleteEntry(initial.id);
-    toast({
+    offerUndo({
       text: 'Entry deleted',
-      action: entry ? undoOf(entry, values) : undefined,
+      undoneText: 'Entry restored',
+      undo: entry && (() => restore(entry, values)),
+      // Nothing else holds the entry.
       keep: true,
     });
   });
 
-  // After the render that stops the form from guarding its exits.
   useEffect(() => {
     if (deleting.isSuccess) {
-      goBack();
+      exit.close();
     }
-  }, [deleting.isSuccess, goBack]);
+  }, [deleting.isSuccess, exit]);
 
   return deleting;
 }

@@ -13,11 +13,13 @@ import { useUnloadWarning } from './useUnloadWarning';
 
 const DRAFT_EVERY_MS = 300;
 
-export interface DraftKeeper {
+export interface FormDraft {
   /** Why the latest edits are not stored, or null. */
   failure: string | null;
   /** Stores any edits now, and resolves to whether they are safe. */
   store(): Promise<boolean>;
+  /** Runs a Save, which stores the edits so far in the draft's place. If it fails, they stay a draft. */
+  replaceWith<Saved>(save: () => Promise<Saved>): Promise<Saved>;
   /** Removes the draft, and writes no other. */
   discard(): Promise<void>;
 }
@@ -26,14 +28,15 @@ export interface DraftKeeper {
 export function useDraft(
   { getValues, subscribe }: UseFormReturn<EntryValues>,
   initial: InitialForm,
-): DraftKeeper {
+): FormDraft {
   const { appActivity, journal } = useServices();
   const [failure, setFailure] = useState<string | null>(null);
-  const edits = useRef({ made: 0, stored: 0, areWanted: true }).current;
+  // How many edits have been made, and how many of them are stored.
+  const edits = useRef({ made: 0, stored: 0, isDiscarded: false }).current;
 
   const store = useCallback(async () => {
-    const { made, stored, areWanted } = edits;
-    if (made === stored || !areWanted) {
+    const { made, stored, isDiscarded } = edits;
+    if (made === stored || isDiscarded) {
       return true;
     }
     try {
@@ -76,8 +79,19 @@ export function useDraft(
   return {
     failure,
     store,
+    async replaceWith(save) {
+      const { made } = edits;
+      storeSoon.cancel();
+      try {
+        const saved = await save();
+        edits.stored = made;
+        return saved;
+      } finally {
+        void store();
+      }
+    },
     discard() {
-      edits.areWanted = false;
+      edits.isDiscarded = true;
       return journal.discardDraft(initial.id);
     },
   };

@@ -13,25 +13,30 @@ import { stampAt } from '@/utils/time/stamps';
 export function useInitialForm({
   entryId,
   emotionId,
+  word,
   date,
 }: AllParams['Entry']): UseQueryResult<InitialForm | null> {
   const { journal } = useServices();
-  const [start] = useState(() => ({ id: uuid(), now: stampAt(Date.now()) }));
+  const [{ id, now }] = useState(() => ({
+    id: uuid(),
+    now: stampAt(Date.now()),
+  }));
 
   return useQuery({
-    queryKey: ['initial', start.id],
+    queryKey: ['initialForm', id],
     gcTime: 0,
     async queryFn() {
       if (entryId) {
-        const stored = await Promise.all([
+        const [draft, entry, tags] = await Promise.all([
           journal.draft(entryId),
           journal.entry(entryId),
           journal.tags(),
         ]);
-        return openStored(...stored);
+        return openStored(draft, entry, { now, tags });
       }
+      const tags = await journal.tags();
       return emotionId
-        ? openNew({ ...start, emotionId, date }, await journal.tags())
+        ? openNew({ id, emotionId, word, date }, { now, tags })
         : null;
     },
   });

@@ -1,57 +1,95 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToast } from '@/contexts/ToastContext';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { Entry } from '@/types/journal';
 import type { EntryRoute } from '@/types/navigation';
 import {
   toInput,
   type EntryValues,
   type InitialForm,
 } from '@/utils/entry/entryForm';
+import { countOf } from '@/utils/time/format';
+import type { FormDraft } from './useDraft';
+import type { FormExit } from './useExit';
+import { useUndoToast } from './useUndoToast';
+
+interface Options {
+  initial: InitialForm;
+  draft: FormDraft;
+  exit: FormExit;
+  via?: EntryRoute;
+}
+
+interface Saving {
+  save(values: EntryValues): void;
+  isBusy: boolean;
+  error: Error | null;
+}
+
+/** What the toast says after Save, and after its Undo. */
+function toastWords(
+  { feelings, note }: EntryValues,
+  { isEdit }: InitialForm,
+): { text: string; undoneText: string } {
+  if (isEdit) {
+    return { text: 'Entry saved', undoneText: 'Changes undone' };
+  }
+  const more = feelings.alsoFeeling.length;
+  const others = more > 0 ? `, with ${countOf(more, 'more feeling')}` : '';
+  const draft = note.trim() ? '. Your note is kept as a draft.' : '';
+  return {
+    text: `Entry saved${others}`,
+    undoneText: `Entry removed${others}${draft}`,
+  };
+}
 
 /** Saves, then leaves: an edit for its list, and a new entry for its year on Home. */
-export function useSave(
-  initial: InitialForm,
-  via: EntryRoute = 'wheel',
-): UseMutationResult<Entry, Error, EntryValues> {
+export function useSave({
+  initial,
+  draft,
+  exit,
+  via = 'wheel',
+}: Options): Saving {
   const { diagnostics, haptics, journal } = useServices();
-  const navigation = useAppNavigation();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
+  // A second tap can come before the button is disabled, and would take the first one's Undo.
+  const hasStarted = useRef(false);
 
   const saving = useMutation({
     async mutationFn(values: EntryValues) {
       const started = Date.now();
-      const entry = await journal.saveEntry(toInput(values, initial));
+      const saved = await draft.replaceWith(() =>
+        journal.save(toInput(values, initial)),
+      );
+      const newRoute = initial.isDraft ? 'draft' : via;
+      const route = initial.isEdit ? 'edit' : newRoute;
       diagnostics.time('save', Date.now() - started);
-      return entry;
+      diagnostics.record({ name: 'entry_saved', route });
+      return saved;
     },
+    onError: () => (hasStarted.current = false),
   });
 
-  const leave = useEffectEvent(({ id, localDate }: Entry) => {
-    const newRoute = initial.isDraft ? 'draft' : via;
-    const route = initial.isEdit ? 'edit' : newRoute;
-    diagnostics.record({ name: 'entry_saved', route });
-    haptics.success();
-    toast({ text: 'Entry saved' });
-    if (initial.isEdit) {
-      navigation.goBack();
-    } else {
-      const params = { saved: { entryId: id, date: localDate } };
-      navigation.popTo('Tabs', {
-        screen: 'HomeTab',
-        params: { screen: 'Year', params, pop: true },
-      });
+  function save(values: EntryValues): void {
+    if (hasStarted.current) {
+      return;
     }
-  });
+    hasStarted.current = true;
+    saving.mutate(values, {
+      onSuccess({ entry, undo }) {
+        haptics.success();
+        offerUndo({ ...toastWords(values, initial), undo });
+        if (initial.isEdit) {
+          exit.close();
+        } else {
+          exit.showOnHome(entry);
+        }
+      },
+    });
+  }
 
-  // After the render that stops the form from guarding its exits.
-  useEffect(() => {
-    if (saving.data) {
-      leave(saving.data);
-    }
-  }, [saving.data]);
-
-  return saving;
+  return {
+    save,
+    isBusy: saving.isPending || saving.isSuccess,
+    error: saving.error,
+  };
 }

@@ -1,14 +1,17 @@
 import { useState, type RefCallback } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
+import {
+  withTag,
+  type EntryValues,
+  type InitialForm,
+} from '@/utils/entry/entryForm';
 import {
   fewRowsOf,
   findName,
-  STARTER_TAGS,
+  firstChips,
   suggestNames,
   withChip,
-  withName,
 } from '@/utils/tags/tagChoices';
 import { tagNameProblem } from '@/utils/tags/tagName';
 
@@ -32,7 +35,7 @@ function typedProblem(text: string): string | undefined {
   return (text.trim() && tagNameProblem(text)) || undefined;
 }
 
-export function useTagPicker({ tags, values }: InitialForm): TagPicker {
+export function useTagPicker({ tags }: InitialForm): TagPicker {
   const { control } = useFormContext<EntryValues>();
   const { field: chosen } = useController({ control, name: 'tagNames' });
   const { field: typed } = useController({
@@ -42,14 +45,10 @@ export function useTagPicker({ tags, values }: InitialForm): TagPicker {
   });
   const [refusal, setRefusal] = useState<string | null>(null);
 
-  const existing = tags.map(tag => tag.name);
-  const [usual, setUsual] = useState(() =>
-    values.tagNames.reduce(
-      withChip,
-      fewRowsOf(existing.length > 0 ? existing : STARTER_TAGS),
-    ),
-  );
-  const all = [...new Set([...usual, ...existing])];
+  // A chip stays once it has been shown, even if it is unchosen.
+  const [shown, setShown] = useState(() => firstChips(tags));
+  const usual = chosen.value.reduce(withChip, shown);
+  const all = [...new Set([...usual, ...tags.map(tag => tag.name)])];
   const name = typed.value.trim();
   const found = name ? suggestNames(all, name) : all;
   const chips = name ? fewRowsOf(found) : usual;
@@ -60,8 +59,7 @@ export function useTagPicker({ tags, values }: InitialForm): TagPicker {
   }
 
   function choose(choice: string): void {
-    setUsual(withChip(usual, choice));
-    chosen.onChange(withName(chosen.value, choice));
+    chosen.onChange(withTag(chosen.value, choice, tags));
   }
 
   return {
@@ -78,12 +76,13 @@ export function useTagPicker({ tags, values }: InitialForm): TagPicker {
       if (problem) {
         setRefusal(problem);
       } else {
-        choose(findName([...chosen.value, ...existing], name) ?? name);
+        choose(name);
         type('');
       }
     },
     toggle(chip) {
       if (chosen.value.includes(chip)) {
+        setShown(usual);
         chosen.onChange(chosen.value.filter(other => other !== chip));
       } else {
         choose(chip);

@@ -10,7 +10,7 @@ import { formatDate } from '@/utils/time/format';
 interface Props {
   initial: InitialForm;
   /** Given while the note has the whole screen. */
-  onStopWriting?: () => void;
+  onLeaveFullScreen?: () => void;
   children: ReactNode;
 }
 
@@ -23,22 +23,24 @@ function titleOf({ isEdit, isDraft }: InitialForm): string {
 
 export function FormHeader({
   initial,
-  onStopWriting,
+  onLeaveFullScreen,
   children,
 }: Props): ReactNode {
   const navigation = useAppNavigation();
-  const [emotionId, { date }] = useWatch<EntryValues, ['emotionId', 'when']>({
-    name: ['emotionId', 'when'],
-  });
+  const [{ emotionId }, { date }] = useWatch<EntryValues, ['feelings', 'when']>(
+    {
+      name: ['feelings', 'when'],
+    },
+  );
   const day = date && isLocalDate(date) ? formatDate(date, 'day') : 'No date';
 
-  return onStopWriting ? (
+  return onLeaveFullScreen ? (
     <Header
       title={emotionOf(emotionId).name}
       subtitle={day}
       icon="arrow-collapse"
       backLabel="Leave full screen"
-      onBack={onStopWriting}
+      onBack={onLeaveFullScreen}
     />
   ) : (
     <Header

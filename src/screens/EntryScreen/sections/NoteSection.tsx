@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FieldBox } from '@/components/Field';
@@ -11,38 +11,36 @@ import { noteProblem } from '@/utils/entry/entryRules';
 import { directionOf } from '@/utils/text/textDirection';
 
 interface Props {
-  initial: string;
   /** Whether the note has the whole screen. */
-  isWriting: boolean;
-  onWritingChange: (isWriting: boolean) => void;
+  isFullScreen: boolean;
+  setFullScreen: (isFullScreen: boolean) => void;
 }
 
 /**
- * The input owns its text, and is the same input in full screen, so nothing can
- * move its cursor, empty its undo history or interrupt a composition.
+ * The note. Its input is controlled, since a phone puts a `defaultValue` back whenever
+ * the text's style changes. Full screen keeps the same input, and so its cursor.
  */
-export function NoteSection({
-  initial,
-  isWriting,
-  onWritingChange,
+export const NoteSection = memo(function Note({
+  isFullScreen,
+  setFullScreen,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { control, setFocus } = useFormContext<EntryValues>();
   const [focused, setFocused] = useState(false);
-  // A phone starts the cursor after the text, and a browser must be told to.
-  const [firstSelection] = useState(() =>
-    Platform.select({ web: { start: initial.length } }),
-  );
   const { field } = useController({
     control,
     name: 'note',
     rules: { validate: note => noteProblem(note) ?? true },
   });
+  // A phone starts the cursor after the text, and a browser must be told to.
+  const [firstSelection] = useState(() =>
+    Platform.select({ web: { start: field.value.length } }),
+  );
   const invalid = noteProblem(field.value) !== null;
 
   return (
     <View style={styles.section}>
-      {!isWriting && (
+      {!isFullScreen && (
         <View style={styles.heading}>
           <SectionLabel>Note</SectionLabel>
           <IconButton
@@ -50,7 +48,7 @@ export function NoteSection({
             label="Write in full screen"
             tone="accent"
             onPress={() => {
-              onWritingChange(true);
+              setFullScreen(true);
               setFocus('note');
             }}
           />
@@ -60,7 +58,7 @@ export function NoteSection({
         focused={focused}
         invalid={invalid}
         collapsable={false}
-        style={[styles.box, isWriting && styles.bare]}
+        style={[styles.box, isFullScreen && styles.bare]}
       >
         <TextInput
           ref={field.ref}
@@ -77,14 +75,13 @@ export function NoteSection({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           onKeyPress={({ nativeEvent }) => {
-            const { key, isComposing } = nativeEvent as Partial<KeyboardEvent>;
-            if (key === 'Escape' && !isComposing) {
-              onWritingChange(false);
+            if (nativeEvent.key === 'Escape') {
+              setFullScreen(false);
             }
           }}
           style={[
             styles.input,
-            isWriting && styles.page,
+            isFullScreen && styles.page,
             directionOf(field.value) === 'rtl' && styles.rightToLeft,
             { color: colors.text },
           ]}
@@ -92,7 +89,7 @@ export function NoteSection({
       </FieldBox>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { flexGrow: 1 },

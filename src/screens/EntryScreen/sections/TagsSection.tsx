@@ -10,6 +10,7 @@ import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
 import { formatNumber } from '@/utils/time/format';
 import { useTagPicker } from '../hooks/useTagPicker';
 
+/** The tags as chips, and on demand a field that finds or adds one. */
 export const TagsSection = memo(function Tags({
   initial,
 }: {
@@ -32,8 +33,8 @@ export const TagsSection = memo(function Tags({
   }
 
   return (
-    <View style={styles.section}>
-      <SectionLabel>Tags</SectionLabel>
+    <>
+      <SectionLabel style={styles.heading}>Tags</SectionLabel>
       {hasField && (
         <View style={styles.field}>
           <Field
@@ -64,11 +65,9 @@ export const TagsSection = memo(function Tags({
       )}
       <ChipRow>
         {picker.chips.map(name => (
-          // The icon holds the tick's place, so choosing a chip moves no other.
           <Chip
             key={name}
             role="checkbox"
-            icon="tag-outline"
             label={name}
             selected={picker.chosen.includes(name)}
             onPress={() => picker.toggle(name)}
@@ -89,11 +88,11 @@ export const TagsSection = memo(function Tags({
           onPress={picker.newName ? picker.addTyped : openField}
         />
       </ChipRow>
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  section: { gap: space.xs },
+  heading: { marginTop: space.sm },
   field: { paddingVertical: space.xs },
 });

@@ -1,24 +1,28 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { DateField } from '@/components/DateField';
+import { Chip, ChipRow } from '@/components/Chip';
 import { FieldError } from '@/components/Field';
-import { SectionLabel } from '@/components/SectionLabel';
-import { TimeField } from '@/components/TimeField';
+import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
-import { space, useTextScale } from '@/theme';
-import type { EntryValues } from '@/utils/entry/entryForm';
-import { whenProblem, type KnownTimes } from '@/utils/entry/entryTime';
-import { wallDate } from '@/utils/time/stamps';
+import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
+import {
+  describeWhen,
+  foreignOffset,
+  isSameWhen,
+  latestDate,
+  shortcutsAt,
+  whenOf,
+  whenProblem,
+} from '@/utils/entry/entryTime';
+import { formatOffset } from '@/utils/time/format';
+import { WhenFields } from '../components/WhenFields';
 
-const LEAST_WIDTH = { date: 146, time: 130 };
-
+/** The entry's time as a chip that opens its fields, and for a new entry of today, the shortcuts. */
 export const WhenSection = memo(function When({
-  times,
+  initial: { isEdit, now, times, values },
 }: {
-  times: KnownTimes;
+  initial: InitialForm;
 }): ReactNode {
-  const scale = useTextScale();
   const today = useToday();
   const {
     field: { value: when, onChange },
@@ -27,42 +31,58 @@ export const WhenSection = memo(function When({
     name: 'when',
     rules: { validate: value => whenProblem(value, times) ?? true },
   });
-  // After a flight west, an entry's own day can lie ahead.
-  const ownDay = wallDate(times.saved ?? times.opened);
+  const [offset] = useState(() => foreignOffset(times));
+  const [hasFields, setHasFields] = useState(false);
+  if (invalid && !hasFields) {
+    setHasFields(true);
+  }
+
+  const isNewToday = !isEdit && values.when.date === today;
+  const shortcuts = isNewToday ? shortcutsAt(now) : [];
+  const chosen = shortcuts.find(shortcut => isSameWhen(shortcut.when, when));
+  const label = describeWhen(when, today);
 
   return (
-    <View>
-      <SectionLabel>When</SectionLabel>
-      <View style={styles.fields}>
-        <View style={[styles.field, { flexBasis: LEAST_WIDTH.date * scale }]}>
-          <DateField
-            label="Date"
-            value={when.date}
-            max={ownDay > today ? ownDay : today}
-            invalid={invalid}
-            onChange={date => onChange({ ...when, date })}
-          />
-        </View>
-        <View style={[styles.field, { flexBasis: LEAST_WIDTH.time * scale }]}>
-          <TimeField
-            label="Time"
-            value={when.time}
-            invalid={invalid}
-            onChange={time => onChange({ ...when, time })}
-          />
-        </View>
-      </View>
+    <>
+      <ChipRow>
+        <Chip
+          icon="clock-outline"
+          label={label}
+          aria-label={`${label}, Change time`}
+          aria-expanded={hasFields}
+          selected={!chosen}
+          onPress={() => setHasFields(!hasFields)}
+        />
+        {shortcuts.map(shortcut => {
+          const selected = shortcut === chosen;
+          return (
+            <Chip
+              key={shortcut.label}
+              label={shortcut.label}
+              selected={selected}
+              // A browser reads the first, and a phone the second.
+              aria-pressed={selected}
+              accessibilityState={{ selected }}
+              onPress={() => onChange(selected ? whenOf(now) : shortcut.when)}
+            />
+          );
+        })}
+      </ChipRow>
+      {hasFields && (
+        <WhenFields
+          when={when}
+          latestDate={latestDate(times, today)}
+          invalid={invalid}
+          onChange={onChange}
+        />
+      )}
       <FieldError message={error?.message} />
-    </View>
+      {offset !== null && (
+        <Text variant="small" tone="textSecondary">
+          This entry keeps the time zone it was logged in (
+          {formatOffset(offset)}).
+        </Text>
+      )}
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  fields: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    marginTop: space.sm,
-  },
-  field: { flexGrow: 1, flexShrink: 1 },
 });

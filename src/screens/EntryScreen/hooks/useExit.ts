@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { Entry } from '@/types/journal';
+
+/** The ways out of a form that is finished with. The leave guard lets them pass. */
+export interface FormExit {
+  isLeaving: boolean;
+  /** Leaves the form, and the wheel that led to it. */
+  close(): void;
+  /** Goes to the entry's year on Home. */
+  showOnHome(entry: Entry): void;
+}
+
+export function useExit(): FormExit {
+  const navigation = useAppNavigation();
+  return useMemo(
+    () => ({
+      isLeaving: false,
+      close() {
+        this.isLeaving = true;
+        if (navigation.getState().routes.at(-2)?.name === 'Wheel') {
+          navigation.popToTop();
+        } else {
+          navigation.goBack();
+        }
+      },
+      showOnHome({ id, localDate }) {
+        this.isLeaving = true;
+        const params = { saved: { entryId: id, date: localDate } };
+        navigation.popTo('Tabs', {
+          screen: 'HomeTab',
+          params: { screen: 'Year', params, pop: true },
+        });
+      },
+    }),
+    [navigation],
+  );
+}

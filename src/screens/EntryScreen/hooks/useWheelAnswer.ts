@@ -1,0 +1,30 @@
+import { useEffectEvent, useLayoutEffect } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { AllParams } from '@/types/navigation';
+import {
+  withAddedFeeling,
+  withChangedFeeling,
+  type Feelings,
+} from '@/utils/entry/feelings';
+
+/** Moves the wheel's answer out of the route's params and into the form, so that it counts once. */
+export function useWheelAnswer(
+  { changed, added }: AllParams['Entry'],
+  feelings: Feelings,
+  onChange: (feelings: Feelings) => void,
+): void {
+  const navigation = useAppNavigation();
+
+  const takeAnswer = useEffectEvent(() => {
+    const answered = changed
+      ? withChangedFeeling(feelings, changed)
+      : added && withAddedFeeling(feelings, { ...added, id: uuid() });
+    if (answered) {
+      onChange(answered);
+      navigation.setParams({ changed: undefined, added: undefined });
+    }
+  });
+
+  useLayoutEffect(() => takeAnswer(), [added, changed]);
+}
