@@ -8,32 +8,19 @@ import {
   toast,
 } from './support/app';
 import {
+  changeTime,
   chip,
-  dateField,
+  chooseOnWheel,
   draftCards,
   LONELY,
   noteField,
+  reloadOnceStored,
   setDiskFull,
   tagField,
-  timeField,
+  timeChip,
+  wouldWarn,
 } from './support/form';
 import { expect, test } from './support/test';
-
-/** Whether the page would ask before closing, which it does until its draft is stored. */
-const wouldWarn = page =>
-  page.evaluate(
-    () =>
-      !globalThis.dispatchEvent(
-        new Event('beforeunload', { cancelable: true }),
-      ),
-  );
-
-async function changeTo(page, path) {
-  await button(page, 'Change emotion').click();
-  for (const name of path) {
-    await buttonStarting(page, name).click();
-  }
-}
 
 const feeling = (page, name) =>
   page.getByRole('heading', { name, exact: true });
@@ -44,15 +31,13 @@ test('a reload in the middle of a note gives all of it back', async ({
   const note = 'First line  with two spaces 😀\n\nand half a sente';
   await openApp(page);
   await startEntry(page, LONELY);
-  await dateField(page).fill('2024-02-29');
-  await timeField(page).fill('20:15');
+  await changeTime(page, { date: '2024-02-29', time: '20:15' });
   await chip(page, 'sleep').click();
   await noteField(page).pressSequentially(note);
-  await changeTo(page, ['Peace', 'Restful', 'Calm']);
+  await chooseOnWheel(page, 'Change emotion', ['Peace', 'Calm']);
   await expect(noteField(page)).toHaveValue(note);
 
-  await expect.poll(() => wouldWarn(page)).toBe(false);
-  await page.reload();
+  await reloadOnceStored(page);
   await expect(draftCards(page)).toHaveText(/Calm.*half a sente/);
 
   await startEntry(page, LONELY);
@@ -67,8 +52,7 @@ test('a reload in the middle of a note gives all of it back', async ({
   await page.keyboard.type('nce');
   await page.keyboard.press('Escape');
   await expect(noteField(page)).toHaveValue(`${note}nce`);
-  await expect(dateField(page)).toHaveValue('2024-02-29');
-  await expect(timeField(page)).toHaveValue('20:15');
+  await expect(timeChip(page)).toContainText(/Feb 29, 2024, 8:15\sPM/);
   await expect(chip(page, 'sleep')).toBeChecked();
   await button(page, 'Save').click();
   await expect(toast(page, 'Entry saved')).toBeVisible();
@@ -96,12 +80,17 @@ test('every way out of an edited form asks first', async ({ page }) => {
   await noteField(page).clear();
   await button(page, 'Cancel').click();
 
-  await startEntry(page, LONELY);
+  // An untouched form goes back to where its leaf was chosen.
+  await expect(page.getByTestId('leaf-card')).toHaveCount(2);
+  await buttonStarting(page, 'Rejected').press('Enter');
+  await expect(page).toHaveURL('/entry');
+  await page.goBack();
+  await buttonStarting(page, 'Lonely').press('Enter');
   await button(page, 'New tag').click();
   await tagField(page).fill('fleeting');
   await tagField(page).press('Enter');
   await noteField(page).fill('Still here');
-  await changeTo(page, ['Peace', 'Restful', 'Calm']);
+  await chooseOnWheel(page, 'Change emotion', ['Peace', 'Calm']);
 
   await expect(page).toHaveURL('/entry');
   await page.goForward();
@@ -126,7 +115,7 @@ test('every way out of an edited form asks first', async ({ page }) => {
   await expect(button(page, 'New entry')).toBeVisible();
 
   await expect(page).toHaveURL('/');
-  await page.goForward();
+  await page.evaluate(() => globalThis.history.go(2));
   await expect(noteField(page)).toHaveValue('');
   await expect(chip(page, 'fleeting')).toHaveCount(0);
   await button(page, 'Save').click();

@@ -67,6 +67,7 @@ test('"+", Sadness, Alone, Lonely and Save log one entry, however often Save is 
   await press('Save', 2);
 
   await screen.findByText('Entry saved');
+  expect(await button('Undo')).toBeOnTheScreen();
   expect(await screen.findByTestId('entry-row')).toHaveTextContent(/^Lonely/);
   expect(await services.journal.day(today())).toMatchObject([
     { emotionId: 'lonely', note: '', tagIds: [] },
@@ -136,7 +137,7 @@ test('a draft is never half a second behind, and is whole on leaving the foregro
 test('typing a note redraws nothing but its field', async () => {
   await openForm();
   const drawn = () =>
-    ['Cancel', 'Change emotion', 'Date', 'work', 'Save'].map(
+    ['Cancel', 'Change emotion', /Change time/, 'work', 'Save'].map(
       name => screen.getByLabelText(name).props,
     );
   const before = drawn();

@@ -5,6 +5,8 @@ import { journal, openAndClosePicker, standIns } from './setUp';
 test('the form', async () => {
   const services = await openApp(standIns, journal);
   await press('New entry', 'Peace', 'Restful', /^Calm/);
+  await fill('Your word', 'mellow');
+  await press('Also feeling', 'Joy', /^Proud/, /Change time$/);
   await openAndClosePicker('Date', 'Date');
   await openAndClosePicker('Time', 'Time');
   await press('New tag');
@@ -16,9 +18,18 @@ test('the form', async () => {
   see('Discard this entry?');
   await press('Keep as draft');
   see('Continue your entry');
-  await press('Continue your entry', 'Save');
-  see('Entry saved');
+  await press('Continue your entry', 'New tag');
+  await fill('Tag name', 'exer');
+  await press('Save');
+  see('Which tag did you mean?');
+  await press('Use “exercise”');
+  see('Entry saved, with 1 more feeling');
+  const tagNames = ['allotment', 'exercise'];
   expect(await services.journal.day(today())).toMatchObject([
-    { emotionId: 'calm', tagNames: ['allotment'] },
+    { emotionId: 'proud', tagNames, note: '' },
+    { emotionId: 'calm', tagNames, word: 'mellow', note: 'Dug all afternoon' },
   ]);
+  await press('Undo');
+  see('Continue your entry');
+  expect(await services.journal.day(today())).toEqual([]);
 });

@@ -14,14 +14,19 @@ export function travelTo(zone, moment) {
 export async function openForms() {
   const journal = createJournal({ db: await openTestDatabase() });
 
-  function formOf(opening) {
-    const input = edits => toInput({ ...opening.values, ...edits }, opening);
+  const context = async () => ({
+    now: stampAt(Date.now()),
+    tags: await journal.tags(),
+  });
+
+  function formOf(initial) {
+    const input = edits => toInput({ ...initial.values, ...edits }, initial);
     return (
-      opening && {
-        ...opening,
-        problem: (when = opening.values.when) =>
-          whenProblem(when, opening.times),
-        save: (edits?) => journal.saveEntry(input(edits)),
+      initial && {
+        ...initial,
+        problem: (when = initial.values.when) =>
+          whenProblem(when, initial.times),
+        save: async (edits?) => (await journal.save(input(edits))).entry,
         keep: edits => journal.saveDraft(input(edits)),
       }
     );
@@ -29,17 +34,16 @@ export async function openForms() {
 
   return {
     journal,
-    async start(date?) {
-      const now = stampAt(Date.now());
-      const start = { id: randomUUID(), now, emotionId: 'lonely', date };
-      return formOf(openNew(start, await journal.tags()));
+    async start(date?, word?) {
+      const start = { id: randomUUID(), emotionId: 'lonely', date, word };
+      return formOf(openNew(start, await context()));
     },
     reopen: async id =>
       formOf(
         openStored(
           await journal.draft(id),
           await journal.entry(id),
-          await journal.tags(),
+          await context(),
         ),
       ),
   };
