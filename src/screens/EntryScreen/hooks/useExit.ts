@@ -13,7 +13,7 @@ export interface FormExit {
 
 export function useExit(): FormExit {
   const navigation = useAppNavigation();
-  return useMemo(
+  return useMemo<FormExit>(
     () => ({
       isLeaving: false,
       close() {
