@@ -8,12 +8,9 @@ import type { EntryValues, InitialForm } from '@/utils/entry/entryForm';
 import { DeleteButton } from './components/DeleteButton';
 import { FormFrame } from './components/FormFrame';
 import { LeaveGuard } from './components/LeaveGuard';
-import { TagQuestion } from './components/TagQuestion';
 import { useDelete } from './hooks/useDelete';
 import { useDraft } from './hooks/useDraft';
 import { useExit } from './hooks/useExit';
-import { useSave } from './hooks/useSave';
-import { useTypedTagCheck } from './hooks/useTypedTagCheck';
 import { FeelingSection } from './sections/FeelingSection';
 import { FormHeader } from './sections/FormHeader';
 import { NoteSection } from './sections/NoteSection';
@@ -26,9 +23,6 @@ interface Props {
   params: AllParams['Entry'];
 }
 
-/** What Back does during a Save or a Delete, which cannot be discarded and leaves by itself. */
-const stay = (): void => {};
-
 /** The form of a new entry, an edit or a draft. Each section watches its own field, so a keystroke redraws nothing here. */
 export function EntryForm({ initial, params }: Props): ReactNode {
   const form = useForm<EntryValues>({
@@ -37,9 +31,7 @@ export function EntryForm({ initial, params }: Props): ReactNode {
   });
   const exit = useExit();
   const draft = useDraft(form, initial);
-  const saving = useSave({ initial, draft, exit, via: params.via });
   const deleting = useDelete(initial, exit);
-  const typedTag = useTypedTagCheck(form, initial, saving.save);
   const [isFullScreen, setFullScreen] = useState(false);
   const leaveFullScreen = isFullScreen ? () => setFullScreen(false) : undefined;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
@@ -75,10 +67,11 @@ export function EntryForm({ initial, params }: Props): ReactNode {
         }
         footer={
           <SaveBar
-            busy={saving.isBusy}
-            saveError={saving.error}
-            draftFailure={draft.failure}
-            onSave={form.handleSubmit(typedTag.check, showErrors)}
+            initial={initial}
+            draft={draft}
+            exit={exit}
+            via={params.via}
+            onInvalid={showErrors}
           />
         }
       >
@@ -100,12 +93,12 @@ export function EntryForm({ initial, params }: Props): ReactNode {
         </View>
         {!isNoteFirst && note}
       </FormFrame>
-      {typedTag.question && <TagQuestion {...typedTag.question} />}
       <LeaveGuard
         initial={initial}
         draft={draft}
         exit={exit}
-        onBack={saving.isBusy || deleting.isPending ? stay : leaveFullScreen}
+        isDeleting={deleting.isPending}
+        onBack={leaveFullScreen}
       />
     </FormProvider>
   );

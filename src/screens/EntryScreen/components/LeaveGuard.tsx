@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -13,17 +14,25 @@ import {
 } from '@/utils/entry/entryForm';
 import type { FormDraft } from '../hooks/useDraft';
 import type { FormExit } from '../hooks/useExit';
+import { saveKey } from '../hooks/useSave';
 
 interface Props {
   initial: InitialForm;
   draft: FormDraft;
   exit: FormExit;
+  isDeleting: boolean;
   /** While it is given, going back calls it and does not leave. */
   onBack?: () => void;
 }
 
 /** Asks before any way out of an edited form: Cancel, a back button or a swipe. */
-export function LeaveGuard({ initial, draft, exit, onBack }: Props): ReactNode {
+export function LeaveGuard({
+  initial,
+  draft,
+  exit,
+  isDeleting,
+  onBack,
+}: Props): ReactNode {
   const navigation = useAppNavigation();
   const [isAsking, setAsking] = useState(false);
   const discarding = useAction(draft.discard);
@@ -32,13 +41,17 @@ export function LeaveGuard({ initial, draft, exit, onBack }: Props): ReactNode {
     compute: (values: EntryValues) => isUnsaved(values, initial),
   });
 
-  usePreventRemove(hasEdits || !!onBack, ({ data }) => {
+  // A Save or a Delete under way cannot be discarded, and leaves by itself.
+  const isBusy =
+    useIsMutating({ mutationKey: saveKey(initial) }) > 0 || isDeleting;
+
+  usePreventRemove(hasEdits || isBusy || !!onBack, ({ data }) => {
     Keyboard.dismiss();
     if (exit.isLeaving) {
       navigation.dispatch(data.action);
     } else if (onBack) {
       onBack();
-    } else {
+    } else if (!isBusy) {
       setAsking(true);
     }
   });

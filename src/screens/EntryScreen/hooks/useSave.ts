@@ -12,7 +12,7 @@ import type { FormDraft } from './useDraft';
 import type { FormExit } from './useExit';
 import { useUndoToast } from './useUndoToast';
 
-interface Options {
+export interface SaveOptions {
   initial: InitialForm;
   draft: FormDraft;
   exit: FormExit;
@@ -24,6 +24,9 @@ interface Saving {
   isBusy: boolean;
   error: Error | null;
 }
+
+/** The key of a form's Save among React Query's mutations. */
+export const saveKey = ({ id }: InitialForm): string[] => ['save', id];
 
 /** What the toast says after Save, and after its Undo. */
 function toastWords(
@@ -48,13 +51,14 @@ export function useSave({
   draft,
   exit,
   via = 'wheel',
-}: Options): Saving {
+}: SaveOptions): Saving {
   const { diagnostics, haptics, journal } = useServices();
   const offerUndo = useUndoToast();
   // A second tap can come before the button is disabled, and would take the first one's Undo.
   const hasStarted = useRef(false);
 
   const saving = useMutation({
+    mutationKey: saveKey(initial),
     async mutationFn(values: EntryValues) {
       const started = Date.now();
       const saved = await draft.replaceWith(() =>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import {
   withTag,
   type EntryValues,
@@ -16,10 +16,10 @@ interface TypedTagCheck {
 
 /** The step before a Save. Text left in the tag field becomes a tag, but if it is the start of one the user is asked. */
 export function useTypedTagCheck(
-  { getValues, setValue }: UseFormReturn<EntryValues>,
   { tags }: InitialForm,
   save: (values: EntryValues) => void,
 ): TypedTagCheck {
+  const { getValues, setValue } = useFormContext<EntryValues>();
   const [question, setQuestion] = useState<TagQuestionProps | null>(null);
 
   function saveWithTag(name: string): void {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** The chosen feeling, the user's word for it, and the other feelings of that moment. */
-export function FeelingSection({
+export const FeelingSection = memo(function Feeling({
   params,
   isNew,
   hasBodyLine,
@@ -103,7 +103,7 @@ export function FeelingSection({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

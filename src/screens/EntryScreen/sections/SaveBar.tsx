@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import {
+  useFormContext,
+  useWatch,
+  type SubmitErrorHandler,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -10,15 +14,16 @@ import { noteProblem } from '@/utils/entry/entryRules';
 import { explain } from '@/utils/errors';
 import { formatNumber } from '@/utils/time/format';
 import { countCharacters } from '@/utils/text/characters';
+import { TagQuestion } from '../components/TagQuestion';
 import { Warning } from '../components/Warning';
+import { useSave, type SaveOptions } from '../hooks/useSave';
+import { useTypedTagCheck } from '../hooks/useTypedTagCheck';
 
+/** The length at which the note's counter appears. */
 const COUNT_FROM = 0.9 * NOTE_LIMIT;
 
-interface Props {
-  busy: boolean;
-  saveError: Error | null;
-  draftFailure: string | null;
-  onSave: () => void;
+interface Props extends SaveOptions {
+  onInvalid: SubmitErrorHandler<EntryValues>;
 }
 
 function counterOf(note: string): string | null {
@@ -29,12 +34,11 @@ function counterOf(note: string): string | null {
 }
 
 /** Save, and whatever stands in its way. Both stay in view however long the note is. */
-export function SaveBar({
-  busy,
-  saveError,
-  draftFailure,
-  onSave,
-}: Props): ReactNode {
+export function SaveBar({ onInvalid, ...options }: Props): ReactNode {
+  const { handleSubmit } = useFormContext<EntryValues>();
+  const { save, isBusy, error: saveError } = useSave(options);
+  const typedTag = useTypedTagCheck(options.initial, save);
+  const draftFailure = options.draft.failure;
   const { counter, excess } = useWatch({
     compute: ({ note }: EntryValues) => ({
       counter: counterOf(note),
@@ -60,7 +64,13 @@ export function SaveBar({
           </Text>
         )
       )}
-      <Button label="Save" busy={busy} disabled={!!excess} onPress={onSave} />
+      <Button
+        label="Save"
+        aria-busy={isBusy}
+        disabled={isBusy || !!excess}
+        onPress={handleSubmit(typedTag.check, onInvalid)}
+      />
+      {typedTag.question && <TagQuestion {...typedTag.question} />}
     </View>
   );
 }
