@@ -107,7 +107,9 @@ test('hardware back climbs the wheel, and asks before leaving an edited form', a
 test('a swipe back on iOS is held, and asks too', async () => {
   await openForm();
   await type('Not yet');
-  const [held] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+  const held = screen
+    .UNSAFE_getAllByProps({ preventNativeDismiss: true })
+    .at(-1);
   fireEvent(held, 'nativeDismissCancelled', {
     nativeEvent: { dismissCount: 1 },
   });
