@@ -6,6 +6,7 @@ import { leavesOf, PRIMARIES } from '@/utils/emotions/catalogue';
 import { stampWithOffset } from '@/utils/time/stamps';
 import { HOME_ZONE, sampleDays, type SampleDay } from './days';
 import { sampleNote } from './notes';
+import { plantPatterns } from './patterns';
 import { pickSkewed, seeded, type Random } from './random';
 import { TAG_NAMES, TRIP_TAG } from './words';
 
@@ -112,10 +113,14 @@ export function sampleJournal({
     left -= feelings.length;
   }
 
+  const journal = {
+    entries: newestFirst.flat().reverse(),
+    tags: [...tags.values()],
+  };
   return {
     schemaVersion: 1,
     exportedAt: toUtc(Date.parse(lastDate) + 36 * HOUR),
-    entries: newestFirst.flat().reverse(),
-    tags: [...tags.values()],
+    entries: plantPatterns(random, journal),
+    tags: journal.tags,
   };
 }
