@@ -1,3 +1,4 @@
+import { LEAVES } from '@/utils/emotions/catalogue';
 import {
   answer,
   button,
@@ -9,6 +10,7 @@ import {
   logEntry,
   openApp,
 } from './support/app';
+import { choose } from './support/insights';
 import { expect, test } from './support/test';
 
 const NOW = '2026-06-15T18:00:00-07:00';
@@ -17,7 +19,6 @@ const bars = page => button(page, /^[A-Za-z]+, \d+ entr(y|ies)$/);
 const barNames = page =>
   bars(page).evaluateAll(all => all.map(bar => bar.ariaLabel));
 const neverNamed = page => page.getByTestId('never-named-leaf');
-const choosePeriod = (page, name) => page.getByRole('radio', { name }).click();
 
 const on = (date, ...emotionIds) =>
   emotionIds.map(emotionId => ({
@@ -47,7 +48,7 @@ test('acceptance 11: five distinct leaves are 5/42 named and 37 never named, wha
     ['Year', ['Calm, 5 entries', ...rest]],
     ['30 days', ['Calm, 4 entries', 'Lonely, 2 entries', 'Anxious, 1 entry']],
   ]) {
-    await choosePeriod(page, period);
+    await choose(page, period);
     await expect.poll(() => barNames(page)).toEqual(names);
     await expect(page.getByText('5/42 named')).toBeVisible();
     await expect(
@@ -78,7 +79,7 @@ test('acceptance 11: five distinct leaves are 5/42 named and 37 never named, wha
     await button(page, 'Calm, 4 entries').click();
     await expect(page.getByTestId('result-count')).toHaveText('4 entries');
     await goToTab(page, 'Insights');
-    await choosePeriod(page, 'All time');
+    await choose(page, 'All time');
     await button(page, 'Calm, 5 entries').click();
     await expect(page.getByTestId('result-count')).toHaveText('5 entries');
   });
@@ -139,4 +140,23 @@ test('acceptance 12: an entry deleted from its day leaves the grid, Search and I
     page.getByText('Log entries to see your vocabulary'),
   ).toBeVisible();
   await expect(bars(page)).toHaveCount(0);
+});
+
+test('after a flight west, "30 days" has the newest entry, and a list cut inside a tie says so', async ({
+  page,
+}) => {
+  const [newest, ...others] = LEAVES.slice(0, 12);
+  await openApp(page, NOW);
+  await importJournal(
+    page,
+    journalOf([
+      { emotionId: newest.id, occurredAt: '2026-06-16T01:00:00.000+12:00' },
+      ...on('2026-06-01', ...others.map(({ id }) => id)),
+    ]),
+  );
+  await goToTab(page, 'Insights');
+  await expect(bars(page)).toHaveCount(10);
+  await expect(page.getByText('and 2 more, once each')).toBeVisible();
+  await button(page, `${newest.name}, 1 entry`).click();
+  await expect(page.getByTestId('result-count')).toHaveText('1 entry');
 });

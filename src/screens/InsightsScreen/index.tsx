@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -5,45 +6,37 @@ import { Header } from '@/components/Header';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { countNamed } from '@/utils/patterns/insights';
-import { useInsights } from './hooks/useInsights';
-import { MostNamed } from './sections/MostNamed';
-import { NeverNamed } from './sections/NeverNamed';
-import { Vocabulary } from './sections/Vocabulary';
+import { useJournal } from '@/hooks/useJournal';
+import { subtitleOf } from '@/utils/text/subtitleOf';
+import { JournalInsights } from './JournalInsights';
 
 export function InsightsScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const insights = useInsights();
-  const { allTime } = insights;
-  const hasEntries = countNamed(allTime.data ?? {}) > 0;
+  const overview = useJournal('overview', [], { subscribed: useIsFocused() });
+  const { firstDate, lastDate } = overview.data ?? {};
+  if (overview.isSuccess && firstDate && lastDate) {
+    return <JournalInsights firstDate={firstDate} lastDate={lastDate} />;
+  }
   return (
     <Screen>
       <Header
         title="Insights"
-        subtitle="Your emotional vocabulary"
-        icon="chart-box"
+        subtitle={subtitleOf(overview, () => 'No entries')}
       />
-      <ScreenBody key={String(hasEntries)}>
-        {allTime.isError && <LoadFailed query={allTime} />}
-        {allTime.isSuccess &&
-          (hasEntries ? (
-            <>
-              <Vocabulary counts={allTime.data} />
-              <MostNamed {...insights} />
-              <NeverNamed counts={allTime.data} />
-            </>
-          ) : (
-            <EmptyState
-              title="Log entries to see your vocabulary"
-              help="You will see the feelings you name most, and those you have never named."
-            >
-              <Button
-                icon="plus"
-                label="Log a feeling"
-                onPress={() => navigation.navigate('Wheel')}
-              />
-            </EmptyState>
-          ))}
+      <ScreenBody>
+        {overview.isError && <LoadFailed query={overview} />}
+        {overview.isSuccess && (
+          <EmptyState
+            title="Log entries to see your vocabulary"
+            help="You will see the feelings you name most, those you have never named, and what goes with them."
+          >
+            <Button
+              icon="plus"
+              label="Log a feeling"
+              onPress={() => navigation.navigate('Wheel')}
+            />
+          </EmptyState>
+        )}
       </ScreenBody>
     </Screen>
   );

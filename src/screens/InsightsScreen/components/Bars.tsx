@@ -6,7 +6,7 @@ import {
 } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { lookOf } from '@/theme';
-import type { LeafTally } from '@/utils/patterns/insights';
+import type { LeafTally } from '@/utils/patterns/vocabulary';
 
 const THICKNESS = 10;
 

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { space, useTextScale } from '@/theme';
 import { countEntries, formatNumber } from '@/utils/time/format';
-import type { LeafTally } from '@/utils/patterns/insights';
+import type { LeafTally } from '@/utils/patterns/vocabulary';
 import { Bars } from './Bars';
 
 const LINE = 20;

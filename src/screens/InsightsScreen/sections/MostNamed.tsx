@@ -1,61 +1,44 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
-import { LoadFailed } from '@/components/LoadFailed';
-import { SectionLabel } from '@/components/SectionLabel';
-import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
 import { useShowInSearch } from '@/hooks/useShowInSearch';
 import { space } from '@/theme';
-import { topLeaves } from '@/utils/patterns/insights';
+import type { LeafCounts } from '@/types/emotion';
+import { mostNamed } from '@/utils/patterns/vocabulary';
 import { LeafChart } from '../components/LeafChart';
-import type { Insights } from '../hooks/useInsights';
+import { NothingCard } from '../components/NothingCard';
+import { SectionHeading } from '../components/SectionHeading';
+import type { ShownPeriod } from '../hooks/usePeriod';
 
-const PERIODS = [
-  { value: 'recent', label: '30 days' },
-  { value: 'year', label: 'Year' },
-  { value: 'all', label: 'All time' },
-] as const;
-
-export function MostNamed({
-  period,
-  setPeriod,
-  range,
-  inPeriod,
-}: Insights): ReactNode {
-  const showInSearch = useShowInSearch();
-  const tallies = topLeaves(inPeriod.data ?? {});
-  return (
-    <>
-      <SectionLabel style={styles.label}>Most named</SectionLabel>
-      <Card style={styles.card}>
-        <Segments
-          label="Period"
-          options={PERIODS}
-          value={period}
-          onChange={setPeriod}
-        />
-        {inPeriod.isError && <LoadFailed query={inPeriod} />}
-        {inPeriod.isSuccess &&
-          (tallies.length > 0 ? (
-            <LeafChart
-              tallies={tallies}
-              onOpen={id => showInSearch({ emotionIds: [id], ...range })}
-            />
-          ) : (
-            <Text tone="textSecondary" centered style={styles.nothing}>
-              Nothing logged{' '}
-              {period === 'year' ? 'this year' : 'in the last 30 days'}. Choose
-              “All time” to see the rest.
-            </Text>
-          ))}
-      </Card>
-    </>
-  );
+interface Props {
+  period: ShownPeriod;
+  counts: LeafCounts;
 }
 
+export const MostNamed = memo(({ period, counts }: Props): ReactNode => {
+  const showInSearch = useShowInSearch();
+  const { items, tieNote } = mostNamed(counts);
+  return (
+    <>
+      <SectionHeading>Most named</SectionHeading>
+      {items.length === 0 ? (
+        <NothingCard help="Nothing logged in this period." period={period} />
+      ) : (
+        <Card style={styles.card}>
+          <LeafChart
+            tallies={items}
+            onOpen={id =>
+              showInSearch({ ...period.dateFilter, emotionIds: [id] })
+            }
+          />
+          {tieNote && <Text tone="textSecondary">{tieNote}</Text>}
+        </Card>
+      )}
+    </>
+  );
+});
+
 const styles = StyleSheet.create({
-  label: { marginTop: space.sm },
-  card: { gap: space.xs },
-  nothing: { paddingTop: space.lg, paddingBottom: space.sm },
+  card: { gap: space.md, paddingTop: space.sm },
 });

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/Card';
@@ -11,7 +11,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { radius, space, tint } from '@/theme';
 import type { Emotion, LeafCounts, Primary } from '@/types/emotion';
 import { LEAVES } from '@/utils/emotions/catalogue';
-import { countNamed, neverNamed } from '@/utils/patterns/insights';
+import { countNamed, neverNamed } from '@/utils/patterns/vocabulary';
+import { SectionHeading } from '../components/SectionHeading';
 
 function FamilyHeading({ primary }: { primary: Primary }): ReactNode {
   return (
@@ -50,28 +51,29 @@ function LeafRow({ leaf }: { leaf: Emotion }): ReactNode {
   );
 }
 
-export function NeverNamed({ counts }: { counts: LeafCounts }): ReactNode {
-  const left = LEAVES.length - countNamed(counts);
-  return left === 0 ? null : (
-    <>
-      <SectionLabel style={styles.label}>{left} never named</SectionLabel>
-      {neverNamed(counts).map(({ primary, leaves }) => (
-        <Card key={primary.id} style={styles.family}>
-          <FamilyHeading primary={primary} />
-          {leaves.map((leaf, index) => (
-            <Fragment key={leaf.id}>
-              {index > 0 && <Divider />}
-              <LeafRow leaf={leaf} />
-            </Fragment>
-          ))}
-        </Card>
-      ))}
-    </>
-  );
-}
+export const NeverNamed = memo(
+  ({ counts }: { counts: LeafCounts }): ReactNode => {
+    const left = LEAVES.length - countNamed(counts);
+    return left === 0 ? null : (
+      <>
+        <SectionHeading>{left} never named</SectionHeading>
+        {neverNamed(counts).map(({ primary, leaves }) => (
+          <Card key={primary.id} style={styles.family}>
+            <FamilyHeading primary={primary} />
+            {leaves.map((leaf, index) => (
+              <Fragment key={leaf.id}>
+                {index > 0 && <Divider />}
+                <LeafRow leaf={leaf} />
+              </Fragment>
+            ))}
+          </Card>
+        ))}
+      </>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  label: { marginTop: space.sm },
   family: { padding: 0, overflow: 'hidden' },
   heading: {
     flexDirection: 'row',
