@@ -12,7 +12,7 @@ import { countCharacters } from '@/utils/text/characters';
 import { countEntries, formatNumber } from '@/utils/time/format';
 import type { SummaryFigures } from '@/utils/summary/types';
 
-/** About 600 pages, since Android gives up on a PDF after 30 seconds. */
+/** The list is limited, since Android gives up on a PDF after 30 seconds. */
 const MOST_LISTED_ENTRIES = 5000;
 const MOST_NOTE_CHARACTERS = 2_000_000;
 
