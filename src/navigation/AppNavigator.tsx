@@ -8,7 +8,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { AllParams } from '@/types/navigation';
 import { ImportLayer } from './ImportLayer';
-import { later, useLoadLaterScreens } from './later';
+import { later, useLoadLaterScreens, whenOpened } from './later';
 import { linking } from './linking';
 import { stackOptions } from './options';
 import { screenLayout } from './screenLayout';
@@ -21,6 +21,10 @@ const Stack = createNativeStackNavigator<AllParams>();
 
 const EntryScreen = later('EntryScreen');
 const ImportScreen = later('ImportScreen');
+const SummaryScreen = whenOpened(
+  'SummaryScreen',
+  () => import('@/screens/SummaryScreen'),
+);
 const WheelScreen = later('WheelScreen');
 const YearPictureScreen = later('YearPictureScreen');
 
@@ -57,6 +61,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Wheel" component={WheelScreen} />
         <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="YearPicture" component={YearPictureScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
       <ImportLayer />

@@ -6,12 +6,17 @@ import type * as screens from './laterScreens';
 /** Once Home is drawn, and before anyone has had time to tap. */
 const LOAD_AFTER_MS = 300;
 
-const laterScreens = queryOptions({
-  queryKey: ['screens'],
-  queryFn: () => import('./laterScreens'),
+/** How a query holds a module of code. */
+const AS_CODE = {
   structuralSharing: false,
   gcTime: Infinity,
   throwOnError: true,
+};
+
+const laterScreens = queryOptions({
+  queryKey: ['screens'],
+  queryFn: () => import('./laterScreens'),
+  ...AS_CODE,
 });
 
 /** A screen that loads after launch. Under `Suspense`, its first showing would be held back 300 ms. */
@@ -19,6 +24,18 @@ export function later(name: keyof typeof screens): ComponentType {
   return function Later(props) {
     const Screen = useQuery(laterScreens).data?.[name] as
       ComponentType | undefined;
+    return Screen && <Screen {...props} />;
+  };
+}
+
+/** A screen that few visits open, and that loads only then. */
+export function whenOpened<Name extends string>(
+  name: Name,
+  load: () => Promise<Record<NoInfer<Name>, unknown>>,
+): ComponentType {
+  const query = { queryKey: ['screens', name], queryFn: load, ...AS_CODE };
+  return function WhenOpened(props) {
+    const Screen = useQuery(query).data?.[name] as ComponentType | undefined;
     return Screen && <Screen {...props} />;
   };
 }
