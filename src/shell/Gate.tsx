@@ -7,7 +7,7 @@ import { StorageScreen } from '@/screens/StorageScreen';
 import { Cover } from './Cover';
 import { LaunchScreen } from './LaunchScreen';
 
-/** Whatever was read before or during a storage problem may be of another journal. */
+/** Empties the query cache after a storage problem, since what it holds may be of another journal. */
 function useQueryReset(): void {
   const { storage } = useServices();
   const client = useQueryClient();
@@ -25,6 +25,10 @@ function useQueryReset(): void {
 function Guarded({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const storage = useStore(services.storage.state, ({ status }) => status);
+  const isDamageShown = useStore(
+    services.storage.state,
+    ({ damageNotice }) => damageNotice === 'shown',
+  );
   const lock = useStore(services.lock.state, ({ status }) => status);
 
   if (storage === 'elsewhere' || storage === 'refused') {
@@ -36,7 +40,10 @@ function Guarded({ children }: PropsWithChildren): ReactNode {
   if (lock === 'locked') {
     return <LockScreen />;
   }
-  return storage === 'open' ? children : <StorageScreen problem={storage} />;
+  if (storage !== 'open') {
+    return <StorageScreen problem={storage} />;
+  }
+  return isDamageShown ? <StorageScreen problem="unreadable" /> : children;
 }
 
 /** Mounts its children only while the journal is open and unlocked. */

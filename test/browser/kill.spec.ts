@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
 import BetterSqlite from 'better-sqlite3';
+import { LOOKALIKES, version1Journal } from '../support/version1Journal';
 import {
   button,
   entryRows,
@@ -10,7 +11,8 @@ import {
   openApp,
   startEntry,
 } from './support/app';
-import { readJournalFile } from './support/journalFile';
+import { readJournalFile, writeJournalFile } from './support/journalFile';
+import { openWithWorkerScript } from './support/sqliteWorker';
 import { expect, test } from './support/test';
 
 const LONELY = ['Sadness', 'Alone', 'Lonely'];
@@ -109,5 +111,31 @@ test('a browser killed in the middle of a save or an import keeps every confirme
     const db = new BetterSqlite(recovered);
     expect(db.pragma('integrity_check', { simple: true })).toBe('ok');
   }
+  await kill();
+});
+
+test('a browser killed while an upgrade is being written loses nothing', async () => {
+  const profile = test.info().outputPath('profile');
+  const bytes = version1Journal(LOOKALIKES);
+  let { page, kill } = await launch(profile);
+  await openApp(page);
+  await writeJournalFile(page, bytes);
+  await openApp(page);
+  const undisturbed = await readJournalFile(page);
+
+  await writeJournalFile(page, bytes);
+  const frozen = page.waitForEvent('console', { timeout: 60_000 });
+  await openWithWorkerScript(page, freezeAt, { flushes: 2, call: 15 });
+  expect((await frozen).text()).toBe('frozen');
+  await kill();
+
+  ({ page, kill } = await launch(profile));
+  const left = await readJournalFile(page);
+  expect([left.equals(bytes), left.equals(undisturbed)]).toEqual([
+    false,
+    false,
+  ]);
+  await openApp(page);
+  expect((await readJournalFile(page)).equals(undisturbed)).toBe(true);
   await kill();
 });

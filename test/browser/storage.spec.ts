@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import BetterSqlite from 'better-sqlite3';
 import { SPOILT_FILES } from '../support/spoiltFiles';
 import {
   answer,
@@ -20,11 +21,19 @@ const TITLES = {
   newer: 'a newer Huefelt',
 };
 
-// The first table, that of the entries, starts on the file's second page.
 const DAMAGED_INSIDE = {
   kind: 'damaged where launch does not look',
   status: 'damaged',
-  spoil: bytes => Buffer.from(bytes).fill(0xff, PAGE, 2 * PAGE),
+  spoil(bytes) {
+    const { rootpage } = new BetterSqlite(bytes)
+      .prepare("SELECT rootpage FROM sqlite_schema WHERE name = 'entries'")
+      .get();
+    return Buffer.from(bytes).fill(
+      0xff,
+      (rootpage - 1) * PAGE,
+      rootpage * PAGE,
+    );
+  },
 };
 
 const heading = (page, name) => page.getByRole('heading', { name });
@@ -80,7 +89,9 @@ test('a second tab waits, and takes over when the first closes', async ({
     navigator.storage.persist = async () => (window.askedToPersist = true);
   });
   await openApp(page);
-  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+  await expect
+    .poll(() => page.evaluate(() => window.askedToPersist))
+    .toBe(true);
 
   const second = await context.newPage();
   await second.goto('/');

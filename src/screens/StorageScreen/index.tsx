@@ -7,24 +7,21 @@ import { Header } from '@/components/Header';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useStorage } from '@/hooks/useStorage';
-import type { StorageProblem } from '@/services/storage';
-import { explain } from '@/utils/errors';
-import { NOTICES, type Remedy } from './notices';
+import { noticeFor, type Problem, type Remedy } from './notices';
 
 const BY_RANK: ButtonKind[] = ['primary', 'outline', 'text'];
 
-export function StorageScreen({
-  problem,
-}: {
-  problem: StorageProblem;
-}): ReactNode {
-  const { error, retry, shareFile, startAfresh } = useStorage();
+/** Stands in for the app when something is wrong with the journal's file, and offers what may help. */
+export function StorageScreen({ problem }: { problem: Problem }): ReactNode {
+  const storage = useStorage();
+  const { dismissDamage, retry, shareFile, startAfresh } = storage;
   const [isConfirming, setConfirming] = useState(false);
   const share = useMutation({ mutationFn: () => shareFile() });
-  const { icon, title, help, remedies } = NOTICES[problem];
+  const { icon, title, help, remedies } = noticeFor(problem, storage);
 
   const buttons: Record<Remedy, ButtonProps> = {
     retry: { label: 'Try again', onPress: retry },
+    carryOn: { label: 'Carry on', onPress: dismissDamage },
     afresh: { label: 'Start afresh', onPress: () => setConfirming(true) },
     share: {
       label: 'Share the file',
@@ -37,15 +34,15 @@ export function StorageScreen({
     <Screen>
       <Header
         title="Huefelt"
-        subtitle="Your journal is not open here"
+        subtitle={
+          problem === 'unreadable'
+            ? 'About your journal'
+            : 'Your journal is not open here'
+        }
         icon="book-outline"
       />
       <ScreenBody>
-        <EmptyState
-          icon={icon}
-          title={title}
-          help={problem === 'failed' ? `${help} ${explain(error)}` : help}
-        >
+        <EmptyState icon={icon} title={title} help={help}>
           {remedies.map((remedy, rank) => (
             <Button key={remedy} kind={BY_RANK[rank]} {...buttons[remedy]} />
           ))}

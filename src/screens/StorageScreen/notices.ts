@@ -1,7 +1,12 @@
-import type { StorageProblem } from '@/services/storage';
+import type { StorageProblem, StorageState } from '@/services/storage';
 import type { IconName } from '@/theme';
+import { explain } from '@/utils/errors';
+import { formatNumber } from '@/utils/time/format';
 
-export type Remedy = 'retry' | 'share' | 'afresh';
+/** Why the journal is not open, or `unreadable` for an open one with damaged values. */
+export type Problem = StorageProblem | 'unreadable';
+
+export type Remedy = 'retry' | 'carryOn' | 'share' | 'afresh';
 
 interface Notice {
   icon: IconName;
@@ -11,12 +16,18 @@ interface Notice {
   remedies: Remedy[];
 }
 
-export const NOTICES: Record<StorageProblem, Notice> = {
+const NOTICES: Record<Exclude<Problem, 'failed'>, Notice> = {
   damaged: {
     icon: 'file-alert-outline',
     title: 'Your journal file is damaged',
     help: 'Huefelt has left it just as it is. Keep a copy, as much of it may still be recovered. You can then start afresh and bring back a backup or an export.',
     remedies: ['share', 'afresh', 'retry'],
+  },
+  unreadable: {
+    icon: 'file-alert-outline',
+    title: 'Part of your journal is damaged',
+    help: 'Huefelt leaves out what it cannot read. You can carry on with the rest, and export it in Settings. To be rid of the damage, start afresh and bring back a backup or an export.',
+    remedies: ['carryOn', 'share', 'afresh'],
   },
   emptied: {
     icon: 'file-hidden',
@@ -42,10 +53,21 @@ export const NOTICES: Record<StorageProblem, Notice> = {
     help: 'Nothing you logged would be kept. Allow this site to save data, or leave private browsing.',
     remedies: ['retry'],
   },
-  failed: {
-    icon: 'alert-circle-outline',
-    title: 'Your journal could not be opened',
-    help: 'Nothing in it has been changed.',
-    remedies: ['retry', 'share'],
-  },
 };
+
+function failureNotice({ error, upgrade }: StorageState): Notice {
+  const advice =
+    upgrade && error?.code === 'full'
+      ? `This device is out of storage space. Free up ${formatNumber(Math.ceil(upgrade.bytesNeeded / 1e6))} MB and try again.`
+      : explain(error);
+  return {
+    icon: 'alert-circle-outline',
+    title: `Your journal could not be ${upgrade ? 'updated' : 'opened'}`,
+    help: `Nothing in it has been changed. ${advice}`,
+    remedies: ['retry', 'share'],
+  };
+}
+
+export function noticeFor(problem: Problem, state: StorageState): Notice {
+  return problem === 'failed' ? failureNotice(state) : NOTICES[problem];
+}

@@ -1,6 +1,7 @@
 import type { Sql } from '@/services/db/types';
 import type { Tag, TagSummary } from '@/types/journal';
 import { mixOf } from '@/utils/emotions/catalogue';
+import { isStorableTime, storableTime } from '@/utils/entry/entryRules';
 import { tagKey } from '@/utils/tags/tagName';
 import { batchesOf } from './batches';
 import { appendRows, insertRows, LIST } from './bulkRows';
@@ -11,7 +12,7 @@ export interface TagRepo {
   byRecentUse(): Promise<Tag[]>;
   /** In the same order. */
   summaries(): Promise<TagSummary[]>;
-  /** The oldest first. */
+  /** The oldest first. A damaged `createdAt` is replaced, so that an export still imports. */
   all(): Promise<Tag[]>;
   /** Those that have one of the ids or one of the names. */
   find(ids: readonly string[], names?: readonly string[]): Promise<Tag[]>;
@@ -63,8 +64,16 @@ export function tagRepo(sql: Sql): TagRepo {
       });
     },
 
-    all: () =>
-      sql.all(`SELECT ${COLUMNS} FROM named_tags ORDER BY created_at, id`),
+    async all() {
+      const tags = await sql.all<Tag>(
+        `SELECT ${COLUMNS} FROM named_tags ORDER BY created_at, id`,
+      );
+      return tags.map(tag =>
+        isStorableTime(tag.createdAt)
+          ? tag
+          : { ...tag, createdAt: storableTime(0) },
+      );
+    },
 
     async find(ids, names = []) {
       if (ids.length + names.length === 0) {

@@ -17,7 +17,7 @@ export function createStorage({
   const state = createStore<StorageState>(() => ({
     status: 'opening',
     error: null,
-    upgradeProgress: null,
+    upgrade: null,
     damageNotice: 'none',
     mayBeDeleted: false,
     startedAfresh: false,
@@ -34,7 +34,7 @@ export function createStorage({
   async function reopen(afresh: boolean): Promise<void> {
     const { status } = state.getState();
     if (status !== 'opening' && status !== 'open' && status !== 'elsewhere') {
-      state.setState({ status: 'opening', error: null, upgradeProgress: null });
+      state.setState({ status: 'opening', error: null, upgrade: null });
       await open(afresh);
     }
   }

@@ -87,8 +87,7 @@ export function createJournalConnection(
     const opened = await openJournal(host, files, {
       present,
       settings: carriedSettings ?? {},
-      onUpgradeProgress: upgradeProgress =>
-        state.setState({ status: 'opening', upgradeProgress }),
+      onUpgrade: upgrade => state.setState({ status: 'opening', upgrade }),
     });
     if (typeof opened === 'string') {
       return { status: opened };
@@ -102,7 +101,7 @@ export function createJournalConnection(
     const names = isNewFile ? await host.list() : present;
     return {
       status: 'open',
-      upgradeProgress: null,
+      upgrade: null,
       damageNotice: 'none',
       startedAfresh: afresh,
       isNewInstall: files.number === 1 && !present.includes(files.ready),

@@ -1,12 +1,15 @@
 import { createDatabase } from '@/services/db/database';
 import { MIGRATIONS } from '@/services/db/migrations';
 import { prepare, schemaVersion } from '@/services/db/prepare';
-import type { OnProgress, Sql } from '@/services/db/types';
+import type { Sql } from '@/services/db/types';
 import { settingsRepo } from '@/services/repos/SettingsRepo';
 import type { Settings } from '@/types/settings';
 import { StorageError } from '@/utils/errors';
 import type { JournalFiles } from './journalFiles';
-import type { DatabaseHost, FileDriver } from './types';
+import type { DatabaseHost, FileDriver, Upgrade } from './types';
+
+/** In sizes of the file: at most one for the rollback journal, and one for notes folded anew. */
+const ROOM_TO_UPGRADE = 2;
 
 interface OpenOptions {
   /** The names of the files in the folder. */
@@ -14,14 +17,14 @@ interface OpenOptions {
   /** Settings to write into it. */
   settings: Partial<Settings>;
   /** Called only for the journal of an earlier release. */
-  onUpgradeProgress: OnProgress;
+  onUpgrade(upgrade: Upgrade): void;
 }
 
 /** Whether the file ends inside a page. SQLite notices missing pages, but reads a part of one as if it were whole. */
-async function isCutOff(sql: Sql, file: FileDriver): Promise<boolean> {
+async function isCutOff(sql: Sql, size: number): Promise<boolean> {
   const [row] = await sql.all<{ missing: number }>(
     'SELECT page_count * page_size - ? AS missing FROM pragma_page_count, pragma_page_size',
-    [await file.size()],
+    [size],
   );
   return row === undefined || row.missing > 0;
 }
@@ -41,7 +44,7 @@ async function isSound(sql: Sql): Promise<boolean> {
 export async function openJournal(
   host: DatabaseHost,
   files: JournalFiles,
-  { present, settings, onUpgradeProgress }: OpenOptions,
+  { present, settings, onUpgrade }: OpenOptions,
 ): Promise<FileDriver | 'emptied' | 'newer'> {
   const wasReady = present.includes(files.ready);
   const isSuspect = present.includes(files.suspect);
@@ -56,20 +59,20 @@ export async function openJournal(
     if (version === 0 && wasReady) {
       return 'emptied';
     }
+    const size = await file.size();
     if (
       version < 0 ||
-      (await isCutOff(db, file)) ||
+      (await isCutOff(db, size)) ||
       (isSuspect && !(await isSound(db)))
     ) {
       throw new StorageError('corrupt');
     }
 
-    await prepare(
-      db,
-      MIGRATIONS,
-      version,
-      version > 0 ? onUpgradeProgress : undefined,
-    );
+    await prepare(db, MIGRATIONS, version, progress => {
+      if (version > 0) {
+        onUpgrade({ progress, bytesNeeded: size * ROOM_TO_UPGRADE });
+      }
+    });
     await settingsRepo(db).write(settings);
     if (!wasReady) {
       await host.mark(files.ready);

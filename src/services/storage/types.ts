@@ -35,12 +35,20 @@ export type StorageProblem = FileFault | 'elsewhere' | 'refused' | 'failed';
 
 export type StorageStatus = 'opening' | 'open' | StorageProblem;
 
+/** The upgrade of a journal that an earlier release wrote. */
+export interface Upgrade {
+  /** From 0 to 1. */
+  progress: number;
+  /** The free space that is enough for it. */
+  bytesNeeded: number;
+}
+
 export interface StorageState {
   status: StorageStatus;
   /** The cause of `failed`. */
   error: StorageError | null;
-  /** How much of an earlier release's journal is upgraded, from 0 to 1. Null unless that is under way, or has failed. */
-  upgradeProgress: number | null;
+  /** Null unless an upgrade is under way, or has failed. */
+  upgrade: Upgrade | null;
   /** The notice that the open journal holds values that cannot be read. */
   damageNotice: 'none' | 'shown' | 'dismissed';
   /** Whether the browser has not promised to keep the journal. */

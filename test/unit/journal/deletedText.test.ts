@@ -1,7 +1,8 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import fc from 'fast-check';
+import { bytesIn } from '../storage/support';
 import { edit, fileEntries, form, openJournal } from './support';
 
 let folder, db, journal;
@@ -18,20 +19,22 @@ afterEach(async () => {
   rmSync(folder, { recursive: true });
 });
 
-const bytesOnDisk = () =>
-  Buffer.concat(readdirSync(folder).map(f => readFileSync(join(folder, f))));
-
 describe('no file holds even a letter of', () => {
   // No other text has these letters, so a piece of one in the index counts too.
   const SECRET = '𐌰𐌱𐌲𐌳𐌴𐌵𐌶';
   const lettersOnDisk = () => {
-    const bytes = bytesOnDisk();
+    const bytes = bytesIn(folder);
     return [...SECRET].filter(letter => bytes.includes(letter)).join('');
   };
 
   const inNote = () => journal.saveEntry(form('a', { note: SECRET }));
   const inLongNote = () =>
     journal.saveEntry(form('a', { note: SECRET.repeat(700) }));
+  const inWord = () =>
+    journal.saveEntry(form('a', { word: SECRET, note: 'kept' }));
+  const inSave = () =>
+    journal.save(form('a', { word: SECRET, newTagNames: [SECRET] }));
+  const inEdit = () => journal.save(form('e1', { note: SECRET }));
   const inTag = async () => {
     const newTagNames = [SECRET, 'other'];
     await journal.saveDraft(form('b', { newTagNames }));
@@ -60,6 +63,10 @@ describe('no file holds even a letter of', () => {
     ['a rewritten note', inNote, e => journal.saveEntry(edit(e, { note: '' }))],
     ['a note that a small import replaced', inNote, importOver(0)],
     ['a note that a large import replaced', inNote, importOver(100)],
+    ["a deleted entry's word", inWord, () => journal.deleteEntry('a')],
+    ['a removed word', inWord, e => journal.saveEntry(edit(e, { word: '' }))],
+    ['an undone Save', inSave, ({ undo }) => undo()],
+    ['an undone edit', inEdit, ({ undo }) => undo()],
     ["a tag's old name", inTag, e => journal.renameTag(e.tagIds[0], 'new')],
     ['a merged tag', inTag, e => journal.mergeTags(...e.tagIds)],
     ['a deleted tag', inTag, e => journal.deleteTag(e.tagIds[0])],
@@ -117,7 +124,7 @@ test('no copy is left by the page splits and merges of long use', async () => {
     }
   }
 
-  const marks = bytesOnDisk()
+  const marks = bytesIn(folder)
     .toString('latin1')
     .matchAll(/<(?:note|tag|draft)(\d+)>/g);
   const found = new Set(Array.from(marks, ([, n]) => Number(n)));

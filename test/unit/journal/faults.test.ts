@@ -29,7 +29,13 @@ const importing = count => journal =>
 const WRITES = {
   save: journal =>
     journal.saveEntry(
-      form('new', { note: 'rainy', tagIds: ['job'], newTagNames: ['gym'] }),
+      form('new', {
+        note: 'rainy',
+        word: 'soggy',
+        tagIds: ['job'],
+        newTagNames: ['gym'],
+        alsoFeeling: [{ id: 'also', emotionId: 'lonely' }],
+      }),
     ),
   'edit that moves a neighbour': journal =>
     journal.saveEntry(

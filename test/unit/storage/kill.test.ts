@@ -1,22 +1,25 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
+import { createTestDriver } from '../../adapters/sqliteDriver';
 import { launch } from '../../support/launch';
 import { scratchFolder } from '../../support/scratchFolder';
+import { LOOKALIKES, version1Journal } from '../../support/version1Journal';
+import { folderWith, journalFileIn } from './support';
 
 const JOURNALS = 20;
 const KILLS_EACH = 10;
 
 // Bundled once, so that each process starts in a few hundredths of a second.
-function bundleWriter() {
-  const outfile = path.join(scratchFolder(), 'writer.js');
+function bundle(script) {
+  const outfile = path.join(scratchFolder(), 'script.js');
   const binding = require.resolve('better-sqlite3');
   buildSync({
-    entryPoints: [path.join(__dirname, 'endlessWriter.ts')],
+    entryPoints: [path.join(__dirname, script)],
     outfile,
     bundle: true,
     platform: 'node',
@@ -64,7 +67,7 @@ async function expectWhole(folder, confirmed) {
 }
 
 test('a process killed at 200 random moments loses no confirmed entry', async () => {
-  const writer = bundleWriter();
+  const writer = bundle('endlessWriter.ts');
   const moments = fc.sample(
     fc.noBias(
       fc.record({ lines: fc.integer({ min: 1, max: 5 }), delay: fc.nat(20) }),
@@ -95,4 +98,37 @@ test('a process killed at 200 random moments loses no confirmed entry', async ()
   };
   await Promise.all([lane(), lane()]);
   expect(killedMidWrite).toBeGreaterThan(0);
+}, 300_000);
+
+/** The version, the schema and every row of a folder's journal, read without upgrading it. */
+async function dump(folder) {
+  const driver = createTestDriver(journalFileIn(folder));
+  const all = table => driver.execute(`SELECT * FROM ${table}`, []);
+  const schema = await all('sqlite_schema');
+  const tables = schema.filter(({ type }) => type === 'table');
+  const rows = await Promise.all(tables.map(({ name }) => all(name)));
+  const version = await all('pragma_user_version');
+  await driver.close();
+  return JSON.stringify([version, schema, rows]);
+}
+
+test('an upgrade killed at any statement leaves the journal wholly old or wholly new', async () => {
+  const script = bundle('killedUpgrade.ts');
+  const bytes = version1Journal(LOOKALIKES);
+  const undisturbed = folderWith(bytes);
+  const before = await dump(undisturbed);
+  const statements = [];
+  await launch(undisturbed, statement => statements.push(statement));
+  const after = await dump(undisturbed);
+
+  let halfWritten = 0;
+  for (const number of statements.keys()) {
+    const folder = folderWith(bytes);
+    const { signal } = spawnSync(process.execPath, [script, folder, number]);
+    expect(signal).toBe('SIGKILL');
+    halfWritten += !fs.readFileSync(journalFileIn(folder)).equals(bytes);
+    const isCommitted = number > statements.indexOf('COMMIT');
+    expect((await dump(folder)) === (isCommitted ? after : before)).toBe(true);
+  }
+  expect(halfWritten).toBeGreaterThan(statements.length / 2);
 }, 300_000);

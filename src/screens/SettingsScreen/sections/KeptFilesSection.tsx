@@ -23,7 +23,7 @@ export function KeptFilesSection(): ReactNode {
             key={name}
             icon="file-alert-outline"
             title={`Share ${name}`}
-            help="A journal that could not be opened"
+            help="A journal that could not be read"
             busy={share.isPending && share.variables === name}
             onPress={() => share.mutate(name)}
           />
