@@ -7,23 +7,10 @@ import { tagRepo } from '@/services/repos/TagRepo';
 import { isLocalDate, yearOf } from '@/utils/time/calendar';
 import type { JournalReads } from './types';
 
-const FAMILIAR_LEAVES = 6;
 const RECENT_ENTRIES = 150;
 
 /** The finder knows the words of this many entries, the latest that have one. */
 const TEACHING_ENTRIES = 2000;
-
-/**
- * The nth newest entry gives its leaf 1/n of a point. Fewer than six points are
- * given in all, so the leaf named last is always among the first six.
- */
-function byFamiliarity(newestFirst: string[]): string[] {
-  const points = new Map<string, number>();
-  newestFirst.forEach((id, n) =>
-    points.set(id, (points.get(id) ?? 0) + 1 / (n + 1)),
-  );
-  return [...points].sort((a, b) => b[1] - a[1]).map(([id]) => id);
-}
 
 export function createReads(
   db: Database,
@@ -46,10 +33,6 @@ export function createReads(
     },
     overview: summary.overview,
     leafCounts: summary.leafCounts,
-    async familiarLeaves() {
-      const latest = await summary.latestLeaves(RECENT_ENTRIES);
-      return byFamiliarity(latest).slice(0, FAMILIAR_LEAVES);
-    },
     recentLeaves: () => summary.latestLeaves(RECENT_ENTRIES),
     taughtWords: () => entries.taughtWords(TEACHING_ENTRIES),
     moodMatches: moodMatchRepo(db).all,

@@ -16,7 +16,6 @@ export interface Snapshots extends Pick<JournalReads, 'readAll'> {
   preserve(stored: StoredEntry | null): void;
   /** Runs a change to many entries at a time when no `readAll` is under way. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
-  between<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
 const ENTRIES_AT_ONCE = 250;
@@ -79,7 +78,6 @@ export function createSnapshots(db: Database): Snapshots {
 
   return {
     runExclusive: task => mutex.runExclusive(task),
-    between: task => mutex.runExclusive(task),
     readAll: (...listeners) =>
       mutex.runExclusive(() =>
         readAll(...listeners).finally(() => (reading = null)),

@@ -60,8 +60,6 @@ export interface JournalReads {
   overview(): Promise<JournalOverview>;
   /** For all time, unless a range is given. */
   leafCounts(range?: DateRange): Promise<LeafCounts>;
-  /** Up to six leaf ids, by how recently and how often they were named. */
-  familiarLeaves(): Promise<string[]>;
   /** The leaf of each of the last 150 entries, the newest first. */
   recentLeaves(): Promise<string[]>;
   /** The words that the user has given to entries, the latest first. A word from a file is not one. */
@@ -86,7 +84,7 @@ export interface JournalReads {
    * It calls `onUnreadable` in place of each damaged entry, or without that rejects.
    */
   readAll(
-    onBatch: (entries: Entry[], total: number, tags?: Tag[]) => Promise<void>,
+    onBatch: (entries: Entry[], total: number, tags: Tag[]) => Promise<void>,
     onUnreadable?: () => void,
   ): Promise<Tag[]>;
 }

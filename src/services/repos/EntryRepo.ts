@@ -1,4 +1,4 @@
-import type { OnProgress, Sql, SqlValue } from '@/services/db/types';
+import type { Sql, SqlValue } from '@/services/db/types';
 import type { Entry, ListedEntry, TaughtWord } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
 import { isLeafId } from '@/utils/emotions/catalogue';
@@ -38,7 +38,6 @@ export interface EntryRepo {
   taughtWords(count: number): Promise<TaughtWord[]>;
   /** Adds or updates any number, with distinct ids, whose tags exist. An update writes only what differs. */
   put(entries: readonly Entry[], options?: PutOptions): Promise<void>;
-  add(entries: readonly Entry[], onProgress?: OnProgress): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
 }
 
@@ -104,7 +103,6 @@ export function entryRepo(sql: Sql): EntryRepo {
     },
 
     put: (entries, options) => putEntries(sql, entries, options),
-    add: (entries, onProgress) => putEntries(sql, entries, { onProgress }),
     remove: ids => removeEntries(sql, ids),
   };
 }

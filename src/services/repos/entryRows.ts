@@ -1,7 +1,6 @@
 import type { Sql } from '@/services/db/types';
 import type { Entry, ListedEntry } from '@/types/journal';
 import { isWellFormed } from '@/utils/entry/entryRules';
-import { StorageError } from '@/utils/errors';
 import type { Row } from './bulkRows';
 import { NOTE_COLUMN, readNote } from './noteRows';
 
@@ -87,12 +86,4 @@ export function readListedEntry(sql: Sql, row: EntryRow): ListedEntry | null {
   }
   const tagNames = parsed.links.map(([, name]) => name);
   return Object.assign(parsed.entry, { tagNames });
-}
-
-export function toListedEntry(row: EntryRow): ListedEntry {
-  const entry = readListedEntry({ reportUnreadable() {} } as Sql, row);
-  if (!entry) {
-    throw new StorageError('corrupt');
-  }
-  return entry;
 }

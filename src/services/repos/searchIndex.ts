@@ -87,10 +87,3 @@ export async function withIndexing(
     onProgress?.((n + 1) / batches.length);
   }
 }
-
-export function withBulkIndexing<Result>(
-  _sql: Sql,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  return work();
-}

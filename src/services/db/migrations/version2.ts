@@ -50,7 +50,6 @@ const STATEMENTS = [
 
   'ALTER TABLE notes RENAME COLUMN folded_note TO folded_text',
   'ALTER TABLE notes ADD COLUMN word_json TEXT',
-  'ALTER TABLE notes ADD COLUMN folded_note TEXT AS (folded_text)',
 
   'ALTER TABLE tags ADD COLUMN import_id INTEGER',
   `UPDATE tags SET created_at = ${clamped('created_at')}`,
