@@ -15,8 +15,8 @@ interface Props {
 }
 
 /**
- * The user's own word, as a chip that is typed into. The chip's label sets the
- * size, and shows in the input's place until that has the focus.
+ * The user's own word, as a chip that is typed into. The chip's label shows in
+ * the input's place until that has the focus, and always sets the size, so that no tap's target moves.
  */
 export function WordField({ word, invalid, onChange, ref }: Props): ReactNode {
   const { colors } = useTheme();
@@ -35,14 +35,18 @@ export function WordField({ word, invalid, onChange, ref }: Props): ReactNode {
         ]}
       >
         <Text
-          variant={focused ? 'input' : 'label'}
+          variant="label"
           tone={word ? 'text' : 'textSecondary'}
-          numberOfLines={focused ? 1 : 3}
+          numberOfLines={3}
           style={[styles.label, focused && styles.unseen]}
         >
           {word ? `“${word}”` : LABEL}
         </Text>
-        <Icon name="pencil-outline" size={16} />
+        <Icon
+          name="pencil-outline"
+          size={16}
+          style={focused && styles.unseen}
+        />
       </View>
       <TextInput
         ref={ref}
@@ -84,8 +88,7 @@ const styles = StyleSheet.create({
     inset: 0,
     width: '100%',
     paddingVertical: 0,
-    paddingLeft: space.md,
-    paddingRight: space.xxl,
+    paddingHorizontal: space.md,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

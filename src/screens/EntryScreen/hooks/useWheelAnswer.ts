@@ -1,7 +1,9 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { AllParams } from '@/types/navigation';
+import type { EntryValues } from '@/utils/entry/entryForm';
 import {
   withAddedFeeling,
   withChangedFeeling,
@@ -11,12 +13,13 @@ import {
 /** Moves the wheel's answer out of the route's params and into the form, so that it counts once. */
 export function useWheelAnswer(
   { changed, added }: AllParams['Entry'],
-  feelings: Feelings,
   onChange: (feelings: Feelings) => void,
 ): void {
   const navigation = useAppNavigation();
+  const { getValues } = useFormContext<EntryValues>();
 
-  const takeAnswer = useEffectEvent(() => {
+  useEffect(() => {
+    const feelings = getValues('feelings');
     const answered = changed
       ? withChangedFeeling(feelings, changed)
       : added && withAddedFeeling(feelings, { ...added, id: uuid() });
@@ -24,7 +27,5 @@ export function useWheelAnswer(
       onChange(answered);
       navigation.setParams({ changed: undefined, added: undefined });
     }
-  });
-
-  useLayoutEffect(() => takeAnswer(), [added, changed]);
+  }, [added, changed, getValues, navigation, onChange]);
 }

@@ -36,7 +36,7 @@ export const FeelingSection = memo(function Feeling({
     rules: { validate: ({ word }) => wordProblem(word) ?? true },
   });
   const feelings = field.value;
-  useWheelAnswer(params, feelings, field.onChange);
+  useWheelAnswer(params, field.onChange);
 
   function openWheel(purpose: WheelPurpose): void {
     Keyboard.dismiss();
