@@ -57,5 +57,21 @@ export function createFabric() {
     setIsJSResponder() {},
   };
 
-  return { uiManager, views, send };
+  /** The topmost view with this name, or a name whose first sentence it is. */
+  const named = name =>
+    views().findLast(
+      ({ props }) => props.accessibilityLabel?.split(/[.,]/)[0] === name,
+    );
+
+  return {
+    uiManager,
+    named,
+    withId: id =>
+      views()
+        .filter(({ props }) => props.testID === id)
+        .flatMap(flatten),
+    texts: () => views().flatMap(({ props }) => props.text ?? []),
+    /** As a screen reader's double tap. */
+    activate: view => send(view, 'topClick'),
+  };
 }

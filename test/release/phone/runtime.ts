@@ -35,6 +35,10 @@ export function startBundle(bundle, platform, folder) {
     };
 
   const global = vm.createContext({
+    HermesInternal: {
+      hasPromise: () => true,
+      enablePromiseRejectionTracker() {},
+    },
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
     RN$handleException: error => problems.push(error.stack) > 0,
@@ -55,7 +59,10 @@ export function startBundle(bundle, platform, folder) {
   });
   global.nativeModuleProxy = createNativeModules(platform, global, folder);
 
-  vm.runInContext(NOT_IN_HERMES.map(name => `delete ${name}`).join(';'), global);
+  vm.runInContext(
+    NOT_IN_HERMES.map(name => `delete ${name}`).join(';'),
+    global,
+  );
   vm.runInContext(readFileSync(bundle, 'utf8'), global, bundle);
 
   return {
