@@ -1,10 +1,8 @@
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|react-error-boundary|@gorhom|uuid|jsonriver|@exodus/bytes|p-retry|is-network-error|htmlparser2|entities|dom[a-z-]+)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|react-error-boundary|uuid|@exodus/bytes|p-retry|is-network-error|htmlparser2|entities|dom[a-z-]+)/)',
   ],
-  // It exports itself for `import` only.
-  moduleNameMapper: { '^jsonriver$': '<rootDir>/node_modules/jsonriver' },
 };
 
 const phone = {
