@@ -77,6 +77,10 @@ module.exports = {
             selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
             message: 'Take colours from useTheme().',
           },
+          {
+            selector: 'JSXAttribute[name.name="defaultValue"]',
+            message: 'Use value. A phone restores this when the style changes.',
+          },
         ],
       },
     },

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { button, goToTab, startEntry } from './app';
-import { dateField, noteField } from './form';
+import { changeTime, noteField } from './form';
 import { download } from './transfer';
 
 export const diagnosticsSwitch = page =>
@@ -44,7 +44,7 @@ export async function crashWhileWriting(page, note, message = 'Broken') {
       Object.defineProperty(prototype, 'format', working);
     };
   }, message);
-  await dateField(page).fill('2026-03-01');
+  await changeTime(page, { date: '2026-03-01' });
   await expect(button(page, 'Try again')).toBeVisible();
   await mend.evaluate(run => run());
 }
