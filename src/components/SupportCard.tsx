@@ -64,7 +64,6 @@ export function SupportCard({
         />
       )}
       <Button
-        role="link"
         kind={helpline ? 'outline' : 'primary'}
         label={`Find a helpline in ${helpline ? 'another' : 'your'} country`}
         onPress={open(

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { LogAgain } from '@/components/LogAgain';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { useJournal } from '@/hooks/useJournal';
@@ -17,15 +18,20 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
   const occasion = { purpose, pastDate: date === today ? undefined : date };
   const wheel = useWheel(props);
   const finder = useFinder();
-  const isFirstLevel = wheel.branch === null;
+  const isFirstLevel = wheel.level === 1;
   const isAnswered = isFirstLevel && !!finder.found?.length;
   // Read ahead for the leaf cards, without redrawing the ring.
   useJournal('leafCounts', [], { notifyOnChangeProps: [] });
 
+  const body = useRef<ScrollView>(null);
+  useEffect(() => {
+    body.current?.scrollTo({ y: 0, animated: false });
+  }, [wheel.level]);
+
   return (
     <Screen>
       <WheelHeader wheel={wheel} occasion={occasion} />
-      <ScreenBody key={wheel.branch?.id}>
+      <ScreenBody ref={body}>
         {isFirstLevel && (
           <>
             <FinderField finder={finder} onFocus={wheel.releaseFocus} />

@@ -10,7 +10,6 @@ import {
 } from './ring';
 
 export const SIZE = 360;
-export const VIEW_BOX = `0 0 ${SIZE} ${SIZE}`;
 
 const CENTRE = SIZE / 2;
 /** Leaves room for a line around a wedge. */

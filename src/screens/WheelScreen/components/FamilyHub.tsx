@@ -11,14 +11,16 @@ interface Props {
   emotionId: string;
   /** Of the whole wheel. */
   diameter: number;
-  hasName?: boolean;
+  hasName: boolean;
+  isHeld: boolean;
 }
 
 /** The disc in the middle of a primary's wheel, with that primary's icon and name. */
 export function FamilyHub({
   emotionId,
   diameter,
-  hasName = true,
+  hasName,
+  isHeld,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { icon, color } = lookOf(emotionId);
@@ -28,6 +30,7 @@ export function FamilyHub({
       aria-hidden
       style={[
         styles.hub,
+        isHeld && styles.held,
         { width: side, height: side, backgroundColor: colors.card },
       ]}
     >
@@ -47,6 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
-    pointerEvents: 'none',
   },
+  held: { opacity: 0.65 },
 });

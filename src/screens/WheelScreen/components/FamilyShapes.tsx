@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Defs, Path, Text, TextPath } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fonts, lookOf, tint } from '@/theme';
@@ -10,20 +10,30 @@ import { baselinePath, FAMILY_WEDGES, outlinePath } from '@/utils/wheel/wedges';
 const FONT_SIZE = 17;
 
 const OUTLINES = FAMILY_WEDGES.map(outlinePath);
-const BASELINES = FAMILY_WEDGES.map(wedge =>
-  baselinePath(wedge, FONT_SIZE * 0.7),
+const BASELINES = (
+  <Defs>
+    {FAMILY_WEDGES.map((wedge, at) => (
+      <Path
+        key={at}
+        id={`baseline-${at}`}
+        d={baselinePath(wedge, FONT_SIZE * 0.7)}
+      />
+    ))}
+  </Defs>
 );
 
 interface Props {
   /** A primary, or a secondary to pick out from the rest of its family. */
   branch: Emotion;
-  hasNames?: boolean;
+  hasNames: boolean;
 }
 
 /** The SVG shapes of a primary's wheel: its three secondaries inside, and their six leaves outside. */
-export function FamilyShapes({ branch, hasNames = true }: Props): ReactNode {
+export const FamilyShapes = memo(function Shapes({
+  branch,
+  hasNames,
+}: Props): ReactNode {
   const { colors } = useTheme();
-  const id = useId();
   const { color, onColor, pale, onPale } = lookOf(branch.id);
   const lit = [branch, ...descendantsOf(branch.id)];
 
@@ -51,11 +61,7 @@ export function FamilyShapes({ branch, hasNames = true }: Props): ReactNode {
           d={OUTLINES.filter((_, at) => parts[at]?.fill === fill).join('')}
         />
       ))}
-      <Defs>
-        {BASELINES.map((d, at) => (
-          <Path key={at} id={id + at} d={d} />
-        ))}
-      </Defs>
+      {BASELINES}
       {hasNames &&
         parts.map(({ name, ink }, at) => (
           <Text
@@ -65,11 +71,11 @@ export function FamilyShapes({ branch, hasNames = true }: Props): ReactNode {
             fontSize={FONT_SIZE}
             textAnchor="middle"
           >
-            <TextPath href={`#${id}${at}`} startOffset="50%">
+            <TextPath href={`#baseline-${at}`} startOffset="50%">
               {name}
             </TextPath>
           </Text>
         ))}
     </>
   );
-}
+});

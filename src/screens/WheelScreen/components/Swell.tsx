@@ -1,37 +1,26 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useEffect, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
-const OPENING = {
-  animationName: { from: { transform: [{ scale: 0.94 }] } },
-  animationDuration: 140,
-  animationTimingFunction: 'ease-out',
-} as const;
-
-/** The square that holds a wheel. It swells into place, and is readable and takes taps from its first frame. */
+/** Swells into place at each level, and takes taps from its first frame. */
 export function Swell({
-  diameter,
-  children,
-}: PropsWithChildren<{ diameter: number }>): ReactNode {
-  const isStill = useReducedMotion();
-  return (
-    <Animated.View
-      style={[
-        styles.square,
-        { width: diameter, height: diameter },
-        !isStill && OPENING,
-      ]}
-    >
-      {children}
-    </Animated.View>
-  );
-}
+  level,
+  style,
+  ...rest
+}: ViewProps & { level: number }): ReactNode {
+  const scale = useSharedValue(1);
+  const swelling = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
 
-const styles = StyleSheet.create({
-  square: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+  useEffect(() => {
+    scale.set(0.94);
+    scale.set(withTiming(1, { duration: 140 }));
+  }, [scale, level]);
+
+  return <Animated.View {...rest} style={[style, swelling]} />;
+}

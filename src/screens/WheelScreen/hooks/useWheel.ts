@@ -23,6 +23,7 @@ const BACK_ACTIONS = ['GO_BACK', 'POP'];
 export interface Wheel {
   /** The emotion that has been opened, or null on the first level. */
   branch: Emotion | null;
+  level: 1 | 2 | 3;
   /** What can be chosen. Under a primary, each secondary is followed by its two leaves. */
   options: Emotion[];
   /** The option that takes the focus: the one that Back has just left, or else the first. */
@@ -81,6 +82,7 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
 
   return {
     branch,
+    level: ((branch?.level ?? 0) + 1) as Wheel['level'],
     options: branch ? descendantsOf(branch.id) : PRIMARIES,
     focusId,
     releaseFocus: () => setPlace({ branchId }),
