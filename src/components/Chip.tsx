@@ -19,6 +19,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   trailingIcon?: IconName;
   /** Takes this share of its row, in place of its label's width, and smaller text. */
   flex?: number;
+  /** Has less padding, for a row that would otherwise wrap. */
+  compact?: boolean;
 }
 
 /** A 36 pt pill in a 44 pt target. Paper's chip cannot tell a browser that it is checked. */
@@ -30,6 +32,7 @@ export function Chip({
   icon,
   trailingIcon,
   flex,
+  compact,
   style,
   ...rest
 }: Props): ReactNode {
@@ -50,10 +53,10 @@ export function Chip({
       <View
         style={[
           styles.pill,
-          !flex && styles.padded,
+          !flex && (compact ? styles.compact : styles.padded),
           { borderColor: selected || dashed ? colors.accent : colors.border },
           dashed
-            ? styles.dashed
+            ? [styles.dashed, { backgroundColor: colors.background }]
             : { backgroundColor: selected ? colors.accent : colors.surface },
         ]}
       >
@@ -103,6 +106,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.dialog,
   },
+  compact: { paddingHorizontal: 9 },
   padded: { paddingHorizontal: space.md },
   asWideAsDot: { marginHorizontal: -3 },
   dashed: { borderStyle: 'dashed' },
