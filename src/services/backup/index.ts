@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { SnapshotInfo } from '@/types/backup';
 import type { AttemptNeeds } from './attempt';
-import { createUpdateClaim, withSuperseded } from './claim';
+import { createUpdateClaim, isSameFile, withSuperseded } from './claim';
 import { answerCopyOffer } from './copyOffer';
 import { withCloudMessage } from './errors';
 import { type RestorerNeeds, createRestorer } from './restore';
@@ -62,7 +62,6 @@ export function createBackup(needs: Needs): Backup {
     status: runner.status,
     place: backupStore.place,
     folderName,
-    check: runner.run,
     finish: runner.runIfPending,
     connect: () => backUpAfter(backupStore.connect?.()),
     requestAccess: () => backUpAfter(backupStore.requestAccess?.()),
@@ -107,12 +106,13 @@ export function createBackup(needs: Needs): Backup {
       return runner.run();
     },
 
-    async countNotBackedUp() {
-      const { own } = (await settings.read()).backupClaim;
-      return own
+    countMissingFrom: async own =>
+      own
         ? journal.countChangedSince(own.revision)
-        : (await journal.overview()).entryCount;
-    },
+        : (await journal.overview()).entryCount,
+
+    isLost: async snapshot =>
+      !(await backupStore.latest()).some(file => isSameFile(file, snapshot)),
 
     async whilePaused(task) {
       runner.send({ type: 'turned-off' });

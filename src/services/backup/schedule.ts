@@ -26,6 +26,7 @@ export interface Schedule {
   start(): void;
   /** Turns the runner on if the settings say so, with the status that it last had. */
   resume(): Promise<void>;
+  /** Runs an attempt in a moment. A change does not put it off. */
   runSoon(): void;
   /** Turns the runner off, and forgets its status. */
   end(): Promise<void>;
@@ -38,7 +39,10 @@ export function createSchedule(
 ): Schedule {
   const { appActivity, journal, network, settings, storage } = needs;
   const stored = createStatusStorage(needs.secureStore);
-  const runSoon = (): void => runner.runIn(AFTER_OPENING_MS);
+
+  function runSoon(): void {
+    setTimeout(runner.run, AFTER_OPENING_MS);
+  }
 
   async function resume(): Promise<void> {
     const { backupEnabled, backupClaim } = await settings.read();

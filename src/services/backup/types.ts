@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { SnapshotInfo } from '@/types/backup';
+import type { OwnSnapshot, SnapshotInfo } from '@/types/backup';
 import type { ByteReader, TextWriter } from '@/types/files';
 import type { BackupStatus } from './status';
 
@@ -52,8 +52,6 @@ export interface Backup extends Restorer {
   setEnabled(enabled: boolean): Promise<void>;
   /** Never rejects: how it went is in `status`. */
   backUpNow(): Promise<void>;
-  /** The same, but writes only if the snapshot is behind or has gone. */
-  check(): Promise<void>;
   /**
    * Writes any pending change. Android runs it as a headless task, without which
    * timers, and so `fetch`, stand still in the background.
@@ -67,8 +65,10 @@ export interface Backup extends Restorer {
   replace(snapshots: SnapshotInfo[]): Promise<void>;
   /** Puts off Home's suggestion to keep a copy. */
   dismissCopyOffer(): Promise<void>;
-  /** How many entries the last snapshot lacks, or holds in an earlier version. */
-  countNotBackedUp(): Promise<number>;
+  /** How many entries a snapshot lacks, or holds in an earlier version. With none, that is all. */
+  countMissingFrom(own?: OwnSnapshot): Promise<number>;
+  /** Whether a snapshot has gone from the cloud, or has changed. It writes nothing. */
+  isLost(snapshot: SnapshotInfo): Promise<boolean>;
   /** Runs `task` with no backup under way, and then follows the settings again. */
   whilePaused(task: () => Promise<void>): Promise<void>;
 }

@@ -86,8 +86,14 @@ export const backupStore: BackupStore = {
     const file = await folder.getFileHandle(name, { create: true });
     // The file stays empty until all is written: the browser fills a spare one, and swaps it in.
     const stream = await file.createWritable();
-    await stream.write(blob);
-    await stream.close();
+    try {
+      await stream.write(blob);
+      await stream.close();
+    } catch (error) {
+      await stream.abort();
+      await folder.removeEntry(name);
+      throw error;
+    }
     return describe(name);
   },
 

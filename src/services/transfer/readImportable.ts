@@ -35,7 +35,7 @@ export async function readImportable(
   }
 
   const tags = await journal.readAll(
-    (entries, _total, allTags = []) => {
+    (entries, _total, allTags) => {
       soundTagIds ??= new Set(allTags.filter(isSound).map(({ id }) => id));
       return onBatch(entries.flatMap(importable));
     },

@@ -52,7 +52,7 @@ export function writeCsv(
     await append(Papa.BYTE_ORDER_MARK + lines([COLUMNS]));
     let tagNames: Map<string, string> | undefined;
     await journal.readAll(
-      async (entries, _total, tags = []) => {
+      async (entries, _total, tags) => {
         tagNames ??= escapedNames(tags);
         await append(lines(rowsOf(entries, tagNames)));
       },

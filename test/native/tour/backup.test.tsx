@@ -1,5 +1,5 @@
 import { sampleJournal } from '../../../dev/sample';
-import { openApp, press, see } from '../../support/phoneTour';
+import { fill, openApp, press, see } from '../../support/phoneTour';
 import { journal, standIns } from './setUp';
 
 test('backup and erasing', async () => {
@@ -11,6 +11,12 @@ test('backup and erasing', async () => {
   await openApp(standIns, journal);
   await press('Settings', 'Cloud backup', 'Replace backup');
   see('Replace the backup?');
-  await press('Cancel', 'Erase journal');
-  see('Erase your journal?');
+  await press('Cancel', 'Home');
+  see('A backup is already there');
+  await press('Settings', 'Erase journal');
+  see(/entries are in no backup/);
+  await fill('Type ERASE to confirm', 'erase');
+  await press('Erase', 'Home', 'Bring my journal', 'Restore a backup');
+  see('Restore your journal?');
+  see(/· 3 entries/);
 });

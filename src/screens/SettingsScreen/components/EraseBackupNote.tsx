@@ -1,5 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { PLACES, describeDelay, formatMoment } from '@/components/backup/words';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -9,6 +8,7 @@ import { useBackupStatus, useRemedies } from '@/hooks/useBackup';
 import { useExport } from '@/hooks/useExport';
 import { useSettings } from '@/hooks/useSettings';
 import { countEntries } from '@/utils/time/format';
+import { useNotBackedUp } from '../hooks/useNotBackedUp';
 
 /** Makes a backup. Where that is off or held up, an export is offered too. */
 function BackUpFirst(): ReactNode {
@@ -52,18 +52,8 @@ function ExportFirst(): ReactNode {
 /** What erasing would lose for good, and the way to keep it. */
 export function EraseBackupNote(): ReactNode {
   const { backup } = useServices();
-  const { backupEnabled, backupClaim } = useSettings();
-  const { own } = backupClaim;
-  const { data: count = 0 } = useQuery({
-    queryKey: ['not-backed-up', own],
-    queryFn: backup.countNotBackedUp,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-  // The file may have gone since the last look.
-  useEffect(() => {
-    void backup.check();
-  }, [backup]);
+  const { backupEnabled } = useSettings();
+  const { own, count } = useNotBackedUp();
 
   return (
     <>

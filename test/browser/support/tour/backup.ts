@@ -3,6 +3,12 @@ import { putSnapshot } from '../backupFolder';
 import { offerFolder } from '../transfer';
 import { text } from './landmarks';
 
+export async function restoreOffer({ page, at }) {
+  await button(page, 'Bring my journal').click();
+  await answer(page, 'Restore a backup');
+  await at('restore-offer', button(page, 'Choose folder'));
+}
+
 export async function backup({ page, at, glance }) {
   await offerFolder(page);
   await page.reload();
