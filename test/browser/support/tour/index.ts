@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { openApp } from '../app';
 import { addSensor } from '../lock';
-import { backup } from './backup';
+import { backup, restoreOffer } from './backup';
 import { savedEntry, newEntry } from './form';
 import { emptyHome, home } from './home';
 import { importJson } from './importing';
@@ -18,6 +18,7 @@ import { TODAY } from './landmarks';
 /** Each leg starts at Home, with the journal as the last one left it. */
 const LEGS = [
   emptyHome,
+  restoreOffer,
   emptySearch,
   emptyInsights,
   importJson,
