@@ -1,5 +1,10 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
+import { memo, useRef, useState, type ReactNode } from 'react';
+import {
+  FormProvider,
+  useForm,
+  type FieldErrors,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from '@/components/keyboard';
 import { space } from '@/theme';
@@ -23,12 +28,21 @@ interface Props {
   params: AllParams['Entry'];
 }
 
-/** The form of a new entry, an edit or a draft. Each section watches its own field, so a keystroke redraws nothing here. */
-export function EntryForm({ initial, params }: Props): ReactNode {
-  const form = useForm<EntryValues>({
-    defaultValues: initial.values,
-    mode: 'onChange',
-  });
+/** The form of a new entry, an edit or a draft. */
+export function EntryForm(props: Props): ReactNode {
+  const form = useForm<EntryValues>({ defaultValues: props.initial.values });
+  return <FormSections {...props} form={form} />;
+}
+
+/**
+ * The form's outline. It is memoised because `useForm` renders twice as it mounts, and
+ * each section watches its own field, so a keystroke redraws nothing here.
+ */
+const FormSections = memo(function Sections({
+  form,
+  initial,
+  params,
+}: Props & { form: UseFormReturn<EntryValues> }): ReactNode {
   const exit = useExit();
   const draft = useDraft(form, initial);
   const deleting = useDelete(initial, exit);
@@ -102,7 +116,7 @@ export function EntryForm({ initial, params }: Props): ReactNode {
       />
     </FormProvider>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { gap: space.xs, marginTop: space.sm },

@@ -13,8 +13,8 @@ export const STARTER_TAGS = [
   'exercise',
 ];
 
-/** The width of about three rows of a phone, and of a chip's padding, in letters. */
-const FEW_ROWS_WIDTH = 100;
+/** The width of about two rows of a phone, and of a chip's padding, in letters. */
+const FEW_ROWS_WIDTH = 85;
 const CHIP_PADDING = 5;
 
 /** The first names, as many as fill a few rows of chips. */

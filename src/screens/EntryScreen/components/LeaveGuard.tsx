@@ -3,9 +3,6 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import {
   isUnsaved,
@@ -15,6 +12,7 @@ import {
 import type { FormDraft } from '../hooks/useDraft';
 import type { FormExit } from '../hooks/useExit';
 import { saveKey } from '../hooks/useSave';
+import { DiscardQuestion } from './DiscardQuestion';
 
 interface Props {
   initial: InitialForm;
@@ -35,12 +33,9 @@ export function LeaveGuard({
 }: Props): ReactNode {
   const navigation = useAppNavigation();
   const [isAsking, setAsking] = useState(false);
-  const discarding = useAction(draft.discard);
-  const keeping = useAction(draft.store);
   const hasEdits = useWatch({
     compute: (values: EntryValues) => isUnsaved(values, initial),
   });
-
   // A Save or a Delete under way cannot be discarded, and leaves by itself.
   const isBusy =
     useIsMutating({ mutationKey: saveKey(initial) }) > 0 || isDeleting;
@@ -56,42 +51,20 @@ export function LeaveGuard({
     }
   });
 
-  if (!isAsking) {
-    return null;
-  }
-
-  const close = (shouldLeave: boolean): void => {
+  function answer(shouldLeave: boolean): void {
     setAsking(false);
     if (shouldLeave) {
       exit.close();
     }
-  };
+  }
 
   return (
-    <Dialog
-      danger
-      icon="pencil-off-outline"
-      title={initial.isEdit ? 'Discard your changes?' : 'Discard this entry?'}
-      message={
-        initial.isEdit
-          ? 'The entry will stay as it was last saved. To finish later, keep a draft on Home.'
-          : "It isn't in your journal yet. To finish later, keep a draft on Home."
-      }
-      cancelLabel="Keep editing"
-      onCancel={() => close(false)}
-      confirm={{
-        label: 'Discard',
-        onPress() {
-          discarding.mutate();
-          close(true);
-        },
-      }}
-    >
-      <Button
-        kind="outline"
-        label="Keep as draft"
-        onPress={() => keeping.mutate(undefined, { onSuccess: close })}
+    isAsking && (
+      <DiscardQuestion
+        isEdit={initial.isEdit}
+        draft={draft}
+        onAnswer={answer}
       />
-    </Dialog>
+    )
   );
 }

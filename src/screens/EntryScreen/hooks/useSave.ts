@@ -1,5 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
 import type { EntryRoute } from '@/types/navigation';
 import {
@@ -53,6 +54,7 @@ export function useSave({
   via = 'wheel',
 }: SaveOptions): Saving {
   const { diagnostics, haptics, journal } = useServices();
+  const queries = useQueryClient();
   const offerUndo = useUndoToast();
   // A second tap can come before the button is disabled, and would take the first one's Undo.
   const hasStarted = useRef(false);
@@ -68,6 +70,13 @@ export function useSave({
       const route = initial.isEdit ? 'edit' : newRoute;
       diagnostics.time('save', Date.now() - started);
       diagnostics.record({ name: 'entry_saved', route });
+      if (!initial.isEdit) {
+        // Joins the read that the Save set off, so that Home's first frame shows the entry.
+        await queries.refetchQueries(
+          { queryKey: [JOURNAL_KEY, 'home'], fetchStatus: 'fetching' },
+          { cancelRefetch: false },
+        );
+      }
       return saved;
     },
     onError: () => (hasStarted.current = false),

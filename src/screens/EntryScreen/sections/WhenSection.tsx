@@ -1,5 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '@/components/Chip';
 import { FieldError } from '@/components/Field';
 import { Text } from '@/components/Text';
@@ -14,7 +15,7 @@ import {
   whenOf,
   whenProblem,
 } from '@/utils/entry/entryTime';
-import { formatOffset } from '@/utils/time/format';
+import { formatClock, formatOffset } from '@/utils/time/format';
 import { WhenFields } from '../components/WhenFields';
 
 /** The entry's time as a chip that opens its fields, and for a new entry of today, the shortcuts. */
@@ -24,23 +25,26 @@ export const WhenSection = memo(function When({
   initial: InitialForm;
 }): ReactNode {
   const today = useToday();
-  const {
-    field: { value: when, onChange },
-    fieldState: { error, invalid },
-  } = useController<EntryValues, 'when'>({
+  const when = useWatch<EntryValues, 'when'>({ name: 'when' });
+  const problem = whenProblem(when, times);
+  const { onChange } = useController<EntryValues, 'when'>({
     name: 'when',
-    rules: { validate: value => whenProblem(value, times) ?? true },
-  });
+    // Only a problem that is shown, and still holds, stops Save here. The journal reports any other.
+    rules: { validate: () => (problem && whenProblem(when, times)) ?? true },
+  }).field;
   const [offset] = useState(() => foreignOffset(times));
   const [hasFields, setHasFields] = useState(false);
-  if (invalid && !hasFields) {
+  if (problem && !hasFields) {
     setHasFields(true);
   }
 
   const isNewToday = !isEdit && values.when.date === today;
   const shortcuts = isNewToday ? shortcutsAt(now) : [];
+  const isCrowded = shortcuts.length > 1;
   const chosen = shortcuts.find(shortcut => isSameWhen(shortcut.when, when));
-  const label = describeWhen(when, today);
+  // A chosen shortcut names the day itself.
+  const label =
+    chosen && when.time ? formatClock(when.time) : describeWhen(when, today);
 
   return (
     <>
@@ -51,6 +55,8 @@ export const WhenSection = memo(function When({
           aria-label={`${label}, Change time`}
           aria-expanded={hasFields}
           selected={!chosen}
+          compact={isCrowded}
+          style={isCrowded && styles.filling}
           onPress={() => setHasFields(!hasFields)}
         />
         {shortcuts.map(shortcut => {
@@ -60,6 +66,7 @@ export const WhenSection = memo(function When({
               key={shortcut.label}
               label={shortcut.label}
               selected={selected}
+              compact={isCrowded}
               // A browser reads the first, and a phone the second.
               aria-pressed={selected}
               accessibilityState={{ selected }}
@@ -72,11 +79,11 @@ export const WhenSection = memo(function When({
         <WhenFields
           when={when}
           latestDate={latestDate(times, today)}
-          invalid={invalid}
+          invalid={problem !== null}
           onChange={onChange}
         />
       )}
-      <FieldError message={error?.message} />
+      <FieldError message={problem} />
       {offset !== null && (
         <Text variant="small" tone="textSecondary">
           This entry keeps the time zone it was logged in (
@@ -85,4 +92,9 @@ export const WhenSection = memo(function When({
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  // The shortcuts keep their places when the time's words change.
+  filling: { flexGrow: 1 },
 });
