@@ -1,6 +1,8 @@
 import type { JournalReads } from '@/services/journal/types';
 import type { Entry, Tag } from '@/types/journal';
-import { entryProblem, tagProblem } from './exportSchema';
+import { noteProblem, wordProblem } from '@/utils/entry/entryRules';
+import { tagProblem } from './exportSchema';
+import { ID_PATTERN } from './format';
 
 export type JournalSource = Pick<JournalReads, 'readAll'>;
 
@@ -8,6 +10,10 @@ export type JournalSource = Pick<JournalReads, 'readAll'>;
 export type OnLeftOut = (record: 'entry' | 'tag') => void;
 
 const isSound = (tag: Tag): boolean => !tagProblem(tag);
+
+/** Whether import would take an entry. `readAll` has checked its feeling and times, and import's own schema would double an export's time. */
+const isImportable = ({ id, note, word }: Entry): boolean =>
+  ID_PATTERN.test(id) && !noteProblem(note) && !wordProblem(word);
 
 /** The journal's `readAll`, without the entries and tags for which import would refuse the file. */
 export async function readImportable(
@@ -27,7 +33,7 @@ export async function readImportable(
 
   function importable(stored: Entry): Entry[] {
     const entry = { ...stored, tagIds: stored.tagIds.filter(keepsLink) };
-    if (entryProblem(entry)) {
+    if (!isImportable(entry)) {
       onLeftOut('entry');
       return [];
     }
