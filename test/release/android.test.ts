@@ -98,7 +98,9 @@ test('leaving the activity schedules a declared job, whose task the app register
   const [, task] = read(`${MAIN}/java/app/huefelt/FinishBackupJob.kt`).match(
     /HeadlessJsTaskConfig\("(\w+)"/,
   );
-  expect(read('index.js')).toContain(`registerHeadlessTask('${task}'`);
+  expect(read('index.js')).toMatch(
+    new RegExp(`registerHeadlessTask\\(\\s*'${task}'`),
+  );
 });
 
 test('the shortcut and the link go through an activity in a task of its own, which passes on a bare link', () => {

@@ -2,6 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const PATIENCE_MS = 40_000;
 
+/** Longer than a double tap, which the wheel ignores. */
+const BETWEEN_TAPS_MS = 350;
+
 /** Starts a release bundle afresh, and lets `visit` work it. */
 export async function openApp(bundle, platform, folder, visit) {
   let app;
@@ -36,6 +39,7 @@ export async function openApp(bundle, platform, folder, visit) {
       async tap(...names) {
         for (const name of names) {
           app.activate(await until(() => enabled(app.named(name)), name));
+          await sleep(BETWEEN_TAPS_MS);
         }
       },
     });

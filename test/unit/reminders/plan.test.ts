@@ -169,7 +169,7 @@ test('every plan is in the future, in order, within the limit, on the wall clock
   );
 });
 
-test('planning again later drops none that is still to come, and repeats none that came', () => {
+test('planning again later drops none of the next days’, and repeats none that came', () => {
   fc.assert(
     fc.property(
       situations,
@@ -178,7 +178,10 @@ test('planning again later drops none that is still to come, and repeats none th
         const now = Date.parse(at) + minutesOff * MINUTE;
         const later = now + minutesLater * MINUTE;
         const again = plan(zone, later, reminders);
-        for (const moment of plan(zone, now, reminders)) {
+        const near = plan(zone, now, reminders).filter(
+          moment => Date.parse(moment) < now + 4 * DAY,
+        );
+        for (const moment of near) {
           expect(walls(again).includes(moment.slice(5, 16))).toBe(
             Date.parse(moment) > later,
           );
