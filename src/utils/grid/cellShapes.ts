@@ -1,14 +1,9 @@
 import type { PrimaryId, Share } from '@/types/emotion';
 import type { DayCell } from '@/types/journal';
+import { slicePath, type RoundedBox } from './slicePath';
 
 /** A day's rounded rectangle, in points. */
-export interface CellBox {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-  /** No more than a fifth of the height, or half the width. */
-  radius: number;
+export interface CellBox extends RoundedBox {
   /** Pixels to a point. Edges inside the cell fall on whole pixels, to keep colours pure. */
   pixelRatio: number;
   /** The gap between neighbouring stripes of one colour, in a cell with room for it. */
@@ -37,8 +32,6 @@ export const FULL_VIEW: CellView = { isSplit: true, isolated: null };
 const FOOT = 1 / 5;
 const FOOT_GAP = 1 / 24;
 
-type Span = [from: number, to: number];
-
 export function clamp(value: number, least: number, most: number): number {
   return Math.max(least, Math.min(value, most));
 }
@@ -47,45 +40,13 @@ export function toPixel(points: number, pixelRatio: number): number {
   return Math.round(points * pixelRatio) / pixelRatio;
 }
 
-const brief = (value: number): number => Math.round(value * 1000) / 1000;
-
-/** The part of a box between two distances from its left, and two from its top. */
-function slice(box: CellBox, [left, right]: Span, [top, bottom]: Span): string {
-  const { width, height, radius } = box;
-  const arc = `A${brief(radius)} ${brief(radius)} 0 0 1 `;
-  const intoCorner = (x: number): number =>
-    Math.max(0, radius - x, x - (width - radius));
-
-  /** Clockwise along a level edge, which the corners pull `inwards` (down is 1). */
-  const edge = (stops: number[], y: number, inwards: number): string[] =>
-    stops.map((x, index) => {
-      const dip =
-        radius - Math.sqrt(Math.abs(radius ** 2 - intoCorner(x) ** 2));
-      const last = stops[index - 1];
-      const isCurved =
-        inwards !== 0 && last !== undefined && intoCorner((last + x) / 2) > 0;
-      return `${isCurved ? arc : 'L'}${brief(box.x + x)} ${brief(box.y + y + inwards * dip)}`;
-    });
-
-  const bends = [radius, width - radius].filter(x => left < x && x < right);
-  const outline = [
-    ...(top === 0
-      ? edge([left, ...bends, right], top, 1)
-      : edge([left, right], top, 0)),
-    ...(bottom === height
-      ? edge([left, ...bends, right].reverse(), bottom, -1)
-      : edge([right, left], bottom, 0)),
-  ];
-  return `M${outline.join('').slice(1)}Z`;
-}
-
 /** How far below the top a box is filled to, when this fraction of it is. */
 function levelOf(box: CellBox, fraction: number): number {
   return toPixel(box.height * (1 - fraction), box.pixelRatio);
 }
 
 function band(ink: Ink, box: CellBox, top = 0, bottom = box.height): Patch {
-  return { ink, path: slice(box, [0, box.width], [top, bottom]) };
+  return { ink, path: slicePath(box, [0, box.width], [top, bottom]) };
 }
 
 /** Each is as wide as its share, but none is lost for being under a pixel. */
@@ -104,7 +65,7 @@ function stripes(segments: Share[], box: CellBox, bottom: number): Patch[] {
       left + least,
       width - least * (segments.length - 1 - index),
     );
-    return { ink: primaryId, path: slice(box, [left, right], [0, bottom]) };
+    return { ink: primaryId, path: slicePath(box, [left, right], [0, bottom]) };
   });
 }
 
