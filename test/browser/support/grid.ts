@@ -55,27 +55,35 @@ export function runsOf(names) {
 }
 
 /**
- * Photographs an element. `across` and `down` give the runs of the colours above
- * along a line, placed by a fraction of an area's height or width.
+ * Reads a PNG. `across` and `down` give the runs of the colours above along a
+ * line, placed by a fraction of an area's height or width. With `withGaps`, any
+ * other colour between two of them is a run of `gap`.
  */
-export async function photograph(element) {
-  const image = PNG.sync.read(await element.screenshot());
-  const line = (length, pixelAt) =>
-    runsOf(
-      Array.from({ length }, (_, step) => {
-        const [x, y] = pixelAt(step).map(Math.floor);
-        const start = 4 * (y * image.width + x);
-        return nameOf(image.data.subarray(start));
-      }).filter(Boolean),
+export function readPicture(png) {
+  const image = PNG.sync.read(png);
+  const line = (length, pixelAt, withGaps) => {
+    const names = Array.from({ length }, (_, step) => {
+      const [x, y] = pixelAt(step).map(Math.floor);
+      return nameOf(image.data.subarray(4 * (y * image.width + x)));
+    });
+    return runsOf(
+      names
+        .slice(names.findIndex(Boolean), names.findLastIndex(Boolean) + 1)
+        .flatMap(name => name ?? (withGaps ? 'gap' : [])),
     );
+  };
   return {
+    pixels: image.data,
     area: { x: 0, y: 0, width: image.width, height: image.height },
-    across: ({ x, y, width, height }, at) =>
-      line(width, step => [x + step, y + at * height]),
-    down: ({ x, y, width, height }, at) =>
-      line(height, step => [x + at * width, y + step]),
+    across: ({ x, y, width, height }, at, withGaps?) =>
+      line(width, step => [x + step, y + at * height], withGaps),
+    down: ({ x, y, width, height }, at, withGaps?) =>
+      line(height, step => [x + at * width, y + step], withGaps),
   };
 }
+
+export const photograph = async element =>
+  readPicture(await element.screenshot());
 
 /** The colours of a day's cell, from left to right. */
 export async function coloursOf(page, date) {

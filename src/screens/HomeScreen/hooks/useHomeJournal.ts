@@ -6,41 +6,11 @@ import {
 import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
 import { logAgainQuery } from '@/hooks/useLogAgain';
-import type { Journal } from '@/services/journal/types';
-import type { DayCell, JournalOverview, ListedEntry } from '@/types/journal';
+import { readHome, type HomeJournal } from '@/services/home';
 import type { LocalDate } from '@/types/time';
-import { lastDays, yearRange } from '@/utils/time/calendar';
-
-/** What Home shows of the journal. */
-export interface HomeJournal extends JournalOverview {
-  year: number;
-  today: LocalDate;
-  yearCells: DayCell[];
-  weekCells: DayCell[];
-  todaysEntries: ListedEntry[];
-  /** Today's date in earlier years, the latest first. */
-  onThisDay: DayCell[];
-}
-
-async function readHome(
-  journal: Journal,
-  year: number,
-  today: LocalDate,
-): Promise<HomeJournal> {
-  const [overview, yearCells, weekCells, todaysEntries, onThisDay] =
-    await Promise.all([
-      journal.overview(),
-      journal.cells(yearRange(year)),
-      journal.cells(lastDays(7, today)),
-      journal.day(today),
-      journal.onThisDay(today),
-    ]);
-  const days = { yearCells, weekCells, todaysEntries, onThisDay };
-  return { year, today, ...overview, ...days };
-}
 
 /**
- * Reads it all as one query, so that a launch or a save draws Home once. The
+ * Home's reads as one query, so that a launch or a save draws Home once. The
  * year that was shown stays until the next is read.
  */
 export function useHomeJournal(

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { Card } from '@/components/Card';
+import type { HomeJournal } from '@/services/home';
 import type { PrimaryId } from '@/types/emotion';
 import type { CellView } from '@/utils/grid/cellShapes';
 import { cellsByDate } from '@/utils/grid/dayCell';
 import { Legend } from '../components/Legend';
 import { YearGrid } from '../components/YearGrid';
 import { YearNote } from '../components/YearNote';
-import type { HomeJournal } from '../hooks/useHomeJournal';
 import type { SavedEntry } from '../hooks/useYearView';
 
 interface Props {

@@ -1,0 +1,32 @@
+import type { DayCell, JournalOverview, ListedEntry } from '@/types/journal';
+import type { LocalDate } from '@/types/time';
+import { lastDays, yearRange } from '@/utils/time/calendar';
+import type { Journal } from './journal/types';
+
+/** What Home shows of the journal. */
+export interface HomeJournal extends JournalOverview {
+  year: number;
+  today: LocalDate;
+  yearCells: DayCell[];
+  weekCells: DayCell[];
+  todaysEntries: ListedEntry[];
+  /** Today's date in earlier years, the latest first. */
+  onThisDay: DayCell[];
+}
+
+export async function readHome(
+  journal: Journal,
+  year: number,
+  today: LocalDate,
+): Promise<HomeJournal> {
+  const [overview, yearCells, weekCells, todaysEntries, onThisDay] =
+    await Promise.all([
+      journal.overview(),
+      journal.cells(yearRange(year)),
+      journal.cells(lastDays(7, today)),
+      journal.day(today),
+      journal.onThisDay(today),
+    ]);
+  const days = { yearCells, weekCells, todaysEntries, onThisDay };
+  return { year, today, ...overview, ...days };
+}
