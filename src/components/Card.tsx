@@ -1,25 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { useTheme } from '@/contexts/ThemeContext';
+import { View, type ViewProps } from 'react-native';
+import { themedStyles } from '@/hooks/themedStyles';
 import { radius, space } from '@/theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-function useCardStyle(): ViewStyle[] {
-  const { colors, shadows } = useTheme();
-  return [
-    styles.card,
-    { backgroundColor: colors.card, boxShadow: shadows.card },
-  ];
-}
-
 export function Card({ style, ...rest }: ViewProps): ReactNode {
-  return <View {...rest} style={[useCardStyle(), style]} />;
+  return <View {...rest} style={[useStyles().card, style]} />;
 }
 
 export function TouchableCard({ style, ...rest }: TouchableProps): ReactNode {
-  return <Touchable {...rest} style={[useCardStyle(), style]} />;
+  return <Touchable {...rest} style={[useStyles().card, style]} />;
 }
 
-const styles = StyleSheet.create({
-  card: { padding: space.card, borderRadius: radius.card },
-});
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  card: {
+    padding: space.card,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));

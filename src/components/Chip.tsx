@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/contexts/ThemeContext';
+import { View } from 'react-native';
+import { themedStyles } from '@/hooks/themedStyles';
 import { fonts, lookOf, radius, size, space, type IconName } from '@/theme';
 import { EmotionDot } from './EmotionDot';
 import { Icon } from './Icon';
@@ -36,7 +36,7 @@ export function Chip({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const checkable = rest.role === 'checkbox' || rest.role === 'radio';
   // The tick only takes the place of an icon or a dot, so that the chip keeps its width.
   const leading = checkable && selected && (icon || emotionId) ? 'check' : icon;
@@ -54,10 +54,8 @@ export function Chip({
         style={[
           styles.pill,
           !flex && (compact ? styles.compact : styles.padded),
-          { borderColor: selected || dashed ? colors.accent : colors.border },
-          dashed
-            ? [styles.dashed, { backgroundColor: colors.background }]
-            : { backgroundColor: selected ? colors.accent : colors.surface },
+          selected && styles.selected,
+          dashed && styles.dashed,
         ]}
       >
         {leading && (
@@ -85,10 +83,10 @@ export function Chip({
 
 /** Lays chips out in wrapping rows. */
 export function ChipRow({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return <View style={useStyles().row}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: {
     minWidth: size.touch,
@@ -104,11 +102,18 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: space.xs,
     borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
     borderRadius: radius.dialog,
   },
   compact: { paddingHorizontal: 9 },
   padded: { paddingHorizontal: space.md },
   asWideAsDot: { marginHorizontal: -3 },
-  dashed: { borderStyle: 'dashed' },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  dashed: {
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.background,
+  },
   label: { flexShrink: 1, fontFamily: fonts.semibold },
-});
+}));

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/contexts/ThemeContext';
+import { themedStyles } from '@/hooks/themedStyles';
 
 /** A hairline between two rows. */
 export function Divider(): ReactNode {
-  const backgroundColor = useTheme().colors.border;
-  return <View style={[styles.line, { backgroundColor }]} />;
+  return <View style={useStyles().line} />;
 }
 
-const styles = StyleSheet.create({
-  line: { height: StyleSheet.hairlineWidth },
-});
+const useStyles = themedStyles(({ colors }) => ({
+  line: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+}));

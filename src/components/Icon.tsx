@@ -1,17 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import type { ReactNode } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { IconName, Palette } from '@/theme';
-
-interface Props {
-  name: IconName;
-  size?: number;
-  tone?: keyof Palette;
-  /** For a colour from outside the palette, such as an emotion's. */
-  color?: string;
-  style?: StyleProp<TextStyle>;
-}
+import type { IconProps } from './iconProps';
 
 /** Decoration: screen readers pass over it. */
 export function Icon({
@@ -20,7 +10,7 @@ export function Icon({
   tone = 'text',
   color,
   style,
-}: Props): ReactNode {
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons

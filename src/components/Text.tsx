@@ -4,7 +4,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useToneStyles } from '@/hooks/themedStyles';
 import { typography, type Palette, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -22,7 +22,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const tones = useToneStyles();
   return (
     <NativeText
       // Unlike a view, a phone's text does not read `aria-live` itself.
@@ -30,14 +30,16 @@ export function Text({
       {...rest}
       style={[
         styles.text,
-        typography[variant],
-        { color: colors[tone] },
+        variants[variant],
+        tones[tone],
         centered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   // Lets a browser break a long word in a row, as a phone does.

@@ -32,7 +32,10 @@ export function useTitleFocus(): Ref<Text> {
         }
       });
     };
-    takeFocus();
+    // A page that has just loaded is read from its top anyway.
+    if (navigator.userActivation.hasBeenActive) {
+      takeFocus();
+    }
     const unsubscribe = screen?.addListener('focus', takeFocus);
     return () => {
       cancelAnimationFrame(frame);
