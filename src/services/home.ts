@@ -10,23 +10,19 @@ export interface HomeJournal extends JournalOverview {
   yearCells: DayCell[];
   weekCells: DayCell[];
   todaysEntries: ListedEntry[];
-  /** Today's date in earlier years, the latest first. */
-  onThisDay: DayCell[];
 }
 
+/** Each read is one statement, so that all are answered in one trip to the database. */
 export async function readHome(
   journal: Journal,
   year: number,
   today: LocalDate,
 ): Promise<HomeJournal> {
-  const [overview, yearCells, weekCells, todaysEntries, onThisDay] =
-    await Promise.all([
-      journal.overview(),
-      journal.cells(yearRange(year)),
-      journal.cells(lastDays(7, today)),
-      journal.day(today),
-      journal.onThisDay(today),
-    ]);
-  const days = { yearCells, weekCells, todaysEntries, onThisDay };
-  return { year, today, ...overview, ...days };
+  const [overview, yearCells, weekCells, todaysEntries] = await Promise.all([
+    journal.overview(),
+    journal.cells(yearRange(year)),
+    journal.cells(lastDays(7, today)),
+    journal.day(today),
+  ]);
+  return { year, today, ...overview, yearCells, weekCells, todaysEntries };
 }

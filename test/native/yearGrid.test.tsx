@@ -3,13 +3,13 @@ import { AccessibilityInfo } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createServices } from '@/services/createServices';
-import { paintYear } from '@/utils/grid/yearGrid';
+import { joinPatches } from '@/utils/grid/cellShapes';
 import { App } from '../../App';
 import { createStandIns } from '../adapters';
 
-jest.mock('@/utils/grid/yearGrid', () => {
-  const actual = jest.requireActual('@/utils/grid/yearGrid');
-  return { ...actual, paintYear: jest.fn(actual.paintYear) };
+jest.mock('@/utils/grid/cellShapes', () => {
+  const actual = jest.requireActual('@/utils/grid/cellShapes');
+  return { ...actual, joinPatches: jest.fn(actual.joinPatches) };
 });
 
 function fingerOn(month, day) {
@@ -44,8 +44,8 @@ test('on a phone, sliding ticks from day to day without repainting, and lifting 
   });
   render(<App services={services} />);
   await screen.findByText('1 day · 1 entry');
-  expect(paintYear).toHaveBeenCalled();
-  paintYear.mockClear();
+  expect(joinPatches).toHaveBeenCalled();
+  joinPatches.mockClear();
 
   const interrupted = start('grid-hold', fingerOn(5, 1));
   expect(callout()).toHaveTextContent(/Nothing logged/);
@@ -57,7 +57,7 @@ test('on a phone, sliding ticks from day to day without repainting, and lifting 
   act(() => slide.update(fingerOn(3, 14.2)));
   expect(callout()).toHaveTextContent(/Calm/);
   expect(services.haptics.felt).toEqual(Array(3).fill('selection'));
-  expect(paintYear).not.toHaveBeenCalled();
+  expect(joinPatches).not.toHaveBeenCalled();
 
   act(() => slide.end(fingerOn(3, 14)));
   expect(await screen.findByTestId('entry-row')).toHaveTextContent(/Calm/);

@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import { Header } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
 import { LoadFailed } from '@/components/LoadFailed';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { useAppWidth } from '@/hooks/useAppWidth';
 import { useToday } from '@/hooks/useToday';
-import type { DayCell } from '@/types/journal';
 import type { ScreenProps } from '@/types/navigation';
-import { describeDays } from '@/utils/grid/describeDays';
 import { subtitleOf } from '@/utils/text/subtitleOf';
-import { countOf } from '@/utils/time/format';
 import { Callout } from './components/Callout';
-import { YearSwitcher } from './components/YearSwitcher';
 import { useHomeJournal } from './hooks/useHomeJournal';
 import { useScrollToSavedDay } from './hooks/useScrollToSavedDay';
 import { useSideMargin } from './hooks/useSideMargin';
@@ -19,20 +13,20 @@ import { useYearView } from './hooks/useYearView';
 import { BackupNotice } from './sections/BackupNotice';
 import { BackupOffer } from './sections/BackupOffer';
 import { DraftCards } from './sections/DraftCards';
+import { describeYear, HomeHeader } from './sections/HomeHeader';
 import { OtherDays } from './sections/OtherDays';
 import { QuickLog } from './sections/QuickLog';
 import { TodayEntries } from './sections/TodayEntries';
 import { YearCard } from './sections/YearCard';
 
-/** The narrowest screen whose header has room for the whole subtitle. */
-const ROOMY = 360;
-
-function describeYear(cells: DayCell[], width: number): string {
-  if (cells.length === 0) {
-    return width < ROOMY ? 'No entries' : 'Every day gets a colour';
-  }
-  return width < ROOMY ? countOf(cells.length, 'day') : describeDays(cells);
-}
+// These read for themselves. As constants, they are not redrawn along with Home.
+const NOTICES = (
+  <>
+    <BackupNotice />
+    <DraftCards />
+  </>
+);
+const BACKUP_OFFER = <BackupOffer />;
 
 export function HomeScreen({
   navigation,
@@ -48,33 +42,22 @@ export function HomeScreen({
 
   return (
     <Screen>
-      <Header
-        title="Year in Pixels"
+      <HomeHeader
         subtitle={subtitleOf(query, ({ yearCells }) =>
           describeYear(yearCells, width),
         )}
-      >
-        <IconButton
-          icon="share-variant-outline"
-          label="Share year"
-          tone="accent"
-          onPress={() => navigation.navigate('YearPicture', { year })}
-        />
-        <YearSwitcher
-          year={year}
-          today={today}
-          lastDate={journal?.lastDate}
-          onChange={showYear}
-        />
-      </Header>
+        year={year}
+        today={today}
+        lastDate={journal?.lastDate}
+        onChange={showYear}
+      />
       <ScreenBody
         ref={scroll.body}
         innerViewRef={scroll.content}
         onLayout={scroll.onBodyLayout}
         contentContainerStyle={{ paddingHorizontal: useSideMargin() }}
       >
-        <BackupNotice />
-        <DraftCards />
+        {NOTICES}
         {query.isError && <LoadFailed query={query} />}
         {journal && (
           <>
@@ -90,12 +73,8 @@ export function HomeScreen({
             {journal.entryCount > 0 && (
               <TodayEntries today={today} entries={journal.todaysEntries} />
             )}
-            <OtherDays
-              today={today}
-              onThisDay={journal.onThisDay}
-              lastDate={journal.lastDate}
-            />
-            <BackupOffer />
+            <OtherDays today={today} lastDate={journal.lastDate} />
+            {BACKUP_OFFER}
           </>
         )}
       </ScreenBody>

@@ -94,15 +94,30 @@ export interface YearContents {
   view: CellView;
 }
 
-export function paintYear(
-  { year, today, cells, view }: YearContents,
+/** Gives every day's patches, in order. */
+type YearPainter = (days: Omit<YearContents, 'view'>) => Patch[];
+
+/** A painter that remembers each cell, so that after a save it paints only the one that changed. */
+export function createYearPainter(
+  view: CellView,
   layout: GridLayout,
-): Patch[] {
-  return monthsOf(year)
-    .flatMap(datesOf)
-    .flatMap(date => {
-      const cell = cells.get(date);
-      const box = boxOf(date, layout);
-      return cell ? paintCell(cell, box, view) : paintBlank(box, date > today);
-    });
+): YearPainter {
+  const painted = new WeakMap<DayCell, Patch[]>();
+  return ({ year, today, cells }) =>
+    monthsOf(year)
+      .flatMap(datesOf)
+      .flatMap(date => {
+        const cell = cells.get(date);
+        if (!cell) {
+          return paintBlank(boxOf(date, layout), date > today);
+        }
+        const patches =
+          painted.get(cell) ?? paintCell(cell, boxOf(date, layout), view);
+        painted.set(cell, patches);
+        return patches;
+      });
+}
+
+export function paintYear(contents: YearContents, layout: GridLayout): Patch[] {
+  return createYearPainter(contents.view, layout)(contents);
 }

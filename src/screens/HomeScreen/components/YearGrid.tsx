@@ -5,8 +5,8 @@ import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { space, useTextScale } from '@/theme';
 import {
   boxOf,
+  createYearPainter,
   layOutGrid,
-  paintYear,
   type GridLayout,
   type YearContents,
 } from '@/utils/grid/yearGrid';
@@ -20,22 +20,26 @@ import { PointerLayer } from './PointerLayer';
 
 const LARGEST_LABEL_SCALE = 2;
 
-const Cells = memo(function PaintedCells({
-  year,
-  today,
-  cells,
-  view,
-  ...layout
-}: YearContents & GridLayout): ReactNode {
-  return (
-    <Patches
-      patches={paintYear({ year, today, cells, view }, layout)}
-      width={layout.width}
-      height={layout.height}
-      outlined={view.isolated}
-    />
-  );
-});
+const Cells = memo(
+  ({
+    view,
+    layout,
+    ...days
+  }: YearContents & { layout: GridLayout }): ReactNode => {
+    const paint = useMemo(
+      () => createYearPainter(view, layout),
+      [view, layout],
+    );
+    return (
+      <Patches
+        patches={paint(days)}
+        width={layout.width}
+        height={layout.height}
+        outlined={view.isolated}
+      />
+    );
+  },
+);
 
 /** Twelve rows of up to 31 days, with the months' names. */
 export function YearGrid({
@@ -56,7 +60,7 @@ export function YearGrid({
   );
   const { width, height } = layout;
   // Centred to a whole point, since an edge between two pixels would blur every stripe.
-  const marginStart = Math.floor((room - width) / 2);
+  const marginEnd = Math.floor((room - width) / 2) + Math.ceil(width) - width;
 
   return (
     <View style={styles.frame}>
@@ -73,9 +77,9 @@ export function YearGrid({
           accessible
           role="img"
           aria-label={`The days of ${year} in colour. Open a month to go through them.`}
-          style={{ width, height, marginEnd: room - marginStart - width }}
+          style={{ width, height, marginEnd }}
         >
-          <Cells {...contents} {...layout} />
+          <Cells {...contents} layout={layout} />
           {yearOf(today) === year && (
             <CellRing
               testID="today-mark"

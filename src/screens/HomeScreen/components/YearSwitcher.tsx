@@ -10,7 +10,7 @@ import { reachableDates, yearRange } from '@/utils/time/calendar';
 
 const YearSheet = lazy(() => import('./YearSheet'));
 
-interface Props {
+export interface YearSwitcherProps {
   year: number;
   today: LocalDate;
   /** The date of the journal's last entry. */
@@ -20,7 +20,7 @@ interface Props {
 
 /** Steps through the years. The year itself opens a list, for a longer jump. */
 export const YearSwitcher = memo(
-  ({ year, today, lastDate, onChange }: Props): ReactNode => {
+  ({ year, today, lastDate, onChange }: YearSwitcherProps): ReactNode => {
     const [sheet, openSheet] = useLazySheet(YearSheet, {
       year,
       today,

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { ActionRow, RowGroup } from '@/components/Rows';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useJournal } from '@/hooks/useJournal';
 import { useSettings } from '@/hooks/useSettings';
 import { useShowInSearch } from '@/hooks/useShowInSearch';
 import type { DayCell } from '@/types/journal';
@@ -13,7 +14,6 @@ const MOST_DAYS_AHEAD = 2;
 
 interface Props {
   today: LocalDate;
-  onThisDay: DayCell[];
   /** The date of the journal's last entry. */
   lastDate: LocalDate | null;
 }
@@ -29,37 +29,37 @@ function describeYears(days: DayCell[]): string {
  * Quiet rows that lead to this date in earlier years, and to entries dated in
  * the future. A memory may be a hard one, so they show no feeling and no note.
  */
-export const OtherDays = memo(
-  ({ today, onThisDay, lastDate }: Props): ReactNode => {
-    const navigation = useAppNavigation();
-    const showInSearch = useShowInSearch();
-    const hasEarlier = useSettings().showOnThisDay && onThisDay.length > 0;
-    const future = shiftDay(today, MOST_DAYS_AHEAD + 1);
-    const hasFuture = lastDate !== null && lastDate >= future;
+export const OtherDays = memo(({ today, lastDate }: Props): ReactNode => {
+  const navigation = useAppNavigation();
+  const showInSearch = useShowInSearch();
+  const enabled = useSettings().showOnThisDay;
+  const onThisDay = useJournal('onThisDay', [today], { enabled }).data ?? [];
+  const hasEarlier = enabled && onThisDay.length > 0;
+  const future = shiftDay(today, MOST_DAYS_AHEAD + 1);
+  const hasFuture = lastDate !== null && lastDate >= future;
 
-    return (
-      (hasEarlier || hasFuture) && (
-        <RowGroup>
-          {hasEarlier && (
-            <ActionRow
-              icon="history"
-              title="On this day"
-              help={describeYears(onThisDay)}
-              opens
-              onPress={() => navigation.navigate('OnThisDay', { date: today })}
-            />
-          )}
-          {hasFuture && (
-            <ActionRow
-              icon="calendar-arrow-right"
-              title="Entries dated in the future"
-              help={`Up to ${formatDate(lastDate, 'long')}`}
-              opens
-              onPress={() => showInSearch({ from: future })}
-            />
-          )}
-        </RowGroup>
-      )
-    );
-  },
-);
+  return (
+    (hasEarlier || hasFuture) && (
+      <RowGroup>
+        {hasEarlier && (
+          <ActionRow
+            icon="history"
+            title="On this day"
+            help={describeYears(onThisDay)}
+            opens
+            onPress={() => navigation.navigate('OnThisDay', { date: today })}
+          />
+        )}
+        {hasFuture && (
+          <ActionRow
+            icon="calendar-arrow-right"
+            title="Entries dated in the future"
+            help={`Up to ${formatDate(lastDate, 'long')}`}
+            opens
+            onPress={() => showInSearch({ from: future })}
+          />
+        )}
+      </RowGroup>
+    )
+  );
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/EntryRow';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Today's entries, the newest first. */
-export function TodayEntries({ today, entries }: Props): ReactNode {
+export const TodayEntries = memo(({ today, entries }: Props): ReactNode => {
   const navigation = useAppNavigation();
   return (
     <>
@@ -40,4 +40,4 @@ export function TodayEntries({ today, entries }: Props): ReactNode {
       )}
     </>
   );
-}
+});
