@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettingValue } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
 import type { DayCell } from '@/types/journal';
@@ -28,7 +28,7 @@ interface Props {
 /** A card with a year drawn as Home would draw it, to look at and not to tap. */
 export function YearPreview({ year, cells }: Props): ReactNode {
   const today = useToday();
-  const view = { isSplit: useSettings().splitCells, isolated: null };
+  const view = { isSplit: useSettingValue('splitCells'), isolated: null };
   const [room, onLayout] = useMeasuredWidth(USUAL_MARGINS);
   const layout = layOutGrid(room, ROW_HEIGHT, useWindowDimensions().scale);
 

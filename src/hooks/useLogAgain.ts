@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseMutateFunction,
+} from '@tanstack/react-query';
 import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Services } from '@/services/createServices';
@@ -22,7 +27,7 @@ export function useLogAgain(): LogAgainOffer {
 }
 
 /** Stores which leaves are pinned. */
-export function useSetPinned(): (leafIds: string[]) => void {
+export function useSetPinned(): UseMutateFunction<void, Error, string[]> {
   const { settings } = useServices();
   const client = useQueryClient();
   return useAction(async (pinnedLeaves: string[]) => {

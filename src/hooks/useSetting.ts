@@ -4,7 +4,7 @@ import { SETTINGS_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Settings } from '@/types/settings';
 import { useAction } from './useAction';
-import { useSettings } from './useSettings';
+import { useSettingValue } from './useSettings';
 
 /** One setting, like `useState`. A change shows at once, and goes back if it cannot be stored. */
 export function useSetting<Key extends keyof Settings>(
@@ -12,7 +12,7 @@ export function useSetting<Key extends keyof Settings>(
 ): [Settings[Key], (value: Settings[Key]) => void] {
   const { settings } = useServices();
   const client = useQueryClient();
-  const stored = useSettings()[key];
+  const stored = useSettingValue(key);
   const [chosen, setChosen] = useState<Settings[Key]>();
   const { mutate } = useAction(async (value: Settings[Key]) => {
     await settings.update({ [key]: value });

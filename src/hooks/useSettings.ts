@@ -11,3 +11,16 @@ export function useSettings(): Settings {
     DEFAULT_SETTINGS
   );
 }
+
+/** One stored setting. A change to any other redraws nothing. */
+export function useSettingValue<Key extends keyof Settings>(
+  key: Key,
+): Settings[Key] {
+  const { settings } = useServices();
+  const { data } = useQuery({
+    queryKey: [SETTINGS_KEY],
+    queryFn: settings.read,
+    select: stored => stored[key],
+  });
+  return data === undefined ? DEFAULT_SETTINGS[key] : data;
+}

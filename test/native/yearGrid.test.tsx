@@ -12,6 +12,9 @@ jest.mock('@/utils/grid/cellShapes', () => {
   return { ...actual, joinPatches: jest.fn(actual.joinPatches) };
 });
 
+const yearsDrawn = () =>
+  joinPatches.mock.calls.filter(([{ length }]) => length >= 365).length;
+
 function fingerOn(month, day) {
   const { width, height } = screen.getByTestId('year-grid').props.style;
   const y = ((month - 0.5) * height) / 12;
@@ -44,8 +47,7 @@ test('on a phone, sliding ticks from day to day without repainting, and lifting 
   });
   render(<App services={services} />);
   await screen.findByText('1 day · 1 entry');
-  expect(joinPatches).toHaveBeenCalled();
-  joinPatches.mockClear();
+  expect(yearsDrawn()).toBe(1);
 
   const interrupted = start('grid-hold', fingerOn(5, 1));
   expect(callout()).toHaveTextContent(/Nothing logged/);
@@ -57,7 +59,7 @@ test('on a phone, sliding ticks from day to day without repainting, and lifting 
   act(() => slide.update(fingerOn(3, 14.2)));
   expect(callout()).toHaveTextContent(/Calm/);
   expect(services.haptics.felt).toEqual(Array(3).fill('selection'));
-  expect(joinPatches).not.toHaveBeenCalled();
+  expect(yearsDrawn()).toBe(1);
 
   act(() => slide.end(fingerOn(3, 14)));
   expect(await screen.findByTestId('entry-row')).toHaveTextContent(/Calm/);

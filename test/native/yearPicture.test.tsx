@@ -15,6 +15,7 @@ const sheet = (NativeModules.RNShare = {
   isBase64File: async () => false,
 });
 const camera = (NativeModules.RNViewShot = {});
+NativeModules.RNDocumentPicker = {};
 
 const { createPictures } = require('@/services/pictures');
 const { files } = require('@/services/platform/files');

@@ -27,7 +27,7 @@ export default function PinSheet({
       ? pinned.filter(each => each !== id)
       : [...pinned, id];
     setPinned(next);
-    storePinned(next);
+    storePinned(next, { onError: () => setPinned(pinned) });
   }
 
   const chipOf = (id: string): ReactNode => (

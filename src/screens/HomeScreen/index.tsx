@@ -28,10 +28,7 @@ const NOTICES = (
 );
 const BACKUP_OFFER = <BackupOffer />;
 
-export function HomeScreen({
-  navigation,
-  route,
-}: ScreenProps<'Year'>): ReactNode {
+export function HomeScreen({ route }: ScreenProps<'Year'>): ReactNode {
   const saved = route.params?.saved;
   const today = useToday();
   const { year, view, showYear, isolate } = useYearView(today, route.params);

@@ -8,7 +8,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAction } from '@/hooks/useAction';
 import { useCells } from '@/hooks/useCells';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettingValue } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { darkPalette, lightPalette } from '@/theme/palettes';
 import type { ScreenProps } from '@/types/navigation';
@@ -40,7 +40,7 @@ export function YearPictureScreen({
   const { year } = route.params;
   const { pictures } = useServices();
   const today = useToday();
-  const isSplit = useSettings().splitCells;
+  const isSplit = useSettingValue('splitCells');
   const { query, byDate: cells } = useCells(yearRange(year));
   const [shape, setShape] = useState<PictureShape>('portrait');
   const [theme, setTheme] = useState<keyof typeof PALETTES>(

@@ -24,5 +24,7 @@ export function useHomeJournal(
     queryKey: [JOURNAL_KEY, 'home', year, today],
     queryFn: () => readHome(services.journal, year, today),
     placeholderData: shown => shown,
+    // Kept for a return to its year, it would flash entries that have since been deleted.
+    gcTime: 0,
   });
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettingValue } from '@/hooks/useSettings';
 import type { PrimaryId } from '@/types/emotion';
 import type { HomeStackParams } from '@/types/navigation';
 import type { LocalDate } from '@/types/time';
@@ -24,7 +24,7 @@ export function useYearView(today: LocalDate, params: HomeParams): YearView {
   // Null follows today, into a new year too.
   const [otherYear, setOtherYear] = useState<number | null>(null);
   const [isolated, isolate] = useState<PrimaryId | null>(null);
-  const isSplit = useSettings().splitCells;
+  const isSplit = useSettingValue('splitCells');
   const showYear = useCallback(
     (year: number) => setOtherYear(year === yearOf(today) ? null : year),
     [today],

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { ActionRow, RowGroup } from '@/components/Rows';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useJournal } from '@/hooks/useJournal';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettingValue } from '@/hooks/useSettings';
 import { useShowInSearch } from '@/hooks/useShowInSearch';
 import type { DayCell } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
@@ -32,7 +32,7 @@ function describeYears(days: DayCell[]): string {
 export const OtherDays = memo(({ today, lastDate }: Props): ReactNode => {
   const navigation = useAppNavigation();
   const showInSearch = useShowInSearch();
-  const enabled = useSettings().showOnThisDay;
+  const enabled = useSettingValue('showOnThisDay');
   const onThisDay = useJournal('onThisDay', [today], { enabled }).data ?? [];
   const hasEarlier = enabled && onThisDay.length > 0;
   const future = shiftDay(today, MOST_DAYS_AHEAD + 1);
