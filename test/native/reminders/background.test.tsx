@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { createServices } from '@/services/createServices';
 import { createPhone } from './phone';
 
@@ -15,6 +15,9 @@ test('the services start when a window opens, and not for a reminder in the back
   AppRegistry.registerComponent = jest.fn();
 
   require('../../../index');
+  expect('app.notifee.notification-event' in system.headlessTasks).toBe(
+    Platform.OS === 'android',
+  );
   system.shown.push({ id: 'tonight' });
   await system.tap();
   expect(createServices).not.toHaveBeenCalled();

@@ -29,7 +29,10 @@ export function createPhone(folder?) {
       linkListeners = [];
       Linking.getInitialURL = async () => url;
       const adapters = { ...createStandIns(folder), secureStore };
-      const loaded = require('react-native');
+      // Only the adapters and their library are loaded anew.
+      const loaded = Object.create(require('react-native'), {
+        AppRegistry: { value: AppRegistry },
+      });
       jest.isolateModules(() => {
         jest.doMock('react-native', () => loaded);
         const links = require('@/services/platform/wheelLinks');

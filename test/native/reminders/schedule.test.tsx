@@ -122,7 +122,7 @@ test('a restart doubles nothing, arms what a forced stop dropped, and a return t
 test('erasing the journal cancels them', async () => {
   const app = await launch();
   await app.reminders.add();
-  await app.erase.run();
+  await app.erase();
   await wait();
   expect(await stored(app)).toEqual([]);
   expect(system.due()).toEqual([]);
