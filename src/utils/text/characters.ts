@@ -3,9 +3,16 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Whether SQLite would keep the text as it is. NUL ends it, and a lone surrogate has no UTF-8 form. */
+/** A surrogate pair, which is captured, or else NUL or a lone surrogate. */
+const PAIR_OR_UNSTORABLE =
+  /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
+
+/** Puts U+FFFD for what native code would not keep: NUL ends a text, and a lone surrogate has no UTF-8 form. */
+export function toStorable(text: string): string {
+  return text.replace(PAIR_OR_UNSTORABLE, (_, pair) => pair ?? '\ufffd');
+}
+
+/** Whether SQLite would keep the text as it is. */
 export function isStorable(text: string): boolean {
-  return !/[\0\ud800-\udfff]/.test(
-    text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, ''),
-  );
+  return toStorable(text) === text;
 }

@@ -1,9 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
+import { toStorable } from '@/utils/text/characters';
 
-/** NUL and half an emoji, which would end or break the page on its way into a phone's web view. */
-const UNPRINTABLE = /[\0\ud800-\udfff]/gu;
-
-/** Makes any text safe to stand between tags or in an attribute. */
+/** Makes any text safe to stand between tags, and to hand to a phone's web view. */
 export function escapeText(text: string): string {
-  return escapeUTF8(text.replace(UNPRINTABLE, '\ufffd'));
+  return escapeUTF8(toStorable(text));
 }
