@@ -141,6 +141,23 @@ test('dates that give no summary say why', async ({ page }) => {
   }
 });
 
+test("scrolling a long list's preview reaches its last entry", async ({
+  page,
+}) => {
+  const row = {
+    emotionId: 'calm',
+    occurredAt: '2026-10-01T09:00:00.000-07:00',
+  };
+  await openInsights(page, journalOf(Array(250).fill(row)));
+  await button(page, 'Share summary').click();
+  await toggle(page, 'List of entries').click();
+  const entries = preview(page).locator('[role=checkbox]');
+  await expect(async () => {
+    await entries.last().scrollIntoViewIfNeeded();
+    expect(await entries.count()).toBe(250);
+  }).toPass();
+});
+
 for (const [locale, width] of [
   ['en-GB', 595],
   ['en-US', 612],

@@ -26,7 +26,7 @@ const AXIS_HEIGHT = 12;
 /** How much of a split cell's height is stripes, above its foot. */
 const STRIPE_SHARE = 0.76;
 
-const WEEK = { column: HALF_WIDTH / 7, row: 38, tile: 24, gap: 3 };
+const WEEK = { column: HALF_WIDTH / 7, row: 36, tile: 22, gap: 3 };
 
 const MONTH_NAME_WIDTH = 44;
 const MONTH_ROW_HEIGHT = 13;

@@ -57,8 +57,6 @@ export function firstPageOf(
   today: LocalDate,
 ): Omit<SummaryDocument, 'list'> {
   const calendar = calendarSection(figures, today);
-  // As many as leave it one page.
-  const mostTags = calendar.isWide ? 6 : 12;
   const findings = figures.patterns.findings.filter(
     ({ factor }) => withTags || factor.kind !== 'tag',
   );
@@ -70,8 +68,8 @@ export function firstPageOf(
       calendar,
       ...(figures.cells.length > 0 ? [mixSection(figures)] : []),
       mostNamedSection(figures),
-      ...(withTags ? [tagsSection(figures, mostTags)] : []),
-      findingsSection(findings),
+      ...(withTags ? [tagsSection(figures)] : []),
+      { ...findingsSection(findings), isWide: !calendar.isWide },
     ].filter(({ rows }) => rows.length > 0),
     footnote: `Made with Huefelt, a mood journal, on ${formatDate(today, 'short')}. Joy, Love and Peace count as pleasant, and the other four as hard.`,
   };

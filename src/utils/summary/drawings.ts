@@ -15,7 +15,7 @@ export const HALF_WIDTH = 245;
 /** A printer's dots to the point, to which the edges inside a cell are rounded. */
 export const PRINT_PIXEL_RATIO = 4;
 
-const NARROWEST_WITH_INITIAL = 6;
+const NARROWEST_WITH_INITIAL = 7;
 const BAR_HEIGHT = 10;
 const BAR_GAP = 1;
 const BADGE_SIDE = 11;

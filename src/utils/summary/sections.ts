@@ -15,6 +15,9 @@ import { formatNumber } from '@/utils/time/format';
 import { BADGES, drawMix } from './drawings';
 import type { SummaryFigures, SummaryRow, SummarySection } from './types';
 
+/** As many as fit on one page with a year's calendar and five findings. */
+const MOST_TAGS = 7;
+
 function mixRow(label: string, breakdown: Breakdown): SummaryRow {
   return {
     label,
@@ -70,11 +73,8 @@ export function mostNamedSection({ cells }: SummaryFigures): SummarySection {
   };
 }
 
-export function tagsSection(
-  { patterns }: SummaryFigures,
-  limit: number,
-): SummarySection {
-  const { items, tieNote } = shortlist(patterns.byTag, limit);
+export function tagsSection({ patterns }: SummaryFigures): SummarySection {
+  const { items, tieNote } = shortlist(patterns.byTag, MOST_TAGS);
   return {
     heading: items.length < patterns.byTag.length ? 'Most used tags' : 'Tags',
     rows: items.map(tag => mixRow(tag.name, tag)),

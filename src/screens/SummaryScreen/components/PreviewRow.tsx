@@ -23,16 +23,18 @@ export function PreviewRow(row: SummaryRow): ReactNode {
           <Text variant={detail ? 'label' : 'small'} style={styles.label}>
             {label}
           </Text>
-          {figures.map((figure, index) => (
-            <Text
-              key={index}
-              variant="small"
-              tone="textSecondary"
-              style={[styles.figure, column]}
-            >
-              {figure}
-            </Text>
-          ))}
+          <View style={styles.figures}>
+            {figures.map((figure, index) => (
+              <Text
+                key={index}
+                variant="small"
+                tone="textSecondary"
+                style={[styles.figure, column]}
+              >
+                {figure}
+              </Text>
+            ))}
+          </View>
         </View>
       )}
       {drawing && <Picture drawing={drawing} />}
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   label: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexDirection: 'row', flexShrink: 1 },
   figure: { flexShrink: 1 },
-  column: { maxWidth: '47%', textAlign: 'right' },
+  column: { textAlign: 'right' },
 });
