@@ -26,7 +26,10 @@ const SummaryScreen = whenOpened(
   () => import('@/screens/SummaryScreen'),
 );
 const WheelScreen = later('WheelScreen');
-const YearPictureScreen = later('YearPictureScreen');
+const YearPictureScreen = whenOpened(
+  'YearPictureScreen',
+  () => import('@/screens/YearPictureScreen'),
+);
 
 function useNavigationTheme(): Theme {
   const { dark, colors } = useTheme();

@@ -14,4 +14,3 @@ export { SettingsScreen } from '@/screens/SettingsScreen';
 export { SupportScreen } from '@/screens/SupportScreen';
 export { TagsScreen } from '@/screens/TagsScreen';
 export { WheelScreen } from '@/screens/WheelScreen';
-export { YearPictureScreen } from '@/screens/YearPictureScreen';

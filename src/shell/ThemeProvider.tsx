@@ -1,12 +1,12 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettingValue } from '@/hooks/useSettings';
 import { applyToSystem } from '@/theme/applyToSystem';
 import { darkTheme, lightTheme } from '@/theme/themes';
 import { ThemeContext } from '@/contexts/ThemeContext';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const choice = useSettings().theme;
+  const choice = useSettingValue('theme');
   const system = useColorScheme();
   const theme =
     (choice === 'system' ? system : choice) === 'dark' ? darkTheme : lightTheme;
