@@ -53,7 +53,7 @@ export function daysIn(month: LocalMonth): number {
 export function isLocalDate(text: string): boolean {
   return (
     /^\d{4}-(0[1-9]|1[0-2])-(?!00)\d\d$/.test(text) &&
-    dayOf(text) <= daysIn(monthOf(text))
+    (dayOf(text) <= 28 || dayOf(text) <= daysIn(monthOf(text)))
   );
 }
 
