@@ -7,6 +7,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, size, space, typography, type IconName } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -46,6 +47,7 @@ export function FieldError({
 }: {
   message?: string | null;
 }): ReactNode {
+  useAnnouncement(message ?? undefined);
   return message ? (
     <Text
       role="alert"

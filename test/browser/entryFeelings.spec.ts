@@ -36,7 +36,9 @@ test("the finder's word stays with its leaf, and a typed one with the entry", as
   await wordField(page).fill('😀'.repeat(31));
   await button(page, 'Write in full screen').click();
   await button(page, 'Save').click();
-  await expect(page.getByText('up to 30 characters')).toBeInViewport();
+  await expect(
+    toast(page, /^1 character over the limit of 30$/),
+  ).toBeInViewport();
   await wordField(page).fill(' mellow ');
   await chooseOnWheel(page, 'Change emotion', ['Peace', 'Content']);
   await button(page, 'Save').click();

@@ -6,6 +6,7 @@ import {
   goToTab,
   importJournal,
   journalOf,
+  logEntry,
   openApp,
   startEntry,
   toast,

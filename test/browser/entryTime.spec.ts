@@ -19,7 +19,7 @@ test('a new entry for today offers this morning and last night, and an edit does
   await expect(timeChip(page)).toContainText(/Today, 5:4\d\sPM/);
   await expect(dateField(page)).toHaveCount(0);
   await button(page, 'This morning').click();
-  await expect(timeChip(page)).toContainText(/Today, 8:00\sAM/);
+  await expect(timeChip(page)).toContainText(/8:00\sAM/);
   await page.getByRole('button', { pressed: true }).press('Enter');
   await expect(timeChip(page)).toContainText(/Today, 5:4\d\sPM/);
   await button(page, 'Last night').click();

@@ -89,13 +89,12 @@ const FormSections = memo(function Sections({
           />
         }
       >
-        {!isFullScreen && (
-          <FeelingSection
-            params={params}
-            isNew={!initial.isEdit}
-            hasBodyLine={!isNoteFirst}
-          />
-        )}
+        <FeelingSection
+          params={params}
+          isNew={!initial.isEdit}
+          hasBodyLine={!isNoteFirst}
+          isHidden={isFullScreen}
+        />
         {isNoteFirst && note}
         <View
           ref={details}

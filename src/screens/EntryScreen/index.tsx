@@ -8,6 +8,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { EntryForm } from './EntryForm';
 import { useInitialForm } from './hooks/useInitialForm';
 
+/** The entry form, or why it cannot be shown. */
 export function EntryScreen({
   navigation,
   route: { params },

@@ -125,7 +125,7 @@ export function withTag(chosen: string[], name: string, tags: Tag[]): string[] {
   return withName(chosen, findName(existing, name) ?? name.trim());
 }
 
-/** While the fields name no moment, which stops a Save, a draft keeps the time it opened with. */
+/** The form as the journal takes it. While the fields name no moment, which stops a Save, a draft keeps the time it opened with. */
 export function toInput(
   { feelings, when, tagNames, typedTag, note }: EntryValues,
   { id, times, tags }: InitialForm,
@@ -137,7 +137,8 @@ export function toInput(
     occurredAt: stampOf(when, times) ?? times.opened,
     note,
     tagIds: tagNames.flatMap(name => ids.get(name) ?? []),
-    newTagNames: tagNames.filter(name => !ids.has(name)),
+    // The journal drops the names that it has. An Undo may have removed one since the form opened.
+    newTagNames: tagNames,
     typedTag,
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { isUnsaved, withTag } from '@/utils/entry/entryForm';
+import { isUnsaved, toInput, withTag } from '@/utils/entry/entryForm';
 import { openForms } from './support';
 
 let forms;
@@ -27,6 +27,16 @@ test.each([
   await forms.journal.createTag('Straße');
   const { tags } = await forms.start();
   expect(withTag(['Work'], typed, tags)).toEqual(expected);
+});
+
+test('a tag that an Undo removes while a form is open is saved all the same', async () => {
+  const first = await forms.start();
+  const values = { ...first.values, tagNames: ['rain'] };
+  const { undo } = await forms.journal.save(toInput(values, first));
+  const second = await forms.start();
+  await undo();
+  await second.save({ tagNames: ['rain'] });
+  expect((await forms.journal.entry(second.id)).tagNames).toEqual(['rain']);
 });
 
 test('tags made in a discarded form go with it', async () => {

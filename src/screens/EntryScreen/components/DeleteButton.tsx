@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 
+/** The header's Delete, which asks first. */
 export function DeleteButton({
   onDelete,
 }: {

@@ -10,6 +10,7 @@ interface Props {
   reason?: string;
 }
 
+/** Something that stands in the way of Save. A screen reader announces it. */
 export function Warning({ title, reason = '' }: Props): ReactNode {
   const { colors } = useTheme();
 

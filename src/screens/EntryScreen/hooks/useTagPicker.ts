@@ -35,6 +35,7 @@ function typedProblem(text: string): string | undefined {
   return (text.trim() && tagNameProblem(text)) || undefined;
 }
 
+/** The state of the tag chips and the tag field. */
 export function useTagPicker({ tags }: InitialForm): TagPicker {
   const { control } = useFormContext<EntryValues>();
   const { field: chosen } = useController({ control, name: 'tagNames' });
@@ -43,7 +44,7 @@ export function useTagPicker({ tags }: InitialForm): TagPicker {
     name: 'typedTag',
     rules: { validate: typedProblem },
   });
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [enterProblem, setEnterProblem] = useState<string | null>(null);
 
   // A chip stays once it has been shown, even if it is unchosen.
   const [shown, setShown] = useState(() => firstChips(tags));
@@ -54,7 +55,7 @@ export function useTagPicker({ tags }: InitialForm): TagPicker {
   const chips = name ? fewRowsOf(found) : usual;
 
   function type(text: string): void {
-    setRefusal(null);
+    setEnterProblem(null);
     typed.onChange(text);
   }
 
@@ -68,13 +69,13 @@ export function useTagPicker({ tags }: InitialForm): TagPicker {
     hiddenCount: found.length - chips.length,
     typed: typed.value,
     newName: tagNameProblem(name) || findName(found, name) ? null : name,
-    error: refusal ?? typedProblem(name),
+    error: enterProblem ?? typedProblem(name),
     fieldRef: typed.ref,
     type,
     addTyped() {
       const problem = tagNameProblem(name);
       if (problem) {
-        setRefusal(problem);
+        setEnterProblem(problem);
       } else {
         choose(name);
         type('');

@@ -22,6 +22,8 @@ interface Props {
   /** Only a new entry can take more feelings. */
   isNew: boolean;
   hasBodyLine: boolean;
+  /** It stays mounted, so that Save still checks the word. */
+  isHidden: boolean;
 }
 
 /** The chosen feeling, the user's word for it, and the other feelings of that moment. */
@@ -29,6 +31,7 @@ export const FeelingSection = memo(function Feeling({
   params,
   isNew,
   hasBodyLine,
+  isHidden,
 }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { field } = useController<EntryValues, 'feelings'>({
@@ -48,7 +51,7 @@ export const FeelingSection = memo(function Feeling({
   const backgroundColor = tint(lookOf(emotionId).color, 0.16);
   const problem = wordProblem(feelings.word);
   return (
-    <View style={[styles.card, { backgroundColor }]}>
+    <View style={[styles.card, { backgroundColor }, isHidden && styles.hidden]}>
       <View style={styles.top}>
         <PrimaryBadge
           id={emotionId}
@@ -118,5 +121,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
+  hidden: { display: 'none' },
   names: { flexGrow: 1, flexShrink: 1 },
 });
