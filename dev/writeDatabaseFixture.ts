@@ -1,13 +1,13 @@
 // Writes a small journal with this release's code, and a record of what it holds,
-// to test/fixtures/. Every later release must open it whole.
+// to test/fixtures/. Every later release must open it whole. An argument names the release.
 
 import fs from 'node:fs';
 import path from 'node:path';
 import { createJournal } from '@/services/journal';
 import { createSettings } from '@/services/settings';
-import type { Entry, EntryInput } from '@/types/journal';
+import type { Entry, EntryInput, JournalData } from '@/types/journal';
 import type { Settings } from '@/types/settings';
-import { version } from '../package.json';
+import manifest from '../package.json';
 import { openTestDatabase } from '../test/support/database';
 
 const ENTRIES = [
@@ -37,6 +37,25 @@ const SETTINGS: Partial<Settings> = {
 const idOf = (n: number): string =>
   `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 
+const IMPORTED_AT = '2026-05-01T00:00:00.000Z';
+
+const IMPORTED: JournalData = {
+  entries: [
+    {
+      id: idOf(200),
+      emotionId: 'numb',
+      occurredAt: '2021-06-01T12:00:00.000+00:00',
+      localDate: '2021-06-01',
+      word: 'meh',
+      note: '',
+      tagIds: [idOf(201)],
+      createdAt: IMPORTED_AT,
+      updatedAt: IMPORTED_AT,
+    },
+  ],
+  tags: [{ id: idOf(201), name: 'gaming', createdAt: IMPORTED_AT }],
+};
+
 async function write(stem: string): Promise<void> {
   const db = await openTestDatabase(`${stem}.sqlite`);
   const journal = createJournal({ db });
@@ -60,20 +79,47 @@ async function write(stem: string): Promise<void> {
   await journal.renameTag((await journal.createTag('spare')).id, 'unused');
   await journal.saveDraft({ ...form, note: 'An unsaved edit' });
   await journal.saveDraft({ ...form, id: idOf(101), newTagNames: ['new'] });
+  await journal.saveEntry({
+    ...form,
+    id: idOf(102),
+    occurredAt: '2026-04-01T19:00:00.000+02:00',
+    word: 'Heimweh',
+    note: '',
+    alsoFeeling: [{ id: idOf(103), emotionId: 'calm' }],
+  });
+  await journal.saveDraft({
+    ...form,
+    id: idOf(104),
+    word: 'wistful',
+    typedTag: 'wo',
+    alsoFeeling: [{ id: idOf(105), emotionId: 'calm', word: 'settled' }],
+  });
+  await journal.merge(IMPORTED, undefined, {
+    isUndoable: true,
+    moodMatches: [['meh', 'numb']],
+  });
   await createSettings({ db }).update(SETTINGS);
 
   const entries: Entry[] = [];
   const tags = await journal.readAll(async batch => {
     entries.push(...batch);
   });
-  const drafts = await journal.drafts();
-  const record = { entries, tags, drafts, settings: SETTINGS };
+  const record = {
+    entries,
+    tags,
+    drafts: await journal.drafts(),
+    settings: SETTINGS,
+    taughtWords: await journal.taughtWords(),
+    moodMatches: await journal.moodMatches(),
+    lastImport: await journal.lastImport(),
+  };
   fs.writeFileSync(`${stem}.json`, `${JSON.stringify(record, null, 2)}\n`);
   await db.close();
   fs.rmSync(`${stem}.sqlite-journal`);
   console.log(`Wrote ${stem}.sqlite and .json`);
 }
 
+const version = process.argv[2] ?? manifest.version;
 const target = path.join(__dirname, `../test/fixtures/database-${version}`);
 if (fs.existsSync(`${target}.sqlite`)) {
   console.error(`Release ${version} already has a fixture.`);

@@ -7,12 +7,16 @@ const FIXTURE = path.join(__dirname, '../fixtures/database-1.0.0.sqlite');
 const MADE = '2020-06-01T00:00:00.000Z';
 const DAY_MS = 86_400_000;
 
-/** The position of noon UTC on a day counted from 1900. */
-const noonOf = day => day * 2 ** 35 + 36 * 3600 * 2 ** 17;
+/** The position of an instant logged in UTC. */
+function positionOf(instant) {
+  const elapsed = instant - Date.UTC(1900, 0, 1);
+  const second = (DAY_MS + (elapsed % DAY_MS)) / 1000;
+  return Math.floor(elapsed / DAY_MS) * 2 ** 35 + second * 2 ** 17;
+}
 
 /**
  * The bytes of the journal that 1.0.0 wrote, with more rows put in as that release would.
- * Entries go one a day from 2001 on, and their notes must be ones that it folded to themselves.
+ * Entries go five a day from 1970 on, and their notes are folded for case alone.
  */
 export function version1Journal({ tags = [], entries = [], drafts = [] } = {}) {
   const db = new BetterSqlite(fs.readFileSync(FIXTURE));
@@ -22,14 +26,20 @@ export function version1Journal({ tags = [], entries = [], drafts = [] } = {}) {
       .prepare(`INSERT INTO ${table} VALUES (${values.map(() => '?')})`)
       .run(values).lastInsertRowid;
 
+  db.exec('BEGIN');
   for (const { id, name, createdAt = MADE } of tags) {
     insert('tags', id, insert('tag_names', null, name, name), createdAt);
   }
   entries.forEach(({ id, note = '', tagIds = [], updatedAt = MADE }, n) => {
-    const noon = Date.UTC(2001, 0, 1 + n, 12);
-    const position = noonOf((noon - Date.UTC(1900, 0, 1, 12)) / DAY_MS);
-    const stamp = new Date(noon).toISOString().replace('Z', '+00:00');
-    const noteId = insert('notes', null, note, JSON.stringify(note));
+    const instant = (n * DAY_MS) / 5;
+    const position = positionOf(instant);
+    const stamp = new Date(instant).toISOString().replace('Z', '+00:00');
+    const noteId = insert(
+      'notes',
+      null,
+      note.toLowerCase(),
+      JSON.stringify(note),
+    );
     insert('entries', position, id, 'calm', stamp, MADE, updatedAt, noteId);
     tagIds.forEach((tagId, ordinal) =>
       insert('entry_tags', tagId, position, 'calm', ordinal),
@@ -38,6 +48,7 @@ export function version1Journal({ tags = [], entries = [], drafts = [] } = {}) {
   for (const { id, ...form } of drafts) {
     insert('drafts', id, MADE, Buffer.alloc(8192), JSON.stringify(form));
   }
+  db.exec('COMMIT');
   return db.serialize();
 }
 

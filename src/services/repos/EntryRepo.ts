@@ -9,8 +9,9 @@ import {
   readListedEntry,
   type EntryRow,
 } from './entryRows';
-import { putEntries, removeEntries, type PutOptions } from './entryWrites';
+import { removeEntries } from './entryWrites';
 import { boundsOf, type PositionBounds } from './position';
+import { putEntries, type PutOptions } from './putEntries';
 import {
   findStored,
   type StoredEntries,

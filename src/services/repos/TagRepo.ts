@@ -16,13 +16,15 @@ export interface TagRepo {
   all(): Promise<Tag[]>;
   /** Those that have one of the ids or one of the names. */
   find(ids: readonly string[], names?: readonly string[]): Promise<Tag[]>;
-  /** `importId` marks them as added by that import, until they are renamed or merged into. */
+  /** `importId` marks them as added by that import, until they are renamed or used. */
   add(tags: readonly Tag[], importId?: number): Promise<void>;
   rename(id: string, name: string): Promise<void>;
   /** Gives the second tag to every entry that has the first, and deletes the first. */
   merge(fromId: string, intoId: string): Promise<void>;
   /** Deletes tags, and takes them off their entries. */
   remove(ids: readonly string[]): Promise<void>;
+  /** Records that tags were put on an entry. `importId` is the entry's own, whose tags keep their mark. */
+  markUsed(ids: readonly string[], importId: number | null): Promise<void>;
   /** Those of `ids` that no entry has. */
   unused(ids: readonly string[]): Promise<string[]>;
 }
@@ -40,7 +42,18 @@ export function tagRepo(sql: Sql): TagRepo {
       names.map(name => ({ name, name_key: tagKey(name) })),
     );
 
+  const markUsed: TagRepo['markUsed'] = async (ids, importId) => {
+    if (ids.length > 0) {
+      await sql.run(
+        `UPDATE tags SET import_id = NULL WHERE id IN ${LIST} AND import_id <> ?`,
+        [JSON.stringify([...new Set(ids)]), importId ?? 0],
+      );
+    }
+  };
+
   return {
+    markUsed,
+
     byRecentUse: () =>
       sql.all(`SELECT ${COLUMNS} FROM named_tags ${BY_RECENT_USE}`),
 
@@ -119,7 +132,7 @@ export function tagRepo(sql: Sql): TagRepo {
       // These would go with the tag, but an upgrade runs with foreign keys off.
       await sql.run('DELETE FROM entry_tags WHERE tag_id = ?', [fromId]);
       await sql.run('DELETE FROM tags WHERE id = ?', [fromId]);
-      await sql.run('UPDATE tags SET import_id = NULL WHERE id = ?', [intoId]);
+      await markUsed([intoId], null);
     },
 
     remove: ids =>

@@ -3,7 +3,7 @@ import { batchesOf } from './batches';
 import { LIST } from './bulkRows';
 import { forEachRange } from './ranges';
 
-/** Each statement leaves a segment for FTS5 to merge, so these are larger than other batches. */
+/** The size of a batch. It is large because each statement leaves a segment for FTS5 to merge. */
 const ENTRIES_AT_ONCE = 5000;
 
 /** Wiping a text from the index costs about as much as indexing one this many times as long. */
@@ -15,7 +15,7 @@ const FEW_ENTRIES = 16;
 const ADD_TO_INDEX = `INSERT INTO note_index (rowid, folded_text)
   SELECT position, folded_text FROM folded_notes`;
 
-/** FTS5 is quickest with rowids in order. */
+/** Positions as JSON arrays, in the ascending order that FTS5 takes quickest. */
 const inBatches = (positions: number[]): string[] =>
   batchesOf(
     [...positions].sort((a, b) => a - b),
@@ -36,17 +36,23 @@ async function isRebuildQuicker(sql: Sql, stale: number[]): Promise<boolean> {
   return row?.isQuicker === 1;
 }
 
+/** Merges the segments that much indexing leaves into one, since a search or a wipe looks in each. */
+function mergeSegments(sql: Sql): Promise<void> {
+  return sql.run("INSERT INTO note_index (note_index) VALUES ('optimize')");
+}
+
 /** Puts every entry into an empty search index. */
-export function fillSearchIndex(
+export async function fillSearchIndex(
   sql: Sql,
   onProgress?: OnProgress,
 ): Promise<void> {
-  return forEachRange(
+  await forEachRange(
     sql,
     { size: ENTRIES_AT_ONCE, onProgress },
     ({ first, last }) =>
       sql.run(`${ADD_TO_INDEX} WHERE position BETWEEN ? AND ?`, [first, last]),
   );
+  await mergeSegments(sql);
 }
 
 /** The positions of the entries whose text or position a write changes. */
@@ -85,5 +91,8 @@ export async function withIndexing(
   for (const [n, batch] of batches.entries()) {
     await sql.run(`${ADD_TO_INDEX} WHERE position IN ${LIST}`, [batch]);
     onProgress?.((n + 1) / batches.length);
+  }
+  if (batches.length > 1) {
+    await mergeSegments(sql);
   }
 }

@@ -27,15 +27,25 @@ export async function findStored(
   sql: Sql,
   ids: readonly string[],
 ): Promise<StoredEntries> {
+  const readable: StoredEntry[] = [];
+  const unreadableIds: string[] = [];
+  const params = [JSON.stringify(ids)];
+  // Most ids asked about are new, and this is far quicker to prepare than the query below.
+  const [any] = await sql.all(
+    `SELECT 1 FROM entries WHERE id IN ${LIST} LIMIT 1`,
+    params,
+  );
+  if (!any) {
+    return { readable, unreadableIds };
+  }
+
   const rows = await sql.all<
     EntryRow & Origin & { id: string; revision: number }
   >(
     `SELECT id, ${ENTRY_COLUMNS}, revision, import_id AS importId, taught_at AS taughtAt
        FROM entries WHERE id IN ${LIST}`,
-    [JSON.stringify(ids)],
+    params,
   );
-  const readable: StoredEntry[] = [];
-  const unreadableIds: string[] = [];
   for (const row of rows) {
     const { id, position, revision, importId, taughtAt } = row;
     const entry = readEntry(row);
