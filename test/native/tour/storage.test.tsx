@@ -8,6 +8,7 @@ import { openApp, press, see, settle } from '../../support/phoneTour';
 import { scratchFolder } from '../../support/scratchFolder';
 import { version1Journal } from '../../support/version1Journal';
 import { folderWith } from '../../unit/storage/support';
+import './setUp';
 
 test('a damaged file, and what is kept of it', async () => {
   const folder = scratchFolder();
