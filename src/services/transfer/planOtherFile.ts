@@ -53,7 +53,7 @@ async function openTable(
     textPieces(bytePieces(file, stepOf(onProgress, 0, 0.4))),
   );
   const rows = await parseTable(
-    layout.source.isExact ? text : withPlainLineEnds(text),
+    withPlainLineEnds(text, layout.source.isExact),
     layout.delimiter,
     stepOf(onProgress, 0.4, 1),
   );

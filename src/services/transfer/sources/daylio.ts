@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { fold } from '@/utils/text/fold';
+import { wordsIn } from '../rows/monthNames';
 import { FIVE_STEPS, leavesForWord } from './moods';
 import type { SourceApp } from './types';
 
@@ -22,7 +23,7 @@ export const DAYLIO: SourceApp = {
   isNewestFirst: true,
   formatsDisagree: true,
   likelyLeaves: mood =>
-    FIVE_STEPS[TRANSLATIONS.findIndex(words => words.includes(fold(mood)))] ??
+    FIVE_STEPS[TRANSLATIONS.findIndex(words => words.includes(wordsIn(fold(mood)).join(' ')))] ??
     leavesForWord(mood),
 };
 

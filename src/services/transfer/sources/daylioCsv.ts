@@ -23,5 +23,5 @@ export const daylioCsv: TableSource = {
 export const oldestDaylioCsv: TableSource = {
   ...daylioCsv,
   needs: ['year', 'date', 'time', 'mood', 'activities'],
-  date: cell => `${cell('year')} ${cell('date')}`,
+  date: cell => `${Number(cell('year')) || cell('year')} ${cell('date')}`,
 };

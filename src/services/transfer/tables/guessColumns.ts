@@ -12,7 +12,8 @@ const HEADER_NAMES: Record<ColumnRole, RegExp[]> = {
     /^(time|timeofday|zeit|uhrzeit|hora|heure|ora|tijd|время|時刻|时间|시간)$/,
   ],
   mood: [
-    /mood|feeling|emotion|stimmung|gefuhl|humeur|humor|animo|umore|настроение|気分|心情|기분/,
+    /^(mood|feeling|emotion)s?$/,
+    /mood(?!y)|feeling|emotion|stimmung|gefuhl|humeur|humor|animo|umore|настроение|気分|心情|기분/,
     /feel|rating|score|level/,
   ],
   tags: [/tags|^tag$|activit|aktivit|actividad|context|label|categor|etiqu/],

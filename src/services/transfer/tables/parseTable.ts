@@ -13,10 +13,11 @@ export interface TableRow {
 
 const ROWS_AT_ONCE = 4000;
 
-type LineEnd = Papa.ParseConfig['newline'];
-
-export function withPlainLineEnds(text: string): string {
-  return text.replace(/\r+\n?/g, '\n');
+/** Makes every line end a line feed. If the values `areExact`, those in quotation marks are left alone. */
+export function withPlainLineEnds(text: string, areExact = false): string {
+  return areExact
+    ? text.replace(/("[^"]*")|\r\n?/g, (_, value?: string) => value ?? '\n')
+    : text.replace(/\r\r?\n|\r/g, '\n');
 }
 
 /** A file's whole text. An endless line is refused before it is all in memory. */
@@ -59,14 +60,13 @@ export async function parseTable(
   onProgress?: Progress,
 ): Promise<TableRow[]> {
   const rows: TableRow[] = [];
-  let newline: LineEnd;
   let line = 1;
   let cellCount = 0;
 
   for (let start = 0; start < text.length;) {
     const { data, errors, meta } = Papa.parse<string[]>(text.slice(start), {
       delimiter,
-      newline,
+      newline: '\n',
       preview: ROWS_AT_ONCE,
       // Its fast mode would split all the remaining text each time.
       fastMode: false,
@@ -86,7 +86,6 @@ export async function parseTable(
     }
     checkLimit('values', cellCount + line);
     checkLimit('rows', rows.length - 1);
-    newline = meta.linebreak as LineEnd;
     start = meta.truncated ? start + meta.cursor : text.length;
     if (start < text.length) {
       onProgress?.(start / text.length);

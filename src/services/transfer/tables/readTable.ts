@@ -58,6 +58,13 @@ function checkShape({ cells, isUnclosed }: TableRow, header: string[]): void {
   }
 }
 
+function whyNoDate(written: string): string {
+  if (/^\d{5}([.,]\d+)?$/.test(written)) {
+    return `${quoted(written)} is a number. Format the column as dates, and save the file again`;
+  }
+  return written ? `${quoted(written)} is not a date` : 'It has no date';
+}
+
 /** Reads a table's dates, as a whole, and then its rows. */
 export function tableReader(table: Table, choices: TableChoices): TableReader {
   const { source, header, rows } = table;
@@ -81,11 +88,7 @@ export function tableReader(table: Table, choices: TableChoices): TableReader {
     const [day, clock] = partsOf(written);
     const date = days.get(day)?.[order];
     if (!date) {
-      throw new RuleError(
-        written.trim()
-          ? `${quoted(written.trim())} is not a date`
-          : 'It has no date',
-      );
+      throw new RuleError(whyNoDate(written.trim()));
     }
     const time = source.time?.(cell).trim();
     return { date, ...clockOf(time || clock) };
