@@ -3,7 +3,7 @@ import { Chip } from '@/components/Chip';
 import { useImportFlow } from '@/hooks/useImportFlow';
 import type { Mood } from '@/types/import';
 import { emotionOf } from '@/utils/emotions/catalogue';
-import { formatNumber } from '@/utils/time/format';
+import { countEntries, formatNumber } from '@/utils/time/format';
 import { ChoiceRow } from './ChoiceRow';
 
 interface Props {
@@ -17,9 +17,13 @@ export function MoodRow({ mood, onChoose }: Props): ReactNode {
   const { key, name, count, leafId, likely } = mood;
   const otherId = likely.length > 1 && likely.find(id => id !== leafId);
   const label = leafId ? emotionOf(leafId).name : 'Choose a feeling';
+  // A bare count after a score would read as one number.
+  const amount = /\d$/.test(name)
+    ? `· ${countEntries(count)}`
+    : formatNumber(count);
 
   return (
-    <ChoiceRow title={name} detail={formatNumber(count)}>
+    <ChoiceRow title={name} detail={amount}>
       {otherId && (
         <Chip
           dashed

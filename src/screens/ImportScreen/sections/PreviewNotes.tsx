@@ -18,7 +18,7 @@ export function PreviewNotes({
   const { unreadable, shortened } = preview;
   return (
     <>
-      <Text tone="textSecondary">{describePreview(preview).join(' ')}</Text>
+      <Text tone="textSecondary">{describePreview(preview).join('\n')}</Text>
       {unreadable.length > 0 && (
         <Details
           label={`${countOf(unreadable.length, 'row')} could not be read`}
