@@ -42,7 +42,7 @@ export function describeMerge(summary: MergeSummary, noun: string): string[] {
     ahead > 0 &&
       `${countOf(ahead, 'entry is', 'entries are')} dated in the future.`,
     edited > 0 &&
-      `${countOf(edited, 'entry was', 'entries were')} edited in the ${noun}. Using the ${noun}'s version replaces your journal's.`,
+      `${countOf(edited, 'entry was', 'entries were')} edited in the ${noun}. Keep your version, or replace it?`,
   ];
   return paragraphs.filter(paragraph => paragraph !== false);
 }

@@ -22,7 +22,7 @@ export function ChoiceRow({
           {detail}
         </Text>
       </Text>
-      {children}
+      <View style={[styles.row, styles.chips]}>{children}</View>
     </View>
   );
 }
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
+  chips: { flexShrink: 1 },
   title: { flexGrow: 1, flexShrink: 1, textAlign: 'left' },
 });

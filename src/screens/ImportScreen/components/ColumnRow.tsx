@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { RadioGroup } from '@/components/RadioGroup';
 import type { TablePlan } from '@/services/transfer';
-import { space } from '@/theme';
+import { ChipChoice } from './ChipChoice';
 import { ChoiceRow } from './ChoiceRow';
 
 interface Props {
@@ -26,7 +24,10 @@ export function ColumnRow({
   const [isOpen, setOpen] = useState(false);
   const chosen = columns[value ?? -1];
   const label = chosen?.name ?? (isOptional ? 'None' : 'Choose a column');
-  const options = [...columns.keys(), ...(isOptional ? [undefined] : [])];
+  const options = [
+    ...columns.map(({ name }, column) => ({ value: column, label: name })),
+    ...(isOptional ? [{ value: undefined, label: 'None' }] : []),
+  ];
 
   return (
     <>
@@ -44,22 +45,13 @@ export function ColumnRow({
         />
       </ChoiceRow>
       {isOpen && (
-        <RadioGroup label={`${title} column`} style={styles.options}>
-          {options.map(column => (
-            <Chip
-              key={column ?? 'none'}
-              role="radio"
-              label={columns[column ?? -1]?.name ?? 'None'}
-              selected={column === value}
-              onPress={() => onChange(column)}
-            />
-          ))}
-        </RadioGroup>
+        <ChipChoice
+          label={`${title} column`}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

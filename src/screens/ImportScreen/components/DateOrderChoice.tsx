@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Segments } from '@/components/Segments';
 import type { DateOrder, OrderQuestion } from '@/types/import';
 import { formatDate } from '@/utils/time/format';
+import { ChipChoice } from './ChipChoice';
 
 const ORDERS = [
   ['dayFirst', 'Day first'],
@@ -24,17 +24,17 @@ export function DateOrderChoice({
     const date = question[order];
     return {
       value: order,
-      label: date ? `${name}\n${formatDate(date, 'short')}` : name,
+      label: date ? `${name}: ${formatDate(date, 'short')}` : name,
     };
   });
   return (
     <>
       <SectionLabel>{`Which day is ${question.written}?`}</SectionLabel>
-      <Segments<DateOrder | ''>
+      <ChipChoice
         label="Order of day and month"
         options={options}
-        value={value ?? ''}
-        onChange={order => order && onChange(order)}
+        value={value}
+        onChange={onChange}
       />
     </>
   );

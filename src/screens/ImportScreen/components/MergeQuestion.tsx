@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
 import { useImportFlow, useImportState } from '@/hooks/useImportFlow';
 import type { MergeChoices, MergeSummary } from '@/types/import';
 import { changesSomething, describeMerge } from '../mergeWords';
+import { ChipChoice } from './ChipChoice';
+
+type Version = 'journal' | 'file';
 
 interface Props {
   summary: MergeSummary;
@@ -16,7 +18,7 @@ interface Props {
 export function MergeQuestion({ summary, onConfirm }: Props): ReactNode {
   const { cancel } = useImportFlow();
   const origin = useImportState(state => state.origin);
-  const [version, setVersion] = useState<'' | 'journal' | 'file'>('');
+  const [version, setVersion] = useState<Version>();
   // Confirming a backup that has nothing new lets backing up go on.
   const canConfirm = changesSomething(summary) || origin === 'backup';
   const confirm = {
@@ -40,7 +42,8 @@ export function MergeQuestion({ summary, onConfirm }: Props): ReactNode {
         </Text>
       ))}
       {summary.edited > 0 && (
-        <Segments
+        <ChipChoice<Version>
+          centered
           label={`Entries edited in the ${origin}`}
           options={[
             { value: 'journal', label: 'Keep mine' },

@@ -1,4 +1,5 @@
 import { fold } from '@/utils/text/fold';
+import { memoize } from './memoize';
 
 /** A language's names for the months, folded, each with its index from 0. */
 export type MonthNames = Map<string, number>;
@@ -13,7 +14,7 @@ export function wordsIn(text: string): string[] {
 }
 
 /** Long and short, alone and beside a day, where many languages inflect them. */
-function monthNamesIn(language: string | undefined): MonthNames {
+const monthNamesIn = memoize((language: string | undefined): MonthNames => {
   const names: MonthNames = new Map();
   for (const month of ['short', 'long'] as const) {
     for (const day of [undefined, 'numeric'] as const) {
@@ -29,7 +30,7 @@ function monthNamesIn(language: string | undefined): MonthNames {
     }
   }
   return names;
-}
+});
 
 /**
  * The names of the language that reads most of these lists of words. One language

@@ -10,7 +10,7 @@ export const daylioCsv: TableSource = {
   time: cell => cell('time'),
   read: cell => ({
     moods: [cell('mood')],
-    tags: cell('activities').split(' | '),
+    tags: cell('activities').split('|'),
     note: noteFrom(
       cell('notetitle'),
       plainText(cell('note')),
