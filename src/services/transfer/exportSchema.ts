@@ -93,14 +93,10 @@ export const tagSchema: z.ZodMiniType<Tag> = z.object(
   mustBe('an object'),
 );
 
-/** With `tags`, an entry may have no tag but those. */
-export function entrySchema(tags?: Tag[]): z.ZodMiniType<Entry> {
-  const known = new Set(tags?.map(tag => tag.id));
+export function entrySchema(tags: Tag[]): z.ZodMiniType<Entry> {
+  const known = new Set(tags.map(tag => tag.id));
   const tagId = id.check(
-    z.refine(
-      value => !tags || known.has(value),
-      isNot("among the file's tags"),
-    ),
+    z.refine(value => known.has(value), isNot("among the file's tags")),
   );
   const fields = z.object(
     {
@@ -130,19 +126,8 @@ export function entrySchema(tags?: Tag[]): z.ZodMiniType<Entry> {
   );
 }
 
-function problemBy(schema: z.ZodMiniType, record: unknown): string | null {
-  const issue = schema.safeParse(record).error?.issues[0];
-  return issue ? `${String(issue.path[0])} ${issue.message}` : null;
-}
-
-const anyEntry = entrySchema();
-
-/** Why import would refuse this entry, or null. It may quote the entry. */
-export function entryProblem(entry: Entry): string | null {
-  return problemBy(anyEntry, entry);
-}
-
 /** Why import would refuse this tag, or null. */
 export function tagProblem(tag: Tag): string | null {
-  return problemBy(tagSchema, tag);
+  const issue = tagSchema.safeParse(tag).error?.issues[0];
+  return issue ? `${String(issue.path[0])} ${issue.message}` : null;
 }

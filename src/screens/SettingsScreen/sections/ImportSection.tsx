@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ActionRow, RowGroup } from '@/components/Rows';
 import { useJournal } from '@/hooks/useJournal';
@@ -16,7 +17,10 @@ const HOW_TO_EXPORT = [
 
 export function ImportSection(): ReactNode {
   const startImport = useStartImport();
-  const lastImport = useJournal('lastImport', []).data;
+  // Counting a large import again after every Save would be felt.
+  const lastImport = useJournal('lastImport', [], {
+    subscribed: useIsFocused(),
+  }).data;
   const [isUndoing, setUndoing] = useState(false);
   return (
     <>
