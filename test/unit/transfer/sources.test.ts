@@ -271,7 +271,7 @@ test("Huefelt's own CSV comes back as it was, but for the own words", async () =
         }
         const csv = await from.exported('csv');
         // An editor may change some of the line ends.
- await to.bring(csv.replace('\r\n', '\n'));
+        await to.bring(csv.replace('\r\n', '\n'));
         expect(await content(to)).toEqual(await content(from));
         expect(await from.bring(csv)).toMatchObject({ entryCount: 0 });
       },

@@ -48,7 +48,8 @@ function readDay(text: string, months: MonthNames): DayReadings {
       isYearFirst ? toDate(first, month, second) : toDate(second, month, first),
     );
   }
-  if (numbers.length !== 3) {
+  // The third number of "9 Mar 25 10pm" is no year.
+  if (numbers.length !== 3 || /\d ?[ap]\.?m\b/.test(text)) {
     return inAnyOrder(null);
   }
   if (/thang|thg/.test(text)) {

@@ -23,8 +23,11 @@ export const DAYLIO: SourceApp = {
   isNewestFirst: true,
   formatsDisagree: true,
   likelyLeaves: mood =>
-    FIVE_STEPS[TRANSLATIONS.findIndex(words => words.includes(wordsIn(fold(mood)).join(' ')))] ??
-    leavesForWord(mood),
+    FIVE_STEPS[
+      TRANSLATIONS.findIndex(words =>
+        words.includes(wordsIn(fold(mood)).join(' ')),
+      )
+    ] ?? leavesForWord(mood),
 };
 
 const LINE_TAGS = ['p', 'div', 'ul', 'ol', 'li'];
