@@ -1,6 +1,6 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Divider } from '@/components/Divider';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { PrimaryBadge } from '@/components/PrimaryBadge';
