@@ -39,8 +39,15 @@ export function commonestFamilies(breakdown: Breakdown): PrimaryId[] {
   return mix.filter(({ count }) => count === most).map(each => each.primaryId);
 }
 
+/** "47%". A share that would round to none or to all is "<1%" or ">99%". */
 export function formatShare(part: number, whole: number): string {
-  return `${formatNumber(Math.round((100 * part) / whole))}%`;
+  const percent = Math.round((100 * part) / whole);
+  if (percent === 0 && part > 0) {
+    return `<${formatNumber(1)}%`;
+  }
+  return percent === 100 && part < whole
+    ? `>${formatNumber(99)}%`
+    : `${formatNumber(percent)}%`;
 }
 
 /** How many of the entries are on one side of the wheel. */
