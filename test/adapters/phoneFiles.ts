@@ -35,12 +35,10 @@ export const nativeFs = {
       .readdirSync(folder)
       .map(name => ({ name, path: path.join(folder, name) })),
   read(file, length, position) {
-    if (Platform.OS === 'ios') {
-      throw new Error('Objective C type NSInteger is unsupported.');
-    }
+    const end = length || Platform.OS !== 'ios' ? position + length : undefined;
     return fs.promises
       .readFile(file)
-      .then(bytes => bytes.toString('base64', position, position + length));
+      .then(bytes => bytes.toString('base64', position, end));
   },
 };
 NativeModules.RNFSManager = nativeFs;

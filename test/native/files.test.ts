@@ -115,6 +115,7 @@ describe.each(['ios', 'android'])('on %s', system => {
   it('reads a chosen file in pieces, and keeps no copy', async () => {
     expect(await files.pick(readWhole)).toBe(TEXT);
     expect(picker.keepLocalCopy).toHaveBeenCalledTimes(1);
+    expect(await files.pick(file => file.read(2, 2))).toHaveLength(0);
     expect(cachedTexts()).toEqual([]);
   });
 

@@ -1,22 +1,15 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { Platform } from 'react-native';
 import { read, stat } from 'react-native-fs';
 import type { ByteSource } from '@/types/files';
-import { blobSource } from './blobSource';
 
-/**
- * Each system needs its own way. On iOS, react-native-fs declares `read` with
- * types that the new architecture refuses. On Android, a blob is held in the
- * Java heap, which a large journal would overflow.
- */
+/** A file on the phone, read piece by piece. On iOS, `read` needs its patch in patches/. */
 export async function openLocalFile(path: string): Promise<ByteSource> {
-  if (Platform.OS === 'ios') {
-    const response = await fetch(`file://${encodeURI(path)}`);
-    return blobSource(await response.blob());
-  }
   return {
     size: (await stat(path)).size,
+    // Asked for no bytes, iOS would read to the file's end.
     read: async (start, end) =>
-      fromBase64(await read(path, end - start, start, 'base64')),
+      end > start
+        ? fromBase64(await read(path, end - start, start, 'base64'))
+        : new Uint8Array(),
   };
 }
