@@ -6,6 +6,9 @@ export const CHIP_GAP = 6;
 const LETTER_WIDTH = 7.1;
 const CHIP_ENDS = 29;
 
+/** A chip is given this much more than it needs, if its row can spare it. */
+const SPARE = 10;
+
 /** A name counts as at least this long, as a short one may have wide letters. */
 const LEAST_LETTERS = 6;
 
@@ -42,7 +45,7 @@ export function layOutChips(
     return layOutChips(leafIds, room, textScale, columns - 1);
   }
   return rows.map(row =>
-    row.every(({ flex }) => flex <= shared / columns)
+    row.every(({ flex }) => flex + SPARE <= shared / columns)
       ? row.map(chip => ({ ...chip, flex: 1 }))
       : row,
   );

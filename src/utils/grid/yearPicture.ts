@@ -1,7 +1,8 @@
 import type { PrimaryId } from '@/types/emotion';
 import { mixOf, PRIMARIES } from '@/utils/emotions/catalogue';
+import { formatShare } from '@/utils/patterns/breakdown';
 import { monthsOf } from '@/utils/time/calendar';
-import { countOf, formatDate, formatNumber } from '@/utils/time/format';
+import { countOf, formatDate } from '@/utils/time/format';
 import { joinPatches, type Patch } from './cellShapes';
 import { countLeaves } from './describeDays';
 import {
@@ -102,17 +103,6 @@ const TYPE = {
 } as const;
 
 const BADGE = { diameter: 22, iconSize: 14 };
-
-/** A share that would round to none or to all says that it is not. */
-function formatShare(count: number, total: number): string {
-  const percent = Math.round((100 * count) / total);
-  if (percent === 0 && count > 0) {
-    return `<${formatNumber(1)}%`;
-  }
-  return percent === 100 && count < total
-    ? `>${formatNumber(99)}%`
-    : `${formatNumber(percent)}%`;
-}
 
 /** The seven primaries, each with its share of the year's entries, if there are any. */
 function layOutLegend(
