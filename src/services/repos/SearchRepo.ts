@@ -6,12 +6,15 @@ import {
   readListedEntry,
   type EntryRow,
 } from './entryRows';
-import { selectCandidates } from './search/candidateSql';
+import { isFullyIndexed, selectCandidates } from './search/candidateSql';
 import { isMatch } from './search/matchSql';
 import type { Bind, Criteria, Range } from './search/types';
 
 /** The most candidates that one statement tests: a few milliseconds of the database's time. */
 const BATCH_SIZE = 2000;
+
+/** SQLite may ignore the order of a subquery that has no LIMIT at all. */
+const NO_LIMIT = -1;
 
 const FIELDS = { leaf: 'entries.emotion_id', month: MONTH };
 
@@ -44,8 +47,16 @@ export interface SearchRepo {
   ): Promise<Batch<string>>;
 }
 
-function batchOf(candidates: string): string {
-  return `(${candidates} LIMIT ${BATCH_SIZE}) AS candidate CROSS JOIN entries USING (position)`;
+/** Selects the `position` of each match, and then the one at which the batch `is_cut`, if it is. */
+function selectMatches(criteria: Criteria, range: Range, bind: Bind): string {
+  const from = (limitClause: string): string =>
+    `FROM (${selectCandidates(criteria.conditions, range, limitClause, bind)}) AS entries`;
+  const matchesIn = (size: number): string =>
+    `SELECT position, false AS is_cut ${from(`LIMIT ${size}`)} WHERE ${isMatch(criteria, bind)}`;
+  // SQLite runs the second SELECT only if the first leaves the page short.
+  return isFullyIndexed(criteria)
+    ? matchesIn(NO_LIMIT)
+    : `${matchesIn(BATCH_SIZE)} UNION ALL SELECT position, true ${from(`LIMIT 1 OFFSET ${BATCH_SIZE - 1}`)}`;
 }
 
 export function searchRepo(sql: Sql): SearchRepo {
@@ -57,17 +68,11 @@ export function searchRepo(sql: Sql): SearchRepo {
 
   return {
     async matches(criteria, range, limit) {
-      const rows = await select<EntryRow & { is_cut: number }>(bind => {
-        const candidates = selectCandidates(criteria.conditions, range, bind);
-        // SQLite runs the second SELECT only if the first leaves the page short.
-        return `SELECT ${LISTED_ENTRY_COLUMNS}, is_cut FROM (
-            SELECT position, false AS is_cut FROM ${batchOf(candidates)}
-              WHERE ${isMatch(criteria, bind)}
-            UNION ALL
-            SELECT position, true FROM (${candidates} LIMIT 1 OFFSET ${BATCH_SIZE - 1})
-            LIMIT ${limit}
-          ) CROSS JOIN entries USING (position)`;
-      });
+      const rows = await select<EntryRow & { is_cut: number }>(
+        bind => `SELECT ${LISTED_ENTRY_COLUMNS}, is_cut
+          FROM (${selectMatches(criteria, range, bind)} LIMIT ${limit})
+          CROSS JOIN entries USING (position)`,
+      );
       return {
         items: rows
           .filter(row => !row.is_cut)
@@ -84,7 +89,7 @@ export function searchRepo(sql: Sql): SearchRepo {
         bind => `SELECT
             json_group_array(${FIELDS[field]}) FILTER (WHERE ${isMatch(criteria, bind)}) AS items,
             iif(count(*) = ${BATCH_SIZE}, ${range.direction === 'older' ? 'min' : 'max'}(position), NULL) AS cut_at
-          FROM ${batchOf(selectCandidates(criteria.conditions, range, bind))}`,
+          FROM (${selectCandidates(criteria.conditions, range, `LIMIT ${BATCH_SIZE}`, bind)}) AS entries`,
       );
       return {
         items: JSON.parse(row?.items ?? '[]'),

@@ -26,7 +26,8 @@ test('Search with its sheets', async () => {
   await press('Date filter');
   see('Dates');
   await openAndClosePicker('From', 'Date');
-  await press('Last year', 'Done');
+  await press('Last year', 'Morning', 'Done');
+  see('These filters are on: Morning · Last year');
   see('No matching entries');
 });
 

@@ -1,4 +1,5 @@
 import { button, buttonStarting, goToTab } from '../app';
+import { tick } from '../search';
 import { searchbox, text } from './landmarks';
 
 export async function emptySearch({ page, at }) {
@@ -22,6 +23,8 @@ export async function search({ page, at, glance }) {
   await searchbox(page, 'Search entries').fill('commute');
   await at('search', text(page, /^\d{1,3} entries$/));
   await glance('search-mix', buttonStarting(page, 'Feelings in these'));
+  await tick(page, 'Date filter', 'Mon', 'Tue', 'Wed', 'Morning', 'Afternoon');
+  await at('search-filtered', button(page, 'Remove Mon, Tue, Wed'));
   await searchbox(page, 'Search entries').fill('quokka');
   await at('search-none', text(page, 'No matching entries'));
 }
