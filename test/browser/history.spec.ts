@@ -64,12 +64,12 @@ test('the history scrolls both ways from a jump, and never blinks as you type', 
     await expect.poll(async () => (await daysInView(page))[0]).toBe(day);
   };
 
-  await jumpTo('August 2025', 288);
+  await jumpTo('Aug 2025', 288);
   expect(await scrollToDay(page, 399)).toEqual(range(288, 399));
   await jumpTo('2025', 166);
   await goToTab(page, 'Search');
   await expect(row(page, 'Day 0.')).toBeInViewport();
-  await jumpTo('February 2026', 107);
+  await jumpTo('Feb 2026', 107);
   expect((await scrollToDay(page, 0)).slice(0, 108)).toEqual(range(0, 107));
   await expect(count(page)).toHaveText('400 entries');
 

@@ -21,6 +21,7 @@ import { SearchFrame } from './components/SearchFrame';
 import { activeFilters, type FilterKind } from './filters';
 import { useResults } from './hooks/useResults';
 import { useSearchRequest } from './hooks/useSearchRequest';
+import { useWasShown } from './hooks/useWasShown';
 import { ActiveFilters } from './sections/ActiveFilters';
 import { DateSheet } from './sections/DateSheet';
 import { EmotionSheet } from './sections/EmotionSheet';
@@ -39,7 +40,8 @@ const SHORT_WINDOW = 700;
 export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { request, tags, change, jumpTo } = useSearchRequest(props);
   const { query } = request;
-  const pages = useResults(request);
+  const wasShown = useWasShown();
+  const pages = useResults(request, wasShown);
   const { colors } = useTheme();
   const today = useToday();
   const hasLargeText = useTextScale() > LARGE_TEXT;
@@ -51,7 +53,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
 
   const hasFailed = pages.isLoadingError || pages.isRefetchError;
   const refusal = pages.error instanceof RuleError ? pages.error.message : null;
-  const firstPage = hasFailed ? undefined : pages.data?.pages[0];
+  const firstPage = wasShown && !hasFailed ? pages.data?.pages[0] : undefined;
   const hasResults = pages.data?.pages.some(page => page.entries.length > 0);
   const isJournalEmpty =
     !hasResults && !!firstPage && isWholeHistory(firstPage.query);
@@ -115,19 +117,21 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
           onJumpToNewest={() => jumpTo(null)}
         />
       ) : (
-        <ScreenBody>
-          {pages.isPending && (
-            <ActivityIndicator aria-label="Loading" color={colors.accent} />
-          )}
-          {hasFailed && !refusal && <LoadFailed query={pages} />}
-          {firstPage && (
-            <NoResults
-              text={firstPage.query.text}
-              filters={activeFilters(firstPage.query, tags, today)}
-              onChange={change}
-            />
-          )}
-        </ScreenBody>
+        wasShown && (
+          <ScreenBody>
+            {pages.isPending && (
+              <ActivityIndicator aria-label="Loading" color={colors.accent} />
+            )}
+            {hasFailed && !refusal && <LoadFailed query={pages} />}
+            {firstPage && (
+              <NoResults
+                text={firstPage.query.text}
+                filters={activeFilters(firstPage.query, tags, today)}
+                onChange={change}
+              />
+            )}
+          </ScreenBody>
+        )
       )}
 
       {sheet === 'emotion' && <EmotionSheet {...filterSheet} />}

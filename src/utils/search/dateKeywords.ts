@@ -7,6 +7,7 @@ import {
   yearRange,
 } from '@/utils/time/calendar';
 import { formatDate } from '@/utils/time/format';
+import { overlap } from '@/utils/time/ranges';
 
 const ENGLISH_MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -79,11 +80,6 @@ export function datesOfKeywords(
 /** The days that all the words of a phrase stand for, if it is nothing but a date. */
 function datesOfPhrase(phrase: string): DateRange | null {
   return datesOfKeywords(phrase.split(' ')).reduce(
-    (a, b) =>
-      a &&
-      b && {
-        from: a.from > b.from ? a.from : b.from,
-        to: a.to < b.to ? a.to : b.to,
-      },
+    (a, b) => a && b && overlap(a, b),
   );
 }

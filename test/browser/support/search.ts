@@ -28,7 +28,9 @@ export async function tick(page, filter, ...names) {
 
 export async function openSearchOn(page, rows) {
   await openApp(page, NOW);
-  await importJournal(page, journalOf(rows));
+  const journal = { ...journalOf(rows), schemaVersion: 2 };
+  journal.entries.forEach((entry, n) => (entry.word = rows[n].word));
+  await importJournal(page, journal);
   await goToTab(page, 'Search');
 }
 

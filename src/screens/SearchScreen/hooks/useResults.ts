@@ -39,8 +39,12 @@ function searchKey(query: SearchQuery): unknown[] {
   return [JOURNAL_KEY, 'search', { ...query, text }];
 }
 
-/** The entries that match. While the screen is hidden, a write only marks them to be read again on return. */
-export function useResults(request: SearchRequest): Pages {
+/**
+ * The entries that match. Until the screen is first shown, its first page is kept
+ * fresh with no redraw. Afterwards, a write while it is hidden only marks the
+ * pages to be read again on return.
+ */
+export function useResults(request: SearchRequest, wasShown: boolean): Pages {
   const { search, diagnostics } = useServices();
   const query = withOrderedDates(request.query);
 
@@ -56,7 +60,8 @@ export function useResults(request: SearchRequest): Pages {
 
   return useInfiniteQuery({
     ...KEEP_LAST_RESULT,
-    enabled: useIsFocused(),
+    enabled: useIsFocused() || !wasShown,
+    notifyOnChangeProps: wasShown ? undefined : [],
     queryKey: [...searchKey(query), request.start, request.resets],
     initialPageParam: request.start as PageStart,
     maxPages: MOST_PAGES,

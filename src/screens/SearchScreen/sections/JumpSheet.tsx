@@ -47,7 +47,7 @@ function Year({ year, resultMonths, onJump }: YearProps): ReactNode {
           <Chip
             key={month}
             label={formatDate(month, 'monthShort')}
-            aria-label={formatDate(month, 'month')}
+            aria-label={`${formatDate(month, 'monthShort')} ${year}`}
             disabled={!resultMonths.includes(month)}
             onPress={() => onJump(monthRange(month).to)}
             style={[styles.month, { width: `${Math.floor(100 / columns)}%` }]}
