@@ -63,8 +63,8 @@ export const OBSTACLE_ADVICE: Record<Obstacle, string> = {
 /** Why backup has stopped. */
 export const FAULT_REASONS: Record<JournalFault, string> = {
   damaged:
-    'Part of your journal is damaged, so no backup is being replaced. An export holds every entry that can be read.',
-  'too-large': `Your journal has passed ${IMPORT_LIMIT_MB} MB, which is more than Huefelt can restore, so no backup is being replaced. An export still holds every entry.`,
+    'Part of your journal is damaged. Any earlier backup stays as it is, and an export holds every entry that can be read.',
+  'too-large': `Your journal has passed ${IMPORT_LIMIT_MB} MB, which is more than Huefelt can restore. Any earlier backup stays as it is, and an export still holds every entry.`,
   'disk-full':
     'This device is out of storage space. Free some up and try again.',
   unreadable: "This device's storage could not be read or written. Try again.",

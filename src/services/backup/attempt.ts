@@ -2,6 +2,7 @@ import type { Diagnostics } from '@/services/diagnostics/types';
 import type { Journal } from '@/services/journal/types';
 import type { SettingsService } from '@/services/settings';
 import type { BackupClaim, OwnSnapshot, SnapshotInfo } from '@/types/backup';
+import type { TextWriter } from '@/types/files';
 import { throwIfCancelled } from '@/utils/cancel';
 import { StorageError, type StorageCode } from '@/utils/errors';
 import {
@@ -89,14 +90,12 @@ export async function attemptBackup(
     send({ type: 'writing-began' });
     const name = newSnapshotName();
     let size = 0;
-    const file = await backupStore.write({
-      name,
-      async content(append) {
-        size = await writeSnapshot(journal, append, signal);
-        // Claimed before the file exists, so that a kill cannot make a stranger of it.
-        await updateClaim(claim => withSuperseded(claim, [{ name }]), signal);
-      },
-    });
+    const content: TextWriter = async append => {
+      size = await writeSnapshot(journal, append, signal);
+      // Claimed before the file exists, so that a kill cannot make a stranger of it.
+      await updateClaim(claim => withSuperseded(claim, [{ name }]), signal);
+    };
+    const file = await backupStore.write({ name, content }, signal);
     if (file.size !== size) {
       throw new CloudError('other');
     }

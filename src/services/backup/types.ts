@@ -18,7 +18,10 @@ export interface BackupStore {
   /** Every snapshot file, newest first. It rejects if it cannot tell. */
   latest(): Promise<SnapshotInfo[]>;
   /** Adds a file, under a name that is not in use. None is made until `content` has ended. */
-  write(snapshot: { name: string; content: TextWriter }): Promise<SnapshotInfo>;
+  write(
+    snapshot: { name: string; content: TextWriter },
+    signal?: AbortSignal,
+  ): Promise<SnapshotInfo>;
   read<Result>(
     name: string,
     read: ByteReader<Result>,

@@ -63,12 +63,12 @@ export const backupStore: BackupStore = {
 
   latest: async () => newestFirst((await snapshots()).map(describe)),
 
-  async write({ name, content }) {
+  async write({ name, content }, signal) {
     await withCacheFile(name, async path => {
       await writeText(path, content);
       await iCloud().uploadFile(name, path, { mimeType: 'application/json' });
     });
-    return describe(await waitUntil(name, 'isUploaded'));
+    return describe(await waitUntil(name, 'isUploaded', signal));
   },
 
   read: (name, read, signal) =>

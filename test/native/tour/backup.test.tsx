@@ -14,7 +14,7 @@ test('backup and erasing', async () => {
   await press('Cancel', 'Home');
   see('A backup is already there');
   await press('Settings', 'Erase journal');
-  see(/entries are in no backup/);
+  see(/entries may be in no backup/);
   await fill('Type ERASE to confirm', 'erase');
   await press('Erase', 'Home', 'Bring my journal', 'Restore a backup');
   see('Restore your journal?');

@@ -25,13 +25,15 @@ function BackUpFirst(): ReactNode {
           {delay}
         </Text>
       )}
-      <Button
-        kind="outline"
-        label="Back up first"
-        busy={state.name === 'running'}
-        onPress={isOff ? () => setEnabled(true) : backup.backUpNow}
-        {...(state.name === 'failed' && remedies[state.obstacle])}
-      />
+      {state.name !== 'found' && state.name !== 'stopped' && (
+        <Button
+          kind="outline"
+          label="Back up first"
+          busy={state.name === 'running'}
+          onPress={isOff ? () => setEnabled(true) : backup.backUpNow}
+          {...(state.name === 'failed' && remedies[state.obstacle])}
+        />
+      )}
       {(isOff || delay) && <ExportFirst />}
     </>
   );
@@ -53,14 +55,15 @@ function ExportFirst(): ReactNode {
 export function EraseBackupNote(): ReactNode {
   const { backup } = useServices();
   const { backupEnabled } = useSettings();
-  const { own, count } = useNotBackedUp();
+  const { own, count, isCertain } = useNotBackedUp();
+  const verb = count === 1 ? 'is' : 'are';
 
   return (
     <>
       {count > 0 && (
         <>
           <Text role="status" variant="strong" tone="error" centered>
-            {countEntries(count)} {count === 1 ? 'is' : 'are'} in no backup.
+            {countEntries(count)} {isCertain ? verb : 'may be'} in no backup.
           </Text>
           <BackUpFirst />
         </>

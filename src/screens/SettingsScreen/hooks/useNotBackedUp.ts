@@ -1,10 +1,20 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
+import { useBackupStatus } from '@/hooks/useBackup';
 import { useSettings } from '@/hooks/useSettings';
 import type { OwnSnapshot } from '@/types/backup';
 
-/** The journal's last snapshot, unless it is seen to be lost, and how many entries that lacks. */
-export function useNotBackedUp(): { own?: OwnSnapshot; count: number } {
+interface NotBackedUp {
+  /** The journal's last snapshot, unless it is seen to be lost. */
+  own?: OwnSnapshot;
+  /** How many entries that lacks. */
+  count: number;
+  /** False if another file in the cloud may hold some of them. */
+  isCertain: boolean;
+}
+
+export function useNotBackedUp(): NotBackedUp {
+  const { state } = useBackupStatus();
   const { backup } = useServices();
   const { backupEnabled, backupClaim } = useSettings();
   const claimed = backupClaim.own;
@@ -21,5 +31,5 @@ export function useNotBackedUp(): { own?: OwnSnapshot; count: number } {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return { own, count };
+  return { own, count, isCertain: state.name !== 'found' && !backupClaim.name };
 }
