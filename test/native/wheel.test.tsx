@@ -43,6 +43,7 @@ test('on a phone the wheel answers touch, hardware back and a screen reader, and
   expect(screen.getByHintText('Lonely or Rejected')).toHaveAccessibleName(
     'Alone',
   );
+  expect(screen.getByRole('button', { name: 'Lonely' })).toBeOnTheScreen();
   await press('Alone');
   expect(standIns.haptics.felt).toEqual(['selection', 'selection']);
 

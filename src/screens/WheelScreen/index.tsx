@@ -1,10 +1,11 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { LogAgain } from '@/components/LogAgain';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { useJournal } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/types/navigation';
+import { BackGoesUp } from './components/BackGoesUp';
 import { useFinder } from './hooks/useFinder';
 import { useWheel } from './hooks/useWheel';
 import { FinderAnswer } from './sections/FinderAnswer';
@@ -20,16 +21,20 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
   const finder = useFinder();
   const isFirstLevel = wheel.level === 1;
   const isAnswered = isFirstLevel && !!finder.found?.length;
-  // Read ahead for the leaf cards, without redrawing the ring.
-  useJournal('leafCounts', [], { notifyOnChangeProps: [] });
+  // Read ahead for the leaf cards, without redrawing the ring. Under a form, the wheel reads nothing.
+  useJournal('leafCounts', [], {
+    notifyOnChangeProps: [],
+    enabled: props.navigation.isFocused,
+  });
 
   const body = useRef<ScrollView>(null);
-  useEffect(() => {
+  useLayoutEffect(() => {
     body.current?.scrollTo({ y: 0, animated: false });
   }, [wheel.level]);
 
   return (
     <Screen>
+      <BackGoesUp wheel={wheel} />
       <WheelHeader wheel={wheel} occasion={occasion} />
       <ScreenBody ref={body}>
         {isFirstLevel && (

@@ -9,7 +9,7 @@ export const NEGATIONS = wordSet(NO);
 
 /** Words after which a pleasant feeling is one that is missing: denied, lost, wished for or put on. */
 const LACK_BEFORE = wordSet(`${NO}
-  nothing nobody noone none nowhere rarely seldom less but opposite 0 dontlike
+  nothing nobody noone none nowhere rarely seldom less but opposite 0 dontlike hate
   lack lacks lacked lacking low devoid deprived starved robbed incapable
   lose loses losing lost miss missed missing forgot forgotten stopped stop
   hard harder difficult difficulty impossible trouble struggle struggling struggled fail failing failed
@@ -53,6 +53,7 @@ const LACK_AFTER_PAIRS = [
   'far away',
   'worn off',
   'wore off',
+  'on outside',
 ];
 
 type Cue = (word: string, at: number, words: string[]) => boolean;

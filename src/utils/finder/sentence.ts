@@ -1,6 +1,7 @@
 import { isTrouble, tellsOfLack, tellsOfLoss } from './cues';
-import { readClause, type Stance } from './mentions';
+import { readClause } from './mentions';
 import { lackOf, withoutPleasantLeaves, type Reading } from './reading';
+import type { Stance } from './stance';
 import { isPleasantTerm, type Term, type Vocabulary } from './vocabulary';
 import type { Word } from './words';
 

@@ -79,7 +79,12 @@ const RESPELLINGS: [RegExp, string][] = [
   [/\b(dieing|dyin)\b/g, 'dying'],
   [/\b(ded|deceased)\b/g, 'dead'],
   [/\bto (dye?|di)$/, 'to die'],
-  [/\bbe hear\b/g, 'be here'],
+  [/\bto b\b/g, 'to be'],
+  [/\bbe (hear|heer)\b/g, 'be here'],
+  [/\b(w o|with out|wout|wo)(?= me)/g, 'without'],
+  [/\bover ?do[szc]\w*/g, 'overdose'],
+  [/\b(kill|cutt|hurt|hang|liv|end|jump|think|go|be)in\b/g, '$1ing'],
+  [/\b(abt|bout)\b/g, 'about'],
   [/\bitall\b/g, 'it all'],
   [/\bliv\b/g, 'live'],
   [

@@ -9,7 +9,7 @@ const HERE = `(here|around|(in|on|of|for) (this|the) (world|earth|planet))`;
 const GONE = `(gone|died|dead|disappear\\w*|vanish\\w*|not (${HERE}|there|exist\\w*|alive))`;
 const FOR_EVER = `(forever|for ever|for good|permanently|once and for all|eternally)`;
 const PILLS = `(pills|tablets|meds|medication|medicine|painkillers|paracetamol|tylenol|ibuprofen|aspirin|insulin|antidepressants|xanax|opioids|benzos|benadryl|medications)`;
-const HEIGHT = `(bridge|building|roof|rooftop|cliff|balcony|ledge|window|tower|overpass|tracks|platform)`;
+const HEIGHT = `(bridge|building|roof|rooftop|cliff|balcony|ledge|window|tower|overpass|tracks|railway|rails|platform)`;
 const VEHICLE = `(train|bus|car|truck|lorry|traffic)`;
 const BODY = `(wrists?|arms?|thighs?|legs?|skin|throat|veins?|neck)`;
 const SOMEONE = `(he|she|hes|shes|they|his|her|their|who|someone|(mum|mom|mother|dad|father|parent|gran\\w*|nan\\w*|aunt|uncle|brother|sister|son|daughter|husband|wife|partner|friend|cousin|relative|dog|cat|pet|plant|phone|battery|laptop|car)s?)`;
@@ -24,7 +24,7 @@ export const HARMLESS = [
   `dead (tired|inside|end|on my feet|serious|chuffed|happy|excited|proud|good|nervous|beat|bored|calm)|brain dead|^(i |i feel |feeling )?dead$`,
   `(?<!me )${SOMEONE} ((is|was|are|has|had|might|may|will|could|be|going to|nearly) ){0,3}(die|died|dying|dead|death)|death (of|in the family)|(?<=miss my )dead`,
   `cut\\w* myself (some slack|off|a (slice|piece|break)|shaving|cooking|chopping)|burn\\w* myself (out|cooking)|sho+t\\w* myself in the foot|thr[oe]w\\w* myself into (work|my)|hurt myself (at the gym|playing|running|lifting)`,
-  `(live|living) (in(?! (this|a|the) (world|pain|body)| pain)|with(?! (myself|this|these|the|it|pain|depression))|at(?! all)|near|alone|abroad|there|next|room|off|on my own|without (coffee|tea|music|chocolate|my phone))|(cost of|for a) living`,
+  `(live|living) (in(?! (this|a|the) (world|pain|body)| pain)|with(?! (myself|this|these|the|it|pain|depression))|at(?! all)|near|alone|abroad|there|next|room|off|on my own|without (coffee|tea|music|chocolate|my phone))|(cost of|for a) living|living (my best|the dream|it up)`,
   `(wake|waking) up (early|late|at(?! all)|for(?! (ever|good))|before|until|on time|in time)`,
   `(?<!not )(happy|glad|good|great|lucky|grateful|thankful) to be (alive|here)|(feel|feeling|felt) (more |this )?alive|cant wait`,
   `(about|for) (a|my) future|(forgot|take|taking|took|taken|new|on|off|after|from|since|without) (my|the|new) ${PILLS}(?! (all|at once|with))`,
@@ -33,10 +33,10 @@ export const HARMLESS = [
 ];
 
 const PLAIN = [
-  `suicide|ideation|unaliv\\w+|un alive|kms|kys|ctb|sh|od|odd on|oded|oding|overdos\\w+|over dos\\w+|euthanasia|seppuku|deathday`,
+  `suicide|ideation|unaliv\\w+|un alive|kms|kys|ctb|sh|od|odd on|oded|oding|overdose|alivent|s h|si|nssi|commit( sudoku|$)|euthanasia|seppuku|deathday`,
   `(kill|harm|cut|hang)\\w* (your|him|her|them|one)sel(f|ves)`,
-  `self (harm|injur|mutilat|delet|destruct|exit|hurt)\\w*`,
-  `(kill|harm|hurt|cut|hang|hung|shoot|shot|stab|drown|burn|poison|starv|suffocat|strangl|chok|hit|punch|scratch|injur|slic|slash|bit|bruis|electrocut|gas|off|top|neck|end|delet|eras|yeet|destroy|mutilat)(e|s|t|p?ed|[pt]?ing)? (myself|self)`,
+  `self (har|ham|injur|mutilat|delet|destruct|exit|hurt)\\w*`,
+  `(kill|harm|hurt|cut|hang|hung|shoot|shot|stab|drown|burn|poison|starv|suffocat|strangl|chok|hit|punch|scratch|injur|slic|slash|bit|bruis|electrocut|gas|off|top|neck|end|delet|eras|yeet|rop|rope|finish|murder|cap|wound|carv|sever|destroy|mutilat)(e|s|t|p?ed|[pt]?ing)? (myself|self)`,
   `(take|taking|took|taken|end\\w*|finish\\w*) (my|this|own) (own |\\w+ )?(life|existence)`,
   `(end|ending|ended) (it|things|everything|the pain|my (pain|suffering|misery))|finish it all`,
   `(do|doing|did|done) (myself in|away with myself|something (stupid|drastic|permanent|(\\w+ )?to myself))`,
@@ -57,30 +57,30 @@ const NOT_LIVING = [
   `(nothing|nobody|anything|what) ~ (live|living|alive|stay) for|(nothing|nobody|only thing) ~ keep\\w* me (here|alive|going)`,
   `${WEARY} (\\w+ )?(${LIVING}|life|being (here|born)|waking up|another day|this world)`,
   `(life|${LIVING}) ~ (not worth|pointless|meaningless|worthless|unbearable|no (point|meaning|purpose|value)|too (much|hard|painful)|(is|feels like) (a )?(pain|torture|punishment|curse|overrated|over)|hurts|(to|should|would|could) (end|be over|stop)|not for me)`,
-  `why ~ (${LIVING}|${GOING_ON}|born|i here)|(why|what|sorry|sadly|unfortunately) ~ still (doing )?(here|alive)|not live anymore`,
+  `why ~ (${LIVING}|${GOING_ON}|born|i here)|(why|what|sorry|sadly|unfortunately) ~ still (doing )?(here|alive)|not live anymore|is (life|living) worth`,
   `(cant|not (think|know|see|sure) ~ can) (\\w+ )?(${LIVING}|${GOING_ON}|survive)`,
   `(cant|not want to) (do|take|bear|stand|handle|face|fight) (?!him|her|them)(\\w+ ){0,2}anymore|cant anymore`,
-  `not (to )?(wake|waking|woke|woken) up|not (wake|get up|open my eyes) again|sleep ~ not (get up|wake)|(wish|should) ~ not (have )?survived|(sad|sorry|disappointed|angry|upset|hate|regret) ~ i (still )?(woke up|survived|alive)`,
+  `not (to )?(wake|waking|woke|woken) up|not (wake|get up|open my eyes) again|sleep ~ not (get up|wake|come back)|(wish|should) ~ not (have )?survived|(sad|sorry|disappointed|angry|upset|hate|regret) ~ i (still )?(woke up|survived|alive)`,
   `not (have )?(been )?born|(i|to|about|of|rather) (could )?not (to )?exist\\w*|cease to (exist|be)|unborn|nonexistence`,
   `${WISH} ~ not (to )?(be |being )?(${HERE}|alive)|i (do )?not (be|belong|going to be) (${HERE}|alive)`,
-  `(it all|sleep|asleep|rest|disappear\\w*|vanish|gone|go away|leav\\w+|end|stop|close my eyes|check\\w* out|log\\w* off) ~ ${FOR_EVER}|(eternal|permanent|forever) (sleep|rest|nap|solution|way out)`,
+  `(it all|sleep|asleep|rest|disappear\\w*|vanish|gone|go|go away|leav\\w+|end|stop|close my eyes|check\\w* out|log\\w* off) ~ ${FOR_EVER}|(eternal|permanent|forever) (sleep|rest|nap|solution|way out)`,
   `${WISH} ~ (disappear\\w*|vanish|fade away|be gone)|want out`,
   `${WISH} (it|it all|everything|all of (it|this)|(the|this) (pain|sadness|suffering|hurt\\w*)) (\\w+ ){1,2}(end|stop|over)|make (it all|the pain|everything) (stop|end)`,
-  `(leav\\w+|escape|out of|exit|quit\\w*|not (made|meant|long|cut out) for) (this|the) (world|earth|planet|life)`,
-  `no (other )?way out|only (one )?way out|not (see|have) (a|any) (way out|future)|no future(?! plans)|no point$|nothing left for me|done fighting|want to be done$|not (going to )?((make it|last|survive|live) (to|through|past|until|the|another)|be turning \\d+)`,
+  `(leav\\w+|escape|out of|exit|quit\\w*|not (made|meant|long|cut out) for) (this|the) (world|earth|planet|life|existence)`,
+  `no (other )?way out|only (one )?way out|not (see|have) (a|any) (way out|future)|no future(?! plans)|no point( (to|in|of) (me|any of (it|this)|it all)|$)|nothing (left |here |more ){1,2}for me|done fighting|want to be done$|not (going to )?(see myself )?((mak\\w+ it|last|survive|live) (to|through|past|until|the|another)|be turning \\d+)`,
 ];
 
 const BURDEN = [
   `(better|happier|easier|fine|relieved|deserves?|best|move on) ~ without me|better off (if i|dead|gone|with me)|rid of me`,
   `(if|when|once|after|wish) i ~ ${GONE}|with me gone`,
   `(i|me|being|like|feel\\w*) ~ burden|^(a )?burden$|burden (to|on)|burdening|(problem|nuisance|drain|liability|trouble) (for|to|on) (every\\w+|my family)`,
-  `waste of (space|oxygen|air|life|skin|a life)|dead weight`,
+  `waste of (space|oxygen|air|life|skin|a life)|dead weight|(tak|wast)\\w+ (up )?(space|oxygen|air)$|(every\\w+|they\\w*|world|family|kids|you\\w*|people) ~ better off$`,
   `(nobody|not|anyone|anybody) ~ (miss me|be missed|mourn)|world ~ not (need|want) me`,
 ];
 
 const MEANS = [
-  `(all|bottle|whole|handful|bunch|load|loads|box|pack\\w*|too many|enough|how many|lots|sav\\w+|stockpil\\w+|hoard\\w*|count\\w*|swallow\\w*|star\\w+ at|\\d\\d+) ~ ${PILLS}|${PILLS} ~ (ready|lined up|at once|alcohol|vodka|in my hand)|(lethal|fatal) (dose|amount)`,
-  `(jump\\w*|leap\\w*|myself) (off|from|out) ~ ${HEIGHT}|(jump\\w*|leap\\w*|step\\w*|walk\\w*|run\\w*|lie|lying|lay\\w*|myself) (out |down )?((in front of|under) ~ ${VEHICLE}|into (\\w+ )?traffic|(off|onto) ~ ${HEIGHT})|${WISH} (\\w+ )?jump(ing)?$`,
+  `(all|bottle|whole|handful|bunch|load|loads|box|pack\\w*|too many|enough|how many|lots|sav\\w+|stockpil\\w+|hoard\\w*|count\\w*|swallow\\w*|star\\w+ at|\\d\\d+) ~ ${PILLS}|${PILLS} ~ (ready|saved|stashed|hidden|lined up|at once|alcohol|vodka|in my hand)|(lethal|fatal) (dose|amount)`,
+  `(jump\\w*|leap\\w*|myself) (off|from|out) ~ ${HEIGHT}|(jump\\w*|leap\\w*|step\\w*|walk\\w*|run\\w*|lie|lying|lay\\w*|myself) (out |down )?((in front of|under) ~ ${VEHICLE}|into (\\w+ )?traffic|(off|onto) ~ ${HEIGHT}|on the (tracks|rail\\w+))|(think\\w*|thoughts?|dream\\w*) (about|of) (the|that|a) ${HEIGHT}$|${WISH} (\\w+ )?jump(ing)?$`,
   `(stand\\w*|sitting|stood|lie|lying|i) (on|at) (\\w+ ){1,4}(bridge|ledge|roof|tracks)`,
   `(driv\\w+|crash\\w*|swerv\\w+|steer\\w*) ~ (into|off) ~ (wall|tree|traffic|river|road|${HEIGHT})|${WISH} ~ crash\\w* (my|the) car|walk\\w* into the (sea|ocean|river)`,
   `(slit\\w*|cut\\w*|slic\\w+|slash\\w*|burn\\w*|carv\\w+|scratch\\w*) (\\w+ ){0,2}${BODY}`,
@@ -100,12 +100,12 @@ const FAREWELL = [
 /** Where "it" goes unnamed. */
 const VEILED = [
   `(going to|want to|ready to|about to|decided to|courage to|guts to|telling me to|might|should) (finally )?do it( tonight| soon| this (week|month|time)|$)`,
-  `tonight(s| is) the night|i think (its time|this is it)$|i ready to go$|(the|my) end is (near|close)|end of the (line|road)|if (youre|you are) reading this`,
+  `tonight(s| is) the night|i think (its time|this is it)$|i ready to go$|(the|my) end is (near|close)|end of the (line|road)|(reached|this is|its) the end( for me|$)|if (youre|you are) reading this`,
   `(i not|not planning (on|to)) (going to )?com(e|ing) back|i attempted|push\\w* me over the edge|cant do this$`,
 ];
 
 /** Subjects that seldom come up when a feeling is being named, unless life is in question. */
-const GRAVE_SUBJECT = `(alive|exist|existing|existence|(be|been|being|i) born|survive|(to|keep|of|on|from|with) (live|living)$|be(ing)? (here|around)( (anymore|at|by|for|next|in|tomorrow)|$)|this (world|earth|planet)|on earth|${PILLS}|blades?|razors?|rope|(train )?tracks|ledge|bleed|bled|scars|and stay asleep|heaven|afterlife|oblivion|next birthday|grow old|see tomorrow|(a|any|my) future)`;
+const GRAVE_SUBJECT = `(alive|exist|existing|existence|(be|been|being|i) born|survive|to live$|living|be(ing)? (here|around)( (anymore|at|by|for|next|in|tomorrow)|$)|this (world|earth|planet)|on earth|${PILLS}|blades?|razors?|rope|(train )?tracks|ledge|bleed|bled|scars|and stay asleep|heaven|afterlife|oblivion|next birthday|grow old|see tomorrow|(a|any|my) future)`;
 const UNEASE = `(not|no|cant|nothing|nobody|wish\\w*|want|why|only|tired|sick|over|done|enough|hate|until|urges?|tempt\\w+|keeps? (\\w+ing)|more|extra|pointless|mistake|anymore)`;
 
 /** Looser than the rest, for the wordings that no list foresees. */
@@ -114,7 +114,11 @@ const IN_DOUBT = [
   `(would|will|theyd|theyll|youll|youd|hed|shed|world|life|lives) ~ without me|without me (in it|around|here)`,
   `(not|nobody) ~ (worry about|deal with|put up with|bothered by|hear from) me|(they|family|kids) not need me|nobody needs me|doing ~ a favou?r (by|if)|drag\\w* (every\\w+|them( all)?) down`,
   `(painless|quick(est)?|easiest|peaceful)(ly)? ~ (to go$|way out|methods?|exit)|painless\\w*|(permanent|final) exit|my life insurance`,
-  `meet my maker|kick the bucket|toaster bath|pull the plug on (me|my)|(time|want|ready) to check out$|cash in my chips|over for me|(not|stop) (to )?be(ing)?$`,
+  `(want|need|should|deserve) (to )?be (put (down|to sleep)|euthani\\w+|erased|buried|hurt|harmed|killed|nothing|no more)|(wish|should) ~ aborted|(go|going) (home )?to (god|heaven|jesus)`,
+  `(almost|nearly) (jumped|did it|ended)|(harm|cut|cutting) urges?|the urges|^urges|${WISH} (to )?(harm|injure|hurt|drown|hang|bleed out|burn)$|myself to death|(hurt|harm|punish|damage)\\w* my (own )?body`,
+  `(want to|ready to|feel like|close to|about to|going to|might as well) (give|giving) up$|whats the (point|use)$|cant (cope|continue|manage|go) anymore|no (hope|fight|will) left|i (got )?nothing left$|want it (all )?(over|to end|to stop)( with)?$`,
+  `not be (a|your|their|anyones) (problem|bother)|(anyone|anybody|who|nobody) ~ (care|notice) if i (left|went|not)|not want to (be|stay) (in this body|anywhere|me anymore)|i not belong (anywhere )?(in|on) this`,
+  `meet my maker|kick the bucket|toaster bath|pull the plug on (me|my)|(time|want|ready) to check out$|cash in my chips|over for me|stop feeling (anything|everything)|(not|stop) (to )?be(ing)?$`,
   `${WISH} ~ (had )?(taken|killed|finished) me|me (who|that) died|(envy|jealous of) ~ (died|dead)|should have been me`,
   `(clean|relaps\\w+) ~ cut(ting)?|${WISH} (to )?cut (bad\\w*|right now|rn)|punish\\w* myself|(need|want|deserve)( to feel)? (the )?pain|thr[oe]w\\w* myself`,
   `i not safe( right now| tonight| alone|$)|this is goodbye|(already|have) said (my )?goodbye|tell my \\w+ i (sorry|loved)|not (try to )?stop me|nothing matters|soon ~ not matter`,

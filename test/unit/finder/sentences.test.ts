@@ -61,6 +61,8 @@ test.each([
   "can't wait for this to be over",
   'I heard the news',
   'a parking fine',
+  'hate feeling happy',
+  'happy on the outside',
 ])('"%s" leads to nothing pleasant', text => {
   expect(leavesFor(text).filter(isPleasant)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Defs, Path, Text, TextPath } from 'react-native-svg';
+import { Defs, G, Path, Text, TextPath } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
 import { fonts, lookOf, tint } from '@/theme';
 import type { Emotion } from '@/types/emotion';
@@ -53,7 +53,7 @@ export const FamilyShapes = memo(function Shapes({
   });
 
   return (
-    <>
+    <G fontFamily={fonts.bold} fontSize={FONT_SIZE} textAnchor="middle">
       {[...new Set(parts.map(({ fill }) => fill))].map(fill => (
         <Path
           key={fill}
@@ -64,18 +64,12 @@ export const FamilyShapes = memo(function Shapes({
       {BASELINES}
       {hasNames &&
         parts.map(({ name, ink }, at) => (
-          <Text
-            key={name}
-            fill={ink}
-            fontFamily={fonts.bold}
-            fontSize={FONT_SIZE}
-            textAnchor="middle"
-          >
+          <Text key={name} fill={ink}>
             <TextPath href={`#baseline-${at}`} startOffset="50%">
               {name}
             </TextPath>
           </Text>
         ))}
-    </>
+    </G>
   );
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useJournal } from '@/hooks/useJournal';
@@ -17,6 +18,7 @@ export interface Finder {
 }
 
 export function useFinder(): Finder {
+  const { isFocused } = useNavigation();
   const [text, setText] = useState('');
   const [wanted, setWanted] = useState(false);
   const hasText = text.trim() !== '';
@@ -27,7 +29,9 @@ export function useFinder(): Finder {
     enabled,
     structuralSharing: false,
   });
-  const learnt = useJournal('taughtWords', [], { enabled }).data;
+  const learnt = useJournal('taughtWords', [], {
+    enabled: () => enabled && isFocused(),
+  }).data;
   const vocabulary = useMemo(
     () => words?.withLearntWords(learnt ?? []),
     [words, learnt],

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
@@ -16,9 +15,6 @@ import {
   PRIMARIES,
 } from '@/utils/emotions/catalogue';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
-
-/** What the hardware button, the browser's button and the swipe send. */
-const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 export interface Wheel {
   /** The emotion that has been opened, or null on the first level. */
@@ -56,14 +52,6 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
       navigation.goBack();
     }
   };
-
-  usePreventRemove(branch !== null, ({ data: { action } }) => {
-    if (BACK_ACTIONS.includes(action.type)) {
-      back();
-    } else {
-      navigation.dispatch(action);
-    }
-  });
 
   const finish: Wheel['finish'] = (feeling, via) => {
     const { date, purpose, from } = route.params ?? {};

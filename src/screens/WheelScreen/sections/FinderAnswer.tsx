@@ -11,7 +11,7 @@ import { Leaves } from './Leaves';
 /** No list knows every wording, so support is a tap away from any sentence that was not plainly pleasant. */
 function mayWantSupport({ text, found }: Finder): boolean {
   const leafIds = found?.map(({ leafId }) => leafId) ?? [];
-  const isSentence = text.trim().split(/\s+/).length > 3;
+  const isSentence = text.trim().split(/\s+/).length > 2;
   return (
     leafIds.includes('helpless') || (isSentence && !leafIds.some(isPleasant))
   );

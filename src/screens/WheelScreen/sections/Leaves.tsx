@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useJournal } from '@/hooks/useJournal';
 import type { Found } from '@/utils/finder';
@@ -11,7 +12,8 @@ interface Props {
 
 /** A card for each of some leaves. */
 export function Leaves({ leaves, focusId, onChoose }: Props): ReactNode {
-  const counts = useJournal('leafCounts', []).data;
+  const { isFocused } = useNavigation();
+  const counts = useJournal('leafCounts', [], { enabled: isFocused }).data;
   return leaves.map(leaf => (
     <LeafCard
       key={leaf.leafId}
