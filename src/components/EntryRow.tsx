@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { radius, space } from '@/theme';
+import { radius, space, useTextScale } from '@/theme';
 import type { ListedEntry } from '@/types/journal';
 import { branchLabel, emotionOf } from '@/utils/emotions/catalogue';
 import {
@@ -16,6 +16,8 @@ import { MarkedText } from './MarkedText';
 import { NotePreview } from './NotePreview';
 import { Text } from './Text';
 
+/** Room for the longest leaf's name. With less, the time drops below it. */
+const NAME_WIDTH = 124;
 const PADDING = 14;
 const STRIPE_WIDTH = 6;
 
@@ -32,6 +34,7 @@ export const EntryRow = memo(function Row({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const flexBasis = NAME_WIDTH * useTextScale();
   const leaf = emotionOf(entry.emotionId);
   const tagColors = {
     backgroundColor: colors.surface,
@@ -44,29 +47,31 @@ export const EntryRow = memo(function Row({
       style={styles.card}
     >
       <View style={[styles.stripe, { backgroundColor: leaf.colorHex }]} />
-      <View style={styles.names}>
-        <MarkedText
-          variant="title"
-          runs={highlightNames(leaf.name, keywords)}
-        />
-        {!!entry.word && (
+      <View style={styles.line}>
+        <View style={[styles.line, styles.names, { flexBasis }]}>
           <MarkedText
-            variant="strong"
-            runs={[
-              { text: '“', isMatch: false },
-              ...highlight(entry.word, keywords),
-              { text: '”', isMatch: false },
-            ]}
+            variant="title"
+            runs={highlightNames(leaf.name, keywords)}
+          />
+          {!!entry.word && (
+            <MarkedText
+              variant="strong"
+              runs={[
+                { text: '“', isMatch: false },
+                ...highlight(entry.word, keywords),
+                { text: '”', isMatch: false },
+              ]}
+              style={styles.wrapping}
+            />
+          )}
+          <MarkedText
+            variant="small"
+            tone="textSecondary"
+            runs={highlightNames(branchLabel(leaf.id), keywords)}
             style={styles.wrapping}
           />
-        )}
-        <MarkedText
-          variant="small"
-          tone="textSecondary"
-          runs={highlightNames(branchLabel(leaf.id), keywords)}
-          style={styles.wrapping}
-        />
-        <Text variant="small" tone="textSecondary" style={styles.time}>
+        </View>
+        <Text variant="small" tone="textSecondary">
           {formatTime(entry.occurredAt)}
         </Text>
       </View>
@@ -102,14 +107,14 @@ const styles = StyleSheet.create({
     width: STRIPE_WIDTH,
     borderRadius: radius.pill,
   },
-  names: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: space.sm,
   },
+  names: { flexGrow: 1, flexShrink: 1 },
   wrapping: { flexShrink: 1 },
-  time: { marginStart: 'auto' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   tag: {
     maxWidth: '100%',
