@@ -19,12 +19,12 @@ test('the form', async () => {
   await press('Keep as draft');
   see('Continue your entry');
   await press('Continue your entry', 'New tag');
-  await fill('Tag name', 'exer');
+  await fill('Tag name', 'allot');
   await press('Save');
   see('Which tag did you mean?');
-  await press('Use “exercise”');
+  await press('Use “allotment”');
   see('Entry saved, with 1 more feeling');
-  const tagNames = ['allotment', 'exercise'];
+  const tagNames = ['allotment'];
   expect(await services.journal.day(today())).toMatchObject([
     { emotionId: 'proud', tagNames, note: '' },
     { emotionId: 'calm', tagNames, word: 'mellow', note: 'Dug all afternoon' },
