@@ -15,6 +15,8 @@ export const IMPORT_LIMITS = {
   depth: 32,
   /** Lists and objects in all. */
   containers: 3_000_000,
+  /** Lists and objects in each kilobyte, on average. A journal has fewer than 50. */
+  density: 100,
   /** JSON values, or a table's cells. */
   values: 15_000_000,
   /** The rows of another app's file, and the entries that they make. */

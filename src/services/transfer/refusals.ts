@@ -14,6 +14,7 @@ export const IS_WORKBOOK =
 const LIMIT_NAMES: Record<keyof typeof IMPORT_LIMITS, string> = {
   depth: 'levels of nesting',
   containers: 'lists and objects',
+  density: 'lists and objects in a kilobyte',
   values: 'values',
   rows: 'entries',
   lineLength: 'characters in one line',

@@ -144,7 +144,7 @@ describe('a refusal names its cause', () => {
     ['[0,', 30e6, '32 levels of nesting'],
     ['[', 30e6, '32 levels of nesting'],
     ['{"a":', 30e6, '32 levels of nesting'],
-    ['{},', 60e6, '3,000,000 lists and objects'],
+    ['{},', 60e6, '100 lists and objects in a kilobyte'],
   ])('refuses a file full of %s early on', async (unit, size, limit) => {
     const file = sourceOf(`[${unit.repeat(size / unit.length)}`);
     jest.spyOn(file, 'read');

@@ -7,12 +7,18 @@ import { checkLimit } from '../refusals';
 // The parser expects this global, which Hermes lacks.
 globalThis.TextDecoder ??= TextDecoder;
 
+/** Counted as already read, so that no short file is too dense. */
+const SPARE_KILOBYTES = 1000;
+
 /** Hears each token, and refuses the file as soon as it passes a limit. */
-function limitChecker(): (parsed: { token: TokenType }) => void {
+function limitChecker(): (parsed: {
+  token: TokenType;
+  offset: number;
+}) => void {
   let depth = 0;
   let containers = 0;
   let values = 1;
-  return ({ token }) => {
+  return ({ token, offset }) => {
     if (token === TokenType.COMMA) {
       checkLimit('values', ++values);
     } else if (
@@ -21,6 +27,7 @@ function limitChecker(): (parsed: { token: TokenType }) => void {
     ) {
       checkLimit('depth', ++depth);
       checkLimit('containers', ++containers);
+      checkLimit('density', containers / (SPARE_KILOBYTES + offset / 1000));
     } else if (
       token === TokenType.RIGHT_BRACE ||
       token === TokenType.RIGHT_BRACKET
