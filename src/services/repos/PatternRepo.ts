@@ -12,11 +12,17 @@ export interface PatternRepo {
 }
 
 /** Few enough entries that a save never waits long behind them. */
-const SLICE_SIZE = 1000;
+const SLICE_SIZE = 500;
+
+interface SliceRow {
+  last: number;
+  size: number;
+  entries: string;
+}
 
 /** One JSON value for the whole slice, since each column of each row is a call into SQLite. */
 const SLICE = `
-  SELECT max(position) AS last,
+  SELECT max(position) AS last, count(*) AS size,
          json_group_array(json_object(
            'date', local_date,
            'time', substr(occurred_at, 12, 8),
@@ -32,18 +38,16 @@ const SLICE = `
 export function patternRepo(sql: Sql): PatternRepo {
   return {
     async readFacts(range, onSlice) {
-      const bounds = boundsOf(range);
-      for (let first = bounds.first; ;) {
-        const [row] = await sql.all<{ last: number; entries: string }>(SLICE, [
-          first,
-          bounds.last,
+      const { first, last } = boundsOf(range);
+      const read = async (from: number): Promise<SliceRow | undefined> =>
+        (await sql.all<SliceRow>(SLICE, [from, last]))[0];
+      let slice = await read(first);
+      while (slice) {
+        // SQLite reads the next slice while this one is counted.
+        [slice] = await Promise.all([
+          slice.size === SLICE_SIZE ? read(slice.last + 1) : undefined,
+          onSlice(JSON.parse(slice.entries)),
         ]);
-        const entries: EntryFacts[] = row ? JSON.parse(row.entries) : [];
-        await onSlice(entries);
-        if (!row || entries.length < SLICE_SIZE) {
-          return;
-        }
-        first = row.last + 1;
       }
     },
   };

@@ -4,13 +4,8 @@ import type { DateRange } from '@/types/time';
 import { PARTS_OF_DAY } from '@/utils/time/partOfDay';
 import { breakdownOf } from './breakdown';
 import { WEEKDAYS } from './factors';
-import {
-  addLeaves,
-  findingsAmong,
-  testFactor,
-  type TestedFactor,
-} from './findings';
-import { createTally } from './tally';
+import { findingsAmong, testFactor, type TestedFactor } from './findings';
+import { addLeaves, createTally } from './tally';
 import { splitRange, unitFor } from './timeColumns';
 
 /** Works out a period's patterns in short steps, however many entries it has. */

@@ -30,6 +30,8 @@ interface Sums {
   r: number;
 }
 
+const NO_ENTRIES = { count: 0, pleasant: 0 };
+
 /** Day 0 was a Thursday, and an ISO week starts on Monday. */
 const weekOf = (dayNumber: number): number => Math.floor((dayNumber + 3) / 7);
 
@@ -49,7 +51,7 @@ export function associationIn(months: ComparedMonth[]): Association {
       (n ** 2 * meanX * (1 - meanX) * meanY * (1 - meanY)) / (n - 1);
 
     all.days.forEach((day, dayNumber) => {
-      const { count = 0, pleasant = 0 } = withFactor.days.get(dayNumber) ?? {};
+      const { count, pleasant } = withFactor.days.get(dayNumber) ?? NO_ENTRIES;
       // Σ (x − x̄) and Σ (x − x̄)(y − ȳ) over the day's entries, multiplied out.
       const u = count - meanX * day.count;
       const r = pleasant - meanX * day.pleasant - meanY * u;

@@ -1,4 +1,3 @@
-import type { LeafCounts } from '@/types/emotion';
 import type { Balance, Factor, Finding } from '@/types/patterns';
 import type { LocalMonth } from '@/types/time';
 import { LEAVES } from '@/utils/emotions/catalogue';
@@ -10,7 +9,7 @@ import {
 } from './association';
 import { countOn } from './breakdown';
 import { PART_OF_DAY_FACTORS, WEEKDAY_FACTORS } from './factors';
-import type { Group, GroupsByMonth } from './tally';
+import { addLeaves, type Group, type GroupsByMonth } from './tally';
 
 const FEWEST_DAYS_WITH = 10;
 const FEWEST_ENTRIES_WITHOUT = 10;
@@ -27,16 +26,6 @@ export interface TestedFactor extends Association {
   withFactor: Balance;
   withoutFactor: Balance;
   dayCount: number;
-}
-
-export function addLeaves(groups: Iterable<Group>): LeafCounts {
-  const sums: LeafCounts = {};
-  for (const { leaves } of groups) {
-    for (const [id, count] of Object.entries(leaves)) {
-      sums[id] = (sums[id] ?? 0) + count;
-    }
-  }
-  return sums;
 }
 
 /** Compares a factor's entries with the others of the same months. Null if either are too few. */

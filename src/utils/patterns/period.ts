@@ -1,6 +1,12 @@
 import type { DateRange, LocalDate } from '@/types/time';
 import { lastDays, shiftDay, yearOf, yearRange } from '@/utils/time/calendar';
-import { countDays, earlier, later, overlap } from '@/utils/time/ranges';
+import {
+  countDays,
+  earlier,
+  later,
+  MOST_DAYS_AHEAD,
+  overlap,
+} from '@/utils/time/ranges';
 
 export type PeriodKind = 'recent' | 'year' | 'all';
 
@@ -12,9 +18,6 @@ export interface Period {
 }
 
 const RECENT_DAYS = 30;
-
-/** How far ahead of today an entry can lie after a flight west. */
-const DAYS_AHEAD = 2;
 
 /** The days that a period covers. `logged` runs from the journal's first entry to its last. */
 export function rangeOf(
@@ -31,7 +34,7 @@ export function rangeOf(
   }
   const range = lastDays(RECENT_DAYS, shiftDay(today, offset * RECENT_DAYS));
   return offset === 0
-    ? { ...range, to: earlier(end, shiftDay(today, DAYS_AHEAD)) }
+    ? { ...range, to: earlier(end, shiftDay(today, MOST_DAYS_AHEAD)) }
     : range;
 }
 

@@ -1,7 +1,8 @@
 import type { LeafCounts } from '@/types/emotion';
 import type { Tag } from '@/types/journal';
 import type { Balance, EntryFacts, Factor } from '@/types/patterns';
-import type { DateRange, LocalMonth, PartOfDay } from '@/types/time';
+import type { DateRange, LocalDate, LocalMonth, PartOfDay } from '@/types/time';
+import { LEAVES } from '@/utils/emotions/catalogue';
 import { isPleasant } from '@/utils/emotions/sides';
 import { monthOf } from '@/utils/time/calendar';
 import { partOfDayAt } from '@/utils/time/partOfDay';
@@ -11,7 +12,8 @@ import { PART_OF_DAY_FACTORS, WEEKDAY_FACTORS } from './factors';
 
 /** Some of a month's entries, counted by leaf and by day. */
 export interface Group extends Balance {
-  leaves: LeafCounts;
+  /** In the order of `LEAVES`. */
+  leaves: number[];
   /** By day number, in order. */
   days: Map<number, Balance>;
 }
@@ -49,9 +51,20 @@ const noMonths = (): GroupsByMonth => new Map();
 const emptyGroup = (): Group => ({
   count: 0,
   pleasant: 0,
-  leaves: {},
+  leaves: Array(LEAVES.length).fill(0),
   days: new Map(),
 });
+
+const LEAF_INDEXES = new Map(LEAVES.map(({ id }, index) => [id, index]));
+
+/** The leaves of several groups, added up. */
+export function addLeaves(groups: Iterable<Group>): LeafCounts {
+  const sums = LEAVES.map(() => 0);
+  for (const { leaves } of groups) {
+    leaves.forEach((count, index) => (sums[index]! += count));
+  }
+  return Object.fromEntries(LEAVES.map(({ id }, index) => [id, sums[index]!]));
+}
 
 function countLeaf(leaves: LeafCounts, leafId: string): void {
   leaves[leafId] = (leaves[leafId] ?? 0) + 1;
@@ -70,42 +83,58 @@ export function createTally(
     byFactor: new Map(),
     byColumn: new Map(),
     byTimeOfWeek: new Map(),
-    add: entries => entries.forEach(countEntry),
+    add(entries) {
+      let start = 0;
+      entries.forEach(({ date }, index) => {
+        if (entries[index + 1]?.date !== date) {
+          countDay(date, entries.slice(start, index + 1));
+          start = index + 1;
+        }
+      });
+    },
   };
 
-  function countEntry({ date, time, emotionId, tagIds }: EntryFacts): void {
+  const groupsOf = (factor?: Factor): GroupsByMonth | undefined =>
+    factor ? valueAt(tally.byFactor, factor, noMonths) : undefined;
+
+  function countDay(date: LocalDate, entries: EntryFacts[]): void {
     const month = monthOf(date);
     const dayNumber = dayNumberOf(date);
     const weekday = weekdayOf(date);
-    const part = partOfDayAt(time);
-    const pleasant = Number(isPleasant(emotionId));
-
-    const countIn = (groups: GroupsByMonth): void => {
-      const group = valueAt(groups, month, emptyGroup);
-      countLeaf(group.leaves, emotionId);
-      for (const sum of [group, valueAt(group.days, dayNumber, noEntries)]) {
-        sum.count += 1;
-        sum.pleasant += pleasant;
-      }
-    };
-
-    countIn(tally.all);
-    for (const factor of [
-      WEEKDAY_FACTORS[weekday],
-      part && PART_OF_DAY_FACTORS.get(part),
-      ...tagIds.map(id => tagFactors.get(id)),
-    ]) {
-      if (factor) {
-        countIn(valueAt(tally.byFactor, factor, noMonths));
-      }
-    }
-
     const column = columns.find(({ to }) => date <= to) as DateRange;
-    countLeaf(valueAt(tally.byColumn, column, noLeaves), emotionId);
-    if (part) {
-      const key = `${part} ${weekday}` as const;
-      countLeaf(valueAt(tally.byTimeOfWeek, key, noLeaves), emotionId);
+
+    function countIn(
+      groups: GroupsByMonth | undefined,
+      leaf: number,
+      pleasant: number,
+    ): void {
+      if (groups) {
+        const group = valueAt(groups, month, emptyGroup);
+        const day = valueAt(group.days, dayNumber, noEntries);
+        group.leaves[leaf]! += 1;
+        group.count += 1;
+        group.pleasant += pleasant;
+        day.count += 1;
+        day.pleasant += pleasant;
+      }
     }
+
+    entries.forEach(({ time, emotionId, tagIds }) => {
+      const leaf = LEAF_INDEXES.get(emotionId) as number;
+      const pleasant = Number(isPleasant(emotionId));
+      const part = partOfDayAt(time);
+      countIn(tally.all, leaf, pleasant);
+      countIn(groupsOf(WEEKDAY_FACTORS[weekday]), leaf, pleasant);
+      tagIds.forEach(id =>
+        countIn(groupsOf(tagFactors.get(id)), leaf, pleasant),
+      );
+      countLeaf(valueAt(tally.byColumn, column, noLeaves), emotionId);
+      if (part) {
+        const key = `${part} ${weekday}` as const;
+        countIn(groupsOf(PART_OF_DAY_FACTORS.get(part)), leaf, pleasant);
+        countLeaf(valueAt(tally.byTimeOfWeek, key, noLeaves), emotionId);
+      }
+    });
   }
 
   return tally;

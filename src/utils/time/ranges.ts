@@ -2,6 +2,9 @@ import type { DateRange, LocalDate } from '@/types/time';
 
 const DAY_MS = 86_400_000;
 
+/** How far ahead of today an entry can lie after a flight west. */
+export const MOST_DAYS_AHEAD = 2;
+
 /** Days since Thursday 1 January 1970. A bare date parses as UTC, where every day is as long. */
 export function dayNumberOf(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;

@@ -7,8 +7,10 @@ const SIZE = { width: 300, height: 160, pixelRatio: 2 };
 function barsOf(...columns) {
   const { patches, lineY } = paintTimeChart(columns.map(breakdownOf), SIZE);
   return patches.map(({ ink, path }) => {
-    const points = [...path.matchAll(/(-?[\d.]+) (-?[\d.]+)(?=[LAZ])/g)];
-    const ys = points.map(point => Number(point[2]));
+    const points = [...path.matchAll(/(-?[\d.]+) (-?[\d.]+)(?=[mlaz])/g)];
+    // Each point is a step from the last.
+    let level = 0;
+    const ys = points.map(point => (level += Number(point[2])));
     expect(Math.min(...ys)).toBeGreaterThanOrEqual(0);
     expect(Math.max(...ys)).toBeLessThanOrEqual(SIZE.height);
     return {
