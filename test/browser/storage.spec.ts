@@ -13,7 +13,6 @@ import { readJournalFile, writeJournalFile } from './support/journalFile';
 import { expect, test } from './support/test';
 
 const LONELY = ['Sadness', 'Alone', 'Lonely'];
-const PAGE = 4096;
 
 const TITLES = {
   damaged: 'is damaged',
@@ -25,13 +24,15 @@ const DAMAGED_INSIDE = {
   kind: 'damaged where launch does not look',
   status: 'damaged',
   spoil(bytes) {
-    const { rootpage } = new BetterSqlite(bytes)
-      .prepare("SELECT rootpage FROM sqlite_schema WHERE name = 'entries'")
+    const { rootpage, size } = new BetterSqlite(bytes)
+      .prepare(
+        "SELECT rootpage, page_size AS size FROM sqlite_schema, pragma_page_size WHERE name = 'entries'",
+      )
       .get();
     return Buffer.from(bytes).fill(
       0xff,
-      (rootpage - 1) * PAGE,
-      rootpage * PAGE,
+      (rootpage - 1) * size,
+      rootpage * size,
     );
   },
 };

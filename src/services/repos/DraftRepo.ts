@@ -34,11 +34,13 @@ const NOT_IN_JSON = { id: undefined, isEdit: undefined, updatedAt: undefined };
 const toFormJson = (draft: Draft): string =>
   JSON.stringify({ ...draft, ...NOT_IN_JSON });
 
+/** Whether a stored value can be shown as a form. It may still break the rules of Save. */
 function isForm(value: unknown): value is Omit<EntryInput, 'id'> {
   const form: Partial<EntryInput> = Object(value);
   return (
     EMOTIONS.some(({ id }) => id === form.emotionId) &&
-    [form.occurredAt, form.note].every(text => typeof text === 'string') &&
+    Number.isFinite(Date.parse(form.occurredAt ?? '')) &&
+    typeof form.note === 'string' &&
     [form.tagIds, form.newTagNames].every(Array.isArray)
   );
 }

@@ -104,7 +104,7 @@ describe('saving', () => {
 
   test.each([
     [{ occurredAt: '2026-12-01T12:01:00.000+00:00' }, /in the future/],
-    [{ occurredAt: 'yesterday' }, /date and a time/],
+    [{ occurredAt: '2020-03-14' }, /date and a time/],
     [{ note: 'a'.repeat(5200) }, /200 characters over/],
     [{ emotionId: 'sadness' }, /Choose a feeling/],
     [{ newTagNames: ['fine', 'x'.repeat(31)] }, /up to 30/],

@@ -56,12 +56,17 @@ describe.each([
   });
 });
 
-test('a damaged draft is reported, and hides no other', async () => {
-  await journal.saveDraft(checkIn('a'));
-  await journal.saveDraft(checkIn('b'));
-  await storage.db.run("UPDATE drafts SET form_json = '{}' WHERE id = 'a'");
-  expect([idsOf(await journal.drafts()), notice()]).toEqual([['b'], 'shown']);
-});
+test.each(["'{'", "'{}'", "replace(form_json, 'T09', 'T99')"])(
+  'a draft damaged to %s is reported, and hides no other',
+  async json => {
+    await journal.saveDraft(checkIn('a'));
+    await journal.saveDraft(checkIn('b'));
+    await storage.db.run(
+      `UPDATE drafts SET form_json = ${json} WHERE id = 'a'`,
+    );
+    expect([idsOf(await journal.drafts()), notice()]).toEqual([['b'], 'shown']);
+  },
+);
 
 test('a damaged setting is reported, and hides no other', async () => {
   await settings.update({ theme: 'dark', lockEnabled: true });
