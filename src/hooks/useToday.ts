@@ -23,7 +23,8 @@ export function useToday(): LocalDate {
       setDate(today());
       wait();
     };
-    wait();
+    // A screen that was made ready ahead may be shown days later.
+    check();
     const unsubscribe = appActivity.subscribe(check);
     return () => {
       clearTimeout(timer);

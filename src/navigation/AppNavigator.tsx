@@ -8,10 +8,10 @@ import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { AllParams } from '@/types/navigation';
 import { ImportLayer } from './ImportLayer';
-import { later, useLoadLaterScreens, whenOpened } from './later';
+import { later, whenOpened } from './later';
 import { linking } from './linking';
 import { stackOptions } from './options';
-import { screenLayout } from './screenLayout';
+import { preloadedLayout, screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 import { useResetOnErase } from './useResetOnErase';
 import { useUsageRecording } from './useUsageRecording';
@@ -44,7 +44,6 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigator(): ReactNode {
-  useLoadLaterScreens();
   const usage = useUsageRecording();
   useResetOnErase(usage.ref);
   const startWheelRequests = useWheelRequests(usage.ref);
@@ -61,7 +60,11 @@ export function AppNavigator(): ReactNode {
     >
       <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Wheel" component={WheelScreen} />
+        <Stack.Screen
+          name="Wheel"
+          component={WheelScreen}
+          layout={preloadedLayout}
+        />
         <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="YearPicture" component={YearPictureScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import type { TabParams } from '@/types/navigation';
 import { later } from './later';
 import { tabBackBehavior } from './options';
-import { screenLayout } from './screenLayout';
+import { usePreloading } from './preloading';
+import { tabLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { HomeStack, SearchStack, SettingsStack } from './TabStacks';
 
@@ -19,17 +20,26 @@ const renderTabBar = (props: BottomTabBarProps): ReactNode => (
 );
 
 export function Tabs(): ReactNode {
+  const preloaded = { lazy: !usePreloading() };
   return (
     <Tab.Navigator
       backBehavior={tabBackBehavior}
-      screenLayout={screenLayout}
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
       tabBar={renderTabBar}
     >
       <Tab.Screen name="HomeTab" component={HomeStack} />
-      <Tab.Screen name="SearchTab" component={SearchStack} />
+      <Tab.Screen
+        name="SearchTab"
+        component={SearchStack}
+        options={preloaded}
+      />
       <Tab.Screen name="Insights" component={InsightsScreen} />
-      <Tab.Screen name="SettingsTab" component={SettingsStack} />
+      <Tab.Screen
+        name="SettingsTab"
+        component={SettingsStack}
+        options={preloaded}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,10 +1,6 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, type ComponentType } from 'react';
-import { useJournal } from '@/hooks/useJournal';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { type ComponentType } from 'react';
 import type * as screens from './laterScreens';
-
-/** Once Home is drawn, and before anyone has had time to tap. */
-const LOAD_AFTER_MS = 300;
 
 /** How a query holds a module of code. */
 const AS_CODE = {
@@ -13,7 +9,7 @@ const AS_CODE = {
   throwOnError: true,
 };
 
-const laterScreens = queryOptions({
+export const laterScreens = queryOptions({
   queryKey: ['screens'],
   queryFn: () => import('./laterScreens'),
   ...AS_CODE,
@@ -38,15 +34,4 @@ export function whenOpened<Name extends string>(
     const Screen = useQuery(query).data?.[name] as ComponentType | undefined;
     return Screen && <Screen {...props} />;
   };
-}
-
-export function useLoadLaterScreens(): void {
-  // With the tags kept fresh, a new entry's form opens without waiting for a read.
-  useJournal('tags', [], { notifyOnChangeProps: [] });
-  const client = useQueryClient();
-  useEffect(() => {
-    const load = (): Promise<void> => client.prefetchQuery(laterScreens);
-    const timer = setTimeout(load, LOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [client]);
 }

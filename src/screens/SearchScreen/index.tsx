@@ -21,7 +21,6 @@ import { SearchFrame } from './components/SearchFrame';
 import { activeFilters, type FilterKind } from './filters';
 import { useResults } from './hooks/useResults';
 import { useSearchRequest } from './hooks/useSearchRequest';
-import { useWasShown } from './hooks/useWasShown';
 import { ActiveFilters } from './sections/ActiveFilters';
 import { DateSheet } from './sections/DateSheet';
 import { EmotionSheet } from './sections/EmotionSheet';
@@ -40,8 +39,7 @@ const SHORT_WINDOW = 700;
 export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { request, tags, change, jumpTo } = useSearchRequest(props);
   const { query } = request;
-  const wasShown = useWasShown();
-  const pages = useResults(request, wasShown);
+  const pages = useResults(request);
   const { colors } = useTheme();
   const today = useToday();
   const hasLargeText = useTextScale() > LARGE_TEXT;
@@ -53,7 +51,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
 
   const hasFailed = pages.isLoadingError || pages.isRefetchError;
   const refusal = pages.error instanceof RuleError ? pages.error.message : null;
-  const firstPage = wasShown && !hasFailed ? pages.data?.pages[0] : undefined;
+  const firstPage = hasFailed ? undefined : pages.data?.pages[0];
   const hasResults = pages.data?.pages.some(page => page.entries.length > 0);
   const isJournalEmpty =
     !hasResults && !!firstPage && isWholeHistory(firstPage.query);
@@ -117,21 +115,19 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
           onJumpToNewest={() => jumpTo(null)}
         />
       ) : (
-        wasShown && (
-          <ScreenBody>
-            {pages.isPending && (
-              <ActivityIndicator aria-label="Loading" color={colors.accent} />
-            )}
-            {hasFailed && !refusal && <LoadFailed query={pages} />}
-            {firstPage && (
-              <NoResults
-                text={firstPage.query.text}
-                filters={activeFilters(firstPage.query, tags, today)}
-                onChange={change}
-              />
-            )}
-          </ScreenBody>
-        )
+        <ScreenBody>
+          {pages.isPending && (
+            <ActivityIndicator aria-label="Loading" color={colors.accent} />
+          )}
+          {hasFailed && !refusal && <LoadFailed query={pages} />}
+          {firstPage && (
+            <NoResults
+              text={firstPage.query.text}
+              filters={activeFilters(firstPage.query, tags, today)}
+              onChange={change}
+            />
+          )}
+        </ScreenBody>
       )}
 
       {sheet === 'emotion' && <EmotionSheet {...filterSheet} />}

@@ -1,5 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useServices } from '@/contexts/ServicesContext';
+import { useCallback, useMemo, useState } from 'react';
 import { useSettingValue } from '@/hooks/useSettings';
 import type { PrimaryId } from '@/types/emotion';
 import type { HomeStackParams } from '@/types/navigation';
@@ -20,7 +19,6 @@ export interface YearView {
 
 /** Which year the grid shows, and how. It turns to a year or an entry that the route names. */
 export function useYearView(today: LocalDate, params: HomeParams): YearView {
-  const { journal } = useServices();
   // Null follows today, into a new year too.
   const [otherYear, setOtherYear] = useState<number | null>(null);
   const [isolated, isolate] = useState<PrimaryId | null>(null);
@@ -37,17 +35,6 @@ export function useYearView(today: LocalDate, params: HomeParams): YearView {
     showYear(wanted);
     isolate(null);
   }
-
-  useEffect(
-    () =>
-      journal.subscribe(change => {
-        if (change === 'erased') {
-          setOtherYear(null);
-          isolate(null);
-        }
-      }),
-    [journal],
-  );
 
   const view = useMemo(() => ({ isSplit, isolated }), [isSplit, isolated]);
   return { year: otherYear ?? yearOf(today), view, showYear, isolate };

@@ -14,7 +14,12 @@ import type { PageStart, SearchPage, SearchSummary } from '@/services/search';
 import type { SearchQuery } from '@/types/search';
 import type { LocalMonth } from '@/types/time';
 import { parseKeywords } from '@/utils/search/keywords';
-import { hasFilters, withOrderedDates } from '@/utils/search/searchQuery';
+import {
+  hasFilters,
+  isWholeHistory,
+  withOrderedDates,
+} from '@/utils/search/searchQuery';
+import { useReadWhileHidden } from './useReadWhileHidden';
 import type { SearchRequest } from './useSearchRequest';
 
 /** Longer than the first page, to stay ahead of a fling. */
@@ -39,12 +44,8 @@ function searchKey(query: SearchQuery): unknown[] {
   return [JOURNAL_KEY, 'search', { ...query, text }];
 }
 
-/**
- * The entries that match. Until the screen is first shown, its first page is kept
- * fresh with no redraw. Afterwards, a write while it is hidden only marks the
- * pages to be read again on return.
- */
-export function useResults(request: SearchRequest, wasShown: boolean): Pages {
+/** The entries that match. While the screen is hidden, a write only marks a search to be run again on return. */
+export function useResults(request: SearchRequest): Pages {
   const { search, diagnostics } = useServices();
   const query = withOrderedDates(request.query);
 
@@ -58,10 +59,9 @@ export function useResults(request: SearchRequest, wasShown: boolean): Pages {
     }
   }
 
-  return useInfiniteQuery({
+  const pages = useInfiniteQuery({
     ...KEEP_LAST_RESULT,
-    enabled: useIsFocused() || !wasShown,
-    notifyOnChangeProps: wasShown ? undefined : [],
+    enabled: useIsFocused(),
     queryKey: [...searchKey(query), request.start, request.resets],
     initialPageParam: request.start as PageStart,
     maxPages: MOST_PAGES,
@@ -77,6 +77,8 @@ export function useResults(request: SearchRequest, wasShown: boolean): Pages {
     getNextPageParam: ({ older }) => older,
     getPreviousPageParam: ({ newer }) => newer,
   });
+  useReadWhileHidden(pages.refetch, isWholeHistory(query));
+  return pages;
 }
 
 /** The count and the mix of feelings. */
@@ -84,12 +86,14 @@ export function useResultSummary(
   query: SearchQuery,
 ): UseQueryResult<SearchSummary> {
   const { search } = useServices();
-  return useQuery({
+  const summary = useQuery({
     ...KEEP_LAST_RESULT,
     enabled: useIsFocused(),
     queryKey: [...searchKey(query), 'summary'],
     queryFn: ({ signal }) => search.summary(query, signal),
   });
+  useReadWhileHidden(summary.refetch, isWholeHistory(query));
+  return summary;
 }
 
 /** The months that have a result, oldest first. */

@@ -11,6 +11,7 @@ const clockTime = (): string => formatTime(stampAt(Date.now()));
 function Clock(): ReactNode {
   const [time, setTime] = useState(clockTime);
   useEffect(() => {
+    setTime(clockTime());
     const timer = setInterval(() => setTime(clockTime()), 1000);
     return () => clearInterval(timer);
   }, []);
