@@ -1,4 +1,4 @@
-// Retakes the README's pictures. With --all, it also writes every screen in each
+// Retakes the docs' pictures. With --all, it also writes every screen in each
 // of the looks below to .cache/screenshots; names after it pick some of them.
 
 import fs from 'node:fs';
@@ -25,11 +25,15 @@ const LOOKS = {
 
 type Look = keyof typeof LOOKS;
 
-const IN_README: [Look, string][] = [
-  ['light-390', 'home'],
-  ['light-390', 'wheel'],
-  ['dark-390', 'entry'],
-  ['dark-390', 'search'],
+const IN_DOCS: [look: Look, stop: string, picture: string][] = [
+  ['light-390', 'home', 'home'],
+  ['light-390', 'wheel-branches', 'wheel'],
+  ['dark-390', 'entry', 'entry'],
+  ['dark-390', 'search', 'search'],
+  ['dark-390', 'patterns', 'patterns'],
+  ['light-390', 'import-preview', 'import'],
+  ['light-390', 'summary', 'summary'],
+  ['dark-390', 'year-picture', 'picture'],
 ];
 
 /** Longer than any of the app's animations. */
@@ -60,10 +64,11 @@ async function photograph(
     const picture = await page.screenshot({
       path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png`,
     });
-    if (IN_README.some(([its, screen]) => its === look && screen === name)) {
+    const inDocs = IN_DOCS.find(([its, stop]) => its === look && stop === name);
+    if (inDocs) {
       await sharp(picture)
         .png({ palette: true })
-        .toFile(`docs/screenshots/${name}.png`);
+        .toFile(`docs/screenshots/${inDocs[2]}.png`);
     }
   });
   await page.close();
@@ -77,7 +82,7 @@ async function main(): Promise<void> {
   });
   const chosen = positionals.length > 0 ? positionals : Object.keys(LOOKS);
   const looks = new Set(
-    values.all ? (chosen as Look[]) : IN_README.map(([look]) => look),
+    values.all ? (chosen as Look[]) : IN_DOCS.map(([look]) => look),
   );
 
   const { serve } = await import('../bin/serve.mjs');
