@@ -76,10 +76,14 @@ function documentedRows() {
     .split('\n')
     .filter(line => /^\| (?!record|-)/.test(line))
     .flatMap(line => {
-      const [, record, field, values] = line.split('|');
-      return (values.match(/`.+?`/g) ?? ['']).map(value =>
-        `${record} ${field} ${value}`.replace(/[`\s]+/g, ' ').trim(),
-      );
+      const [, records, field, values] = line.split('|');
+      return records
+        .match(/\w+/g)
+        .flatMap(record =>
+          (values.match(/`.+?`/g) ?? ['']).map(value =>
+            `${record} ${field} ${value}`.replace(/[`\s]+/g, ' ').trim(),
+          ),
+        );
     });
 }
 
