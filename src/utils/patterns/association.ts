@@ -1,7 +1,7 @@
 import { errorFunction } from 'simple-statistics';
 import type { Group } from './tally';
 
-// The test of whether a factor goes with pleasant feelings. docs/patterns.md
+// The test of whether a factor goes with pleasant feelings. docs/methods.md
 // gives the method, with the letters that are used here.
 
 /** A month that has entries both with and without the factor. */
