@@ -20,7 +20,8 @@ const phone = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, a test that opens a screen also compiles it.
+  testTimeout: 180_000,
   projects: [
     {
       ...shared,

@@ -7,7 +7,12 @@ import type { AppActivity } from '@/types/device';
 import type { Stamp } from '@/types/time';
 import { planReminders } from '@/utils/reminders/plan';
 import { shiftDay } from '@/utils/time/calendar';
-import { stampAt, stampFromWall, today } from '@/utils/time/stamps';
+import {
+  offsetReader,
+  stampAt,
+  stampFromWall,
+  today,
+} from '@/utils/time/stamps';
 import type { Notifications, ScheduleState } from './types';
 
 /** Long enough for a launch or a Save to have been drawn. */
@@ -43,11 +48,12 @@ export function createScheduler(
     const days = await Promise.all(
       [-1, 0, 1].map(shift => journal.day(shiftDay(today(), shift))),
     );
+    const offsetAt = offsetReader();
     return planReminders({
       reminders,
       entries: days.flat(),
       now: stampAt(Date.now()),
-      zone: stampFromWall,
+      zone: (date, time) => stampFromWall(date, time, undefined, offsetAt),
     });
   }
 

@@ -57,8 +57,8 @@ export function stampFromWall(
   date: LocalDate,
   time: string,
   near?: Stamp,
+  offsetAt = offsetReader(),
 ): Stamp | null {
-  const offsetAt = offsetReader();
   const wall = Date.parse(`${date}T${time}:00Z`);
   const instantAt = (offset: number): number => wall - offset * MINUTE;
   const distance = (offset: number): number =>

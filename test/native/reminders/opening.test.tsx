@@ -33,8 +33,7 @@ async function ring() {
   await phone.system.deliver();
 }
 
-const wheels = () =>
-  screen.queryAllByLabelText('Find a feeling', { includeHiddenElements: true });
+const wheels = () => screen.queryAllByLabelText('Find a feeling');
 
 test('a tap on a reminder opens the wheel from a cold start, where a familiar feeling is two taps', async () => {
   const first = await launch();
