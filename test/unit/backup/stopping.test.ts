@@ -21,7 +21,7 @@ it.each([
     `UPDATE notes SET note_json = '"cut' WHERE note_json = '"second"'`,
     { entry: 1, tag: 0 },
   ],
-  ['tag', "UPDATE tags SET created_at = ''", { entry: 0, tag: 1 }],
+  ['tag', "UPDATE tag_names SET name = ''", { entry: 0, tag: 1 }],
 ])(
   'stops at a damaged %s, says so at once, and exports the rest',
   async (_, damage, leftOut) => {
