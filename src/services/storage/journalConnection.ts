@@ -11,6 +11,7 @@ import {
   earlierIn,
   filesOf,
   isDatabase,
+  isEraseUnfinished,
   latestIn,
   removeEarlierJournals,
   type JournalFiles,
@@ -82,7 +83,8 @@ export function createJournalConnection(
       state.setState({ mayBeDeleted: !isGranted }),
     );
     const present = await host.list();
-    const isNewFile = afresh || carriedSettings !== null;
+    const wasErased = carriedSettings !== null || isEraseUnfinished(present);
+    const isNewFile = afresh || wasErased;
     const files = filesOf(latestIn(present).number + (isNewFile ? 1 : 0));
     const opened = await openJournal(host, files, {
       present,
@@ -92,7 +94,7 @@ export function createJournalConnection(
     if (typeof opened === 'string') {
       return { status: opened };
     }
-    if (carriedSettings) {
+    if (wasErased) {
       carriedSettings = null;
       // Only empty files are left of the erased journal, and they do no harm.
       await removeEarlierJournals(host).catch(() => {});
@@ -134,7 +136,10 @@ export function createJournalConnection(
         .stored()
         .finally(erased.close);
       await removeEarlierJournals(host);
-      await host.remove(latestIn(await host.list()).database);
+      const files = latestIn(await host.list());
+      // A full disk may refuse even an empty file.
+      await host.mark(files.erasing).catch(() => {});
+      await host.remove(files.database);
       carriedSettings = { ...settings, ...settingChanges };
     } finally {
       await open(false);

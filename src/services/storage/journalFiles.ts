@@ -11,6 +11,8 @@ export interface JournalFiles {
   ready: string;
   /** Marks that damage was met, so that the next launch checks the whole file. */
   suspect: string;
+  /** Marks that an erase has begun, which tells an erased file from a lost one. */
+  erasing: string;
 }
 
 export function filesOf(number: number): JournalFiles {
@@ -19,6 +21,7 @@ export function filesOf(number: number): JournalFiles {
     database: `huefelt-${number}.sqlite`,
     ready: `huefelt-${number}.ready`,
     suspect: `huefelt-${number}.suspect`,
+    erasing: `huefelt-${number}.erasing`,
   };
 }
 
@@ -29,6 +32,12 @@ function numberOf(name: string): number {
 
 export function latestIn(names: string[]): JournalFiles {
   return filesOf(Math.max(1, ...names.map(numberOf).filter(Number.isInteger)));
+}
+
+/** Whether the latest journal was erased, and the app ended before it began the next. */
+export function isEraseUnfinished(names: string[]): boolean {
+  const { database, erasing } = latestIn(names);
+  return names.includes(erasing) && !names.includes(database);
 }
 
 /** Every file of the journals before the latest, oldest first. */

@@ -80,6 +80,10 @@ export async function openJournal(
     if (isSuspect) {
       await host.remove(files.suspect);
     }
+    if (present.includes(files.erasing)) {
+      // What kept the erase from deleting must not keep the journal from opening.
+      await host.remove(files.erasing).catch(() => {});
+    }
     isUsable = true;
     return file;
   } finally {

@@ -50,6 +50,7 @@ test('erasing writes nothing until it has made room', async () => {
       throw new Error(FAULTS.full);
     }
   });
+  jest.spyOn(host, 'mark').mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(journal.deleteEntry('a')).rejects.toMatchObject({
     code: 'full',
   });
@@ -88,6 +89,39 @@ test('a file that cannot be deleted stays open and whole', async () => {
   host.remove = () => Promise.reject(new Error('EPERM'));
   await expect(journal.erase()).rejects.toThrow();
   expect(await journal.entry('a')).toMatchObject({ note: SECRET });
+});
+
+test('killed at any step, an erase leaves the whole journal or an empty one', async () => {
+  const { folder, host, journal } = await usedApp();
+  const leftByKills = [];
+  for (const name of ['mark', 'remove', 'open']) {
+    const step = host[name];
+    host[name] = file => {
+      leftByKills.push(scratchFolder());
+      fs.cpSync(folder, leftByKills.at(-1), { recursive: true });
+      return step(file);
+    };
+  }
+  await journal.erase();
+
+  let entryCounts = '';
+  for (const left of leftByKills) {
+    const next = await launch(left);
+    expect(next.storage.state.getState()).toMatchObject({
+      status: 'open',
+      isNewInstall: false,
+      keptFiles: [],
+    });
+    const { entryCount } = await next.journal.overview();
+    expect(bytesIn(left).includes(SECRET)).toBe(entryCount > 0);
+    if (entryCount > 0) {
+      // An erase that never happened excuses no later loss.
+      fs.rmSync(journalFileIn(left));
+      expect((await launch(left)).status()).toBe('emptied');
+    }
+    entryCounts += entryCount;
+  }
+  expect(entryCounts).toMatch(/^1+0+$/);
 });
 
 test('if the new file cannot be made, trying again still carries the settings', async () => {
