@@ -31,6 +31,10 @@ async function merge(
     { takeLater, takeEdited },
     stepOf(onProgress, 0, PLANNED),
   );
+  if (!isUndoable) {
+    // Undoing an earlier import could remove entries that this backup has too.
+    await importRepo(sql).forget();
+  }
   const importId = isUndoable ? await importRepo(sql).begin() : undefined;
   await moodMatchRepo(sql).put(moodMatches);
   await tagRepo(sql).add(tags, importId);
