@@ -1,6 +1,6 @@
 import { sourceOf } from '../../adapters/files';
 import { FAULTS } from '../../support/database';
-import { DAYLIO_HEADER, openImports, sample } from './otherApps';
+import { DAYLIO_HEADER, daylioBackup, openImports, sample } from './otherApps';
 import { fileOf, manyEntries } from './support';
 
 async function openFlow() {
@@ -100,6 +100,28 @@ test('a restore asks like an import, and is not what Undo takes back', async () 
   expect(onMerged).toHaveBeenCalledTimes(1);
   expect(await journal.lastImport()).toBeNull();
   expect(outcomes()).toEqual([run('done', 'backup')]);
+});
+
+test("a restore ends an earlier import's Undo, which would remove entries that the backup had too", async () => {
+  const { choose, flow, journal, state } = await openFlow();
+  await choose(fileOf(manyEntries(2)));
+  await state().step.confirm();
+  await flow.restore({
+    fetch: read => read(sourceOf(fileOf(manyEntries(3)))),
+    onMerged: jest.fn(),
+  });
+  await state().step.confirm();
+  expect(await journal.lastImport()).toBeNull();
+  await journal.undoImport();
+  expect((await journal.overview()).entryCount).toBe(3);
+});
+
+test('Cancel stops a small zip that unpacks to a great deal', async () => {
+  const { cancelAt, choose, state, outcomes } = await openFlow();
+  cancelAt('checking', 0);
+  await choose(daylioBackup([' '.repeat(3e6)]));
+  expect(state().step).toBeNull();
+  expect(outcomes()).toEqual([run('cancelled')]);
 });
 
 test('Cancel closes the dialog at once, though the backup is still being fetched', async () => {

@@ -33,7 +33,7 @@ export async function openFile(
   const start = file.size > 4 ? await file.read(0, 4) : [];
   if (String.fromCharCode(...start) === ZIP_SIGNATURE) {
     const { unpackDaylio } = await import('./unpackDaylio');
-    const bytes = unpackDaylio(bytePieces(file, onProgress));
+    const bytes = unpackDaylio(file, onProgress);
     return { json: await parseJson(textPieces(bytes)) };
   }
 
