@@ -10,7 +10,7 @@ import {
   unlink,
   writeFile,
 } from 'react-native-fs';
-import { v4 as uuid } from 'uuid';
+import { v4 as uuid, validate as isUuid } from 'uuid';
 import type { TextWriter } from '@/types/files';
 
 // Every temporary copy of the journal is made under here, so one sweep finds all.
@@ -18,6 +18,9 @@ const ROOT = `${CachesDirectoryPath}/huefelt`;
 
 /** Starts the name of a file that a library will write only to the temporary folder. */
 const LIBRARY_FILE = 'huefelt-made';
+
+/** The name of the picker's copy of a chosen file. It puts each in a cache folder named by a UUID. */
+export const PICKED_FILE = 'import';
 
 const inUse = new Map<string, Promise<unknown>>();
 
@@ -73,14 +76,17 @@ export async function adoptLibraryFile(
 
 /** Deletes the files that were never adopted, because a library failed or the app was killed. */
 async function sweepLibraryFiles(): Promise<void> {
-  const files = await readDir(TemporaryDirectoryPath);
+  const made = (await readDir(TemporaryDirectoryPath))
+    .filter(({ name }) => name.startsWith(LIBRARY_FILE))
+    .map(({ path }) => path);
+  const picked = (await readDir(CachesDirectoryPath))
+    .filter(({ name }) => isUuid(name))
+    .map(({ path }) => `${path}/${PICKED_FILE}`);
   await Promise.all(
-    files
-      .filter(({ name }) => name.startsWith(LIBRARY_FILE))
-      .map(async ({ path }) => {
-        await Promise.allSettled(inUse.values());
-        await discard(path);
-      }),
+    [...made, ...picked].map(async path => {
+      await Promise.allSettled(inUse.values());
+      await discard(path);
+    }),
   );
 }
 

@@ -7,13 +7,20 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { moveFile, writeFile } from 'react-native-fs';
 import type { ByteSource, Files } from '@/types/files';
-import { sweepCache, withCacheFile, writeText } from './cacheFolder';
-import { openLocalFile } from './localFile';
+import {
+  PICKED_FILE,
+  sweepCache,
+  withCacheFile,
+  writeText,
+} from './cacheFolder';
+import { openLocalFile, readBytes } from './localFile';
 import { offerNewFile } from './shareSheet';
 
-const COPY_NAME = 'import';
+/** Enough of a file's start to tell what kind it is. */
+const SIGNATURE_BYTES = 16;
 
 async function choose(): Promise<DocumentPickerResponse | null> {
   try {
@@ -33,7 +40,7 @@ async function choose(): Promise<DocumentPickerResponse | null> {
 
 async function openCopy(uri: string, path: string): Promise<ByteSource> {
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: COPY_NAME }],
+    files: [{ uri, fileName: PICKED_FILE }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
@@ -41,6 +48,28 @@ async function openCopy(uri: string, path: string): Promise<ByteSource> {
   }
   await moveFile(decodeURI(copy.localUri), path);
   return openLocalFile(path);
+}
+
+/**
+ * iOS has already copied the file, and that copy is taken over at once. Android's
+ * is made when more than its signature is read, so one refused for its size has none.
+ */
+async function openChosen(
+  { uri, size }: DocumentPickerResponse,
+  path: string,
+): Promise<ByteSource> {
+  let copy: Promise<ByteSource> | undefined;
+  const open = (): Promise<ByteSource> => (copy ??= openCopy(uri, path));
+  if (Platform.OS === 'ios') {
+    await open();
+  }
+  return {
+    size: size || (await open()).size,
+    read: async (start, end) =>
+      copy || end > SIGNATURE_BYTES
+        ? (await open()).read(start, end)
+        : readBytes(uri, start, end),
+  };
 }
 
 export const files: Files = {
@@ -53,16 +82,7 @@ export const files: Files = {
     const chosen = await choose();
     return (
       chosen &&
-      withCacheFile(COPY_NAME, async path => {
-        // Copied on first use, so that a file refused for its size never is.
-        let copy: Promise<ByteSource> | undefined;
-        const open = (): Promise<ByteSource> =>
-          (copy ??= openCopy(chosen.uri, path));
-        return read({
-          size: chosen.size || (await open()).size,
-          read: async (start, end) => (await open()).read(start, end),
-        });
-      })
+      withCacheFile(PICKED_FILE, path => openChosen(chosen, path).then(read))
     );
   },
 
