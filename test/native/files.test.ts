@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { NativeModules, Platform } from 'react-native';
+import { openFile } from '@/services/transfer/files/openFile';
 import { brokenWriter, readWhole, writerOf } from '../adapters/files';
 import { cachedTexts, caches, home, nativeFs } from '../adapters/phoneFiles';
 
@@ -43,8 +45,8 @@ describe.each(['ios', 'android'])('on %s', system => {
     };
     picker.pick = async () => [{ uri: 'content://document/1', size: null }];
     picker.keepLocalCopy = jest.fn(async ({ files: [{ fileName }] }) => {
-      const copy = path.join(fs.mkdtempSync(`${caches}/`), fileName);
-      fs.copyFileSync(document, copy);
+      const copy = path.join(caches, randomUUID().toUpperCase(), fileName);
+      fs.cpSync(document, copy);
       return [{ status: 'success', localUri: pathToFileURL(copy).href }];
     });
   });
@@ -119,10 +121,22 @@ describe.each(['ios', 'android'])('on %s', system => {
     expect(cachedTexts()).toEqual([]);
   });
 
-  it('tells the size of a file without copying it', async () => {
-    picker.pick = async () => [{ uri: 'content://document/2', size: 4e9 }];
-    expect(await files.pick(async ({ size }) => size)).toBe(4e9);
-    expect(picker.keepLocalCopy).not.toHaveBeenCalled();
+  it('makes no copy of a file that is too large, and takes over the one that iOS has made', async () => {
+    picker.pick = async () => [{ uri: document, size: 4e9 }];
+    await expect(files.pick(openFile)).rejects.toThrow('too large');
+    expect(picker.keepLocalCopy).toHaveBeenCalledTimes(
+      system === 'ios' ? 1 : 0,
+    );
+    expect(cachedTexts()).toEqual([]);
+  });
+
+  it('sweeps a copy that the picker could not finish', async () => {
+    const copy = picker.keepLocalCopy;
+    picker.keepLocalCopy = options =>
+      copy(options).then(() => [{ status: 'error', copyError: 'ENOSPC' }]);
+    await expect(files.pick(readWhole)).rejects.toThrow('could not be copied');
+    await files.sweep();
+    expect(cachedTexts()).toEqual([]);
   });
 
   it('tells backing out of the picker from its failures', async () => {
