@@ -65,12 +65,13 @@ test('SQLite is built with FTS5 and kept where the adapter looks for it', () => 
   expect(info.RNNitroSQLite_DatabaseLocation).toBe('ApplicationSupport');
 });
 
-test('the only purposes stated are Face ID and the photo library that two libraries link', () => {
+test('the only purposes stated are Face ID, Save Image and the photo library that two libraries link', () => {
   const purposes = Object.entries(info).filter(([key]) =>
     key.endsWith('UsageDescription'),
   );
   expect(Object.fromEntries(purposes)).toEqual({
     NSFaceIDUsageDescription: expect.stringContaining('unlock'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('Save Image'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('does not use'),
   });
 });
