@@ -25,6 +25,13 @@ test.each([
   ['9 марта 2025 г.\t20h05', '20:05+00:00'],
   ['2025年3月9日\t午後8:05', '20:05+00:00'],
   ['2025. 3. 9. 오후 8:05\t', '20:05+00:00'],
+  ['9 Mar 25 10pm\t', '22:00+00:00'],
+  ['9 mars 25 22h\t', '22:00+00:00'],
+  ['9.3.2025 20.05\t', '20:05+00:00'],
+  ['2025-03-09\t10:00-11:00', '10:00+00:00'],
+  ['2025/3-9\t9 – 10', '09:00+00:00'],
+  ['2025 3월 9일\t', '12:00+00:00'],
+  ['2025 03/09\t', '12:00+00:00'],
   ['9 tháng 3, 2025\t', '12:00+00:00'],
   ['٢٠٢٥-٠٣-٠٩\t٨:٠٥ م', '20:05+00:00'],
 ])('%j is March 9 at %s', async (written, time) => {
@@ -47,7 +54,6 @@ test('a row that cannot be read is listed with its cause, and the rest arrive', 
     await timesOf([
       '2025-03-09\t',
       '2025-02-30\t',
-      '9 Mar 25 10pm\t',
       '45725\t',
       '2025-03-09\t25:00',
       '2025-03-09\tdusk',
@@ -58,7 +64,6 @@ test('a row that cannot be read is listed with its cause, and the rest arrive', 
   ).toEqual([
     '2025-03-09T12:00+00:00',
     '“2025-02-30” is not a date',
-    '“9 Mar 25 10pm” is not a date',
     expect.stringContaining('Format the column as dates'),
     '“25:00” is not a time',
     '“dusk” is not a time',
@@ -66,6 +71,26 @@ test('a row that cannot be read is listed with its cause, and the rest arrive', 
     '1899-12-31 is before 1900',
     '2199-01-01 09:00 is in the future',
   ]);
+});
+
+test.each([
+  'Mar 9, 10pm',
+  '9 Mar 22h',
+  '9 Mar 10.15',
+  'Mar 9 10.15',
+  '9 Mar 12 at 10',
+  '2025 Mar 9 10',
+])('no hour in %j is taken for a part of the date', async written => {
+  expect(await timesOf(['2025-03-09\t', `${written}\t`])).toEqual([
+    '2025-03-09T12:00+00:00',
+    `“${written}” is not a date`,
+  ]);
+});
+
+test('a title in brackets does not make a table JSON', async () => {
+  const { check } = await openImports();
+  const { preview } = await check('[My log]\ndate,mood\n2025-03-09,Calm');
+  expect(preview.entryCount).toBe(1);
 });
 
 test('lines are counted through notes of several lines, and through a long file', async () => {

@@ -42,7 +42,8 @@ export async function openFile(
     throw new RuleError(problem);
   }
   const head = await firstText(file);
-  return /^\s*[{[]/.test(head)
+  // A word in brackets is a table's title.
+  return /^\s*(\{|\[(?!\p{L}))/u.test(head)
     ? { json: await parseJson(textPieces(bytePieces(file, onProgress))) }
     : { head };
 }

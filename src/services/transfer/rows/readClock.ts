@@ -10,6 +10,13 @@ export type Clock = Pick<Moment, 'time' | 'offset'>;
 const CLOCK_IN_TEXT =
   /(?:午前|午後|上午|下午|오전|오후)? ?\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?[^\d+-]*(?:[+-]\d\d?(?::?\d\d)?)?/;
 
+/** A time with no colon that follows a date: "10pm", "22h", "22.15". */
+const CLOCK_AFTER_DATE =
+  / \d\d?(?:\.\d\d)? ?(?:[ap]\.? ?m\.?|h(?:\d\d)?|uhr)\s*$|(?<=\d,?) \d\d?(?:\.\d\d){1,2}\s*$/;
+
+/** "10:00-11:00", whose end would pass for an offset. */
+const SPAN = /^(\d\d?(?:[:.]\d\d)?) ?[-–] ?\d\d?(?:[:.]\d\d)?$/;
+
 const CLOCK =
   /^(\D*)(\d\d?)(?:[:.h](\d\d)(?:[:.]\d\d(?:[.,]\d+)?)?)?([^\d+-]*)(?:([+-])(\d\d?):?([0-5]\d)?)?$/;
 
@@ -36,8 +43,14 @@ export function clockFrom(hour: number, minute: number): string {
 
 /** Parts a date that may hold a time of day. */
 export function splitClock(text: string): [day: string, clock: string] {
-  const clock = CLOCK_IN_TEXT.exec(text)?.[0] ?? '';
+  const clock =
+    (CLOCK_IN_TEXT.exec(text) ?? CLOCK_AFTER_DATE.exec(text))?.[0] ?? '';
   return [clock ? text.replace(clock, ' ') : text, clock];
+}
+
+/** The start of a span of time, or any other text as it is. */
+export function startOfSpan(text: string): string {
+  return text.replace(SPAN, '$1');
 }
 
 /** Reads a time of 12 or 24 hours, to the minute. It throws for what is none. */

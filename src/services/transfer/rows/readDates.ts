@@ -34,6 +34,16 @@ function inAnyOrder(date: LocalDate | null): DayReadings {
   return { dayFirst: date, monthFirst: date };
 }
 
+/** Whether three numbers are joined as those of a date are. In "9 Mar 10.15" they are not. */
+function isJoinedAsDate(text: string): boolean {
+  const [, first = '', second = ''] = text.split(/\s*\d+\s*/);
+  if (first === second || /[月월]/.test(second)) {
+    return true;
+  }
+  const hasMarkOrYear = /[./-]/.test(first) || /\d{4}/.test(text);
+  return hasMarkOrYear && wordsIn(first + second).length === 0;
+}
+
 function readDay(text: string, months: MonthNames): DayReadings {
   const numbers = numbersIn(text);
   const [first = '', second, third] = numbers;
@@ -48,11 +58,11 @@ function readDay(text: string, months: MonthNames): DayReadings {
       isYearFirst ? toDate(first, month, second) : toDate(second, month, first),
     );
   }
-  // The third number of "9 Mar 25 10pm" is no year.
-  if (numbers.length !== 3 || /\d ?[ap]\.?m\b/.test(text)) {
+  const isVietnamese = /thang|thg/.test(text);
+  if (numbers.length !== 3 || !(isVietnamese || isJoinedAsDate(text))) {
     return inAnyOrder(null);
   }
-  if (/thang|thg/.test(text)) {
+  if (isVietnamese) {
     // Vietnamese numbers its months, after the day.
     return inAnyOrder(
       isYearFirst ? toDate(first, third, second) : toDate(third, second, first),

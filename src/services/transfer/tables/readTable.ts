@@ -9,7 +9,7 @@ import { fold } from '@/utils/text/fold';
 import { clipped, quoted } from '../refusals';
 import { collectRows, type SourceRows } from '../rows/collectRows';
 import { memoize } from '../rows/memoize';
-import { readClock, splitClock } from '../rows/readClock';
+import { readClock, splitClock, startOfSpan } from '../rows/readClock';
 import { orderOf, readDays } from '../rows/readDates';
 import { spreadsheet } from '../sources/spreadsheet';
 import type { Cell, LeaveBehind, Moment, SourceRow } from '../sources/types';
@@ -91,7 +91,7 @@ export function tableReader(table: Table, choices: TableChoices): TableReader {
       throw new RuleError(whyNoDate(written.trim()));
     }
     const time = source.time?.(cell).trim();
-    return { date, ...clockOf(time || clock) };
+    return { date, ...clockOf(time ? startOfSpan(time) : clock) };
   }
 
   function read(row: TableRow, leaveBehind: LeaveBehind): SourceRow | null {
