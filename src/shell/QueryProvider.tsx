@@ -36,11 +36,15 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
     };
     const subscriptions = [
       journal.subscribe(change => {
+        if (change === 'erased') {
+          // A hidden screen would show its old answer once more, until it had the new.
+          for (const key of [JOURNAL_KEY, DRAFTS_KEY]) {
+            void client.resetQueries({ queryKey: [key] });
+          }
+          return refresh(SETTINGS_KEY);
+        }
         if (change !== 'draft') {
           refresh(JOURNAL_KEY);
-        }
-        if (change === 'erased') {
-          refresh(SETTINGS_KEY);
         }
         refresh(DRAFTS_KEY);
       }),
