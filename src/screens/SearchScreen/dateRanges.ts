@@ -3,17 +3,14 @@ import type { DateRange, LocalDate } from '@/types/time';
 import { lastDays, shiftDay, yearOf, yearRange } from '@/utils/time/calendar';
 import { describeRange } from '@/utils/time/describeRange';
 import { formatDate } from '@/utils/time/format';
-import { isSameRange } from '@/utils/time/ranges';
+import { isSameRange, MOST_DAYS_AHEAD } from '@/utils/time/ranges';
 
 export const ANY_DATE = { from: null, to: null };
-
-/** How far ahead of today an entry can lie after a flight west. */
-const DAYS_AHEAD = 2;
 
 export function datePresets(
   today: LocalDate,
 ): (DateRange & { label: string })[] {
-  const to = shiftDay(today, DAYS_AHEAD);
+  const to = shiftDay(today, MOST_DAYS_AHEAD);
   return [
     { label: 'Last 7 days', ...lastDays(7, today), to },
     { label: 'Last 30 days', ...lastDays(30, today), to },

@@ -8,9 +8,7 @@ import type { DayCell } from '@/types/journal';
 import type { LocalDate } from '@/types/time';
 import { shiftDay, yearOf } from '@/utils/time/calendar';
 import { countOf, formatDate } from '@/utils/time/format';
-
-/** A flight west can leave an entry this many days ahead. */
-const MOST_DAYS_AHEAD = 2;
+import { MOST_DAYS_AHEAD } from '@/utils/time/ranges';
 
 interface Props {
   today: LocalDate;

@@ -6,6 +6,7 @@ import type { MergeChoices, MergeSummary, Progress } from '@/types/import';
 import type { Entry, JournalData } from '@/types/journal';
 import { storableTime } from '@/utils/entry/entryRules';
 import { shiftDay } from '@/utils/time/calendar';
+import { MOST_DAYS_AHEAD } from '@/utils/time/ranges';
 import { today } from '@/utils/time/stamps';
 import {
   tagsMissingFrom,
@@ -19,9 +20,6 @@ import { matchTags, type TagMatch } from './matchTags';
 export interface MergePlan extends JournalData {
   summary: MergeSummary;
 }
-
-/** A flight west can put an entry this many days ahead. */
-const DAYS_AHEAD_ALLOWED = 2;
 
 async function storedById(
   sql: Sql,
@@ -106,7 +104,7 @@ export async function planMerge(
   onProgress?: Progress,
 ): Promise<MergePlan> {
   const tags = matchTags(await tagRepo(sql).all(), data.tags);
-  const lastNearDay = shiftDay(today(), DAYS_AHEAD_ALLOWED);
+  const lastNearDay = shiftDay(today(), MOST_DAYS_AHEAD);
   const counts = {
     added: 0,
     updated: 0,
