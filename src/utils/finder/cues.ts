@@ -14,8 +14,9 @@ const LACK_BEFORE = wordSet(`${NO}
   lose loses losing lost miss missed missing forgot forgotten stopped stop
   hard harder difficult difficulty impossible trouble struggle struggling struggled fail failing failed
   need needs needing want wants wanted wanting wish wished wishing crave craving longing
+  begging praying aching hungry chasing waiting undeserving beyond except
   yearn yearning desperate seeking searching should supposed used thought doubt if
-  try trying tried pretend pretending pretended fake faked faking force forced forcing acting
+  try trying tried pretend pretending pretended fake faked faking force forced forcing act acting seem false goodbye
   ruin ruins ruined ruining killed kills killing destroyed destroying broke stole sapped
 `);
 
@@ -36,6 +37,11 @@ const LACK_BEFORE_PAIRS = [
   'tired of',
   'sick of',
   'done with',
+  'end of',
+  'yet to',
+  'put on',
+  'putting on',
+  'fat chance',
 ];
 
 /** Words that take back the pleasant feeling before them: "my motivation is gone". */
@@ -43,6 +49,7 @@ const LACK_AFTER = wordSet(`
   gone lost missing lacking absent nonexistent none zero nil low fading faded vanished
   disappeared dashed shot shattered crushed ruined destroyed broken dead died dying
   impossible elusive eludes escapes slipping dwindling waning ended lasted nothing nowhere
+  evaporated misplaced slump deficit issues
 `);
 const LACK_AFTER_PAIRS = [
   'out of',
@@ -53,6 +60,7 @@ const LACK_AFTER_PAIRS = [
   'far away',
   'worn off',
   'wore off',
+  'wearing off',
   'on outside',
 ];
 
@@ -80,11 +88,17 @@ export const OTHERS = wordSet(`
 
 /** Words that leave open whether the writer has a feeling: "will I ever feel better". */
 export const QUESTIONS = wordSet(
-  'why when where whether would could might will ever until unless',
+  'why when where whether would could might will ever until unless once remember say almost nearly',
 );
 
 /** Words that do so only for a feeling that is mentioned in passing: "how to be happy". */
-export const DOUBTS = wordSet('how what can to only almost');
+export const DOUBTS = wordSet('how what can to only');
+
+/** Words that put the feeling before them in the past: "I was fine until lunch". */
+export const ENDINGS = wordSet('until till once yesterday');
+
+/** What may be said of a pleasant feeling that is there: "my confidence is back". */
+export const GAINS = wordSet('back high up growing returning rising building');
 
 /** Feeling words that mostly mean something else. In a sentence they count only after "I am" or "I feel". */
 export const AMBIGUOUS = new Set([

@@ -2,6 +2,8 @@ import {
   AMBIGUOUS,
   CAUSES,
   DOUBTS,
+  ENDINGS,
+  GAINS,
   NEGATIONS,
   OTHERS,
   QUESTIONS,
@@ -65,6 +67,18 @@ export function stanceJudge(
       words.slice(end, end + REACH).some(tellsOfLoss)) ||
     (end === words.length - 1 && NEGATIONS.has(wordAt(end)));
 
+  /** An unknown word may undo the feeling that it governs: "undermines my confidence". */
+  const isGoverned = ({ start }: Match): boolean =>
+    wordAt(start - 1) === 'for' ||
+    (clause[start]?.role === 'thing' &&
+      !['', 'and'].includes(wordAt(start - 1)));
+
+  /** A feeling that is talked about need not be felt: "happiness is a myth". */
+  const isTalkedAbout = ({ end }: Match): boolean =>
+    clause[end]?.role === 'description' &&
+    !clause[end].ofWriter &&
+    !GAINS.has(wordAt(end));
+
   return (match, isListed) => {
     const { term, start, end } = match;
     const felt = isListed || isFelt(match);
@@ -75,12 +89,17 @@ export function stanceJudge(
     if (isLacking(match) && (!isVague || endsPhrase(match))) {
       return 'lacking';
     }
-    if (isVague || firstLack < start) {
+    if (
+      isVague ||
+      firstLack < start ||
+      ENDINGS.has(wordAt(end)) ||
+      isTalkedAbout(match)
+    ) {
       return 'doubtful';
     }
     if ((felt || clause[start]?.ofWriter) && !OTHERS.has(wordAt(start - 1))) {
       return 'own';
     }
-    return firstDoubt < start ? 'doubtful' : 'in passing';
+    return firstDoubt < start || isGoverned(match) ? 'doubtful' : 'in passing';
   };
 }

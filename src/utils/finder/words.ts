@@ -52,18 +52,30 @@ export interface Word {
   text: string;
   /** Whether it says what the writer `is` ("I am", "feeling", "it made me") or `does` ("I"). */
   ofWriter?: 'is' | 'does';
+  /** In "the walk was lovely", "walk" is a `thing` and "lovely" is a `description`. */
+  role?: 'thing' | 'description';
+}
+
+function roleAfter(word: string): Word['role'] {
+  if (word === 'is' || BEING.has(word) || FEELING.has(word)) {
+    return 'description';
+  }
+  return word === 'my' || word === 'the' ? 'thing' : undefined;
 }
 
 function tellingWords(all: string[]): Word[] {
   const words: Word[] = [];
   let ofWriter: Word['ofWriter'];
+  let role: Word['role'];
   for (const text of all) {
+    role ??= roleAfter(text);
     if (WRITER.has(text)) {
       ofWriter = 'does';
     } else if (FEELING.has(text) || (ofWriter && BEING.has(text))) {
       ofWriter = 'is';
     } else if (!FILLERS.has(text)) {
-      words.push({ text, ofWriter });
+      words.push({ text, ofWriter, role });
+      role = undefined;
       ofWriter = text === 'me' ? 'is' : undefined;
     }
   }
