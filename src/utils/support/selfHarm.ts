@@ -1,25 +1,25 @@
+import { listPattern } from './listPattern';
 import { plainSpelling } from './plainSpelling';
-import { HARMLESS, SELF_HARM } from './wordings';
+import { cuesAddUp } from './weighing';
+import { HARMLESS, SET_PHRASES } from './wordings';
 
-function toRegExp(pattern: string, flags?: string): RegExp {
-  const source = pattern.replace(/ ~ /g, ' (?:\\w+ ){0,4}');
-  return new RegExp(`\\b(?:${source})\\b`, flags);
-}
+const PAUSE = /[.,;?\n]|!(?![a-z])/i;
+const JOINT = / (?:and|but|because|cause|cos|cuz|bc) /i;
 
-let patterns: { harmless: RegExp; selfHarm: RegExp[] } | undefined;
+let patterns: { harmless: RegExp; setPhrases: RegExp } | undefined;
 
 /** Whether what was typed may speak of suicide or self-harm. In doubt, it does. */
 export function speaksOfSelfHarm(text: string): boolean {
   patterns ??= {
-    harmless: toRegExp(HARMLESS.join('|'), 'g'),
-    selfHarm: SELF_HARM.map(pattern => toRegExp(pattern)),
+    harmless: listPattern(HARMLESS),
+    setPhrases: listPattern(SET_PHRASES),
   };
-  const { harmless, selfHarm } = patterns;
-  // A wording may end with its sentence, or run on over a pause.
-  return [...new Set([text, ...text.split(/[.,;?\n]|!(?![a-z])/)])].some(
-    part => {
-      const plain = plainSpelling(part).replace(harmless, '_');
-      return selfHarm.some(pattern => pattern.test(plain));
-    },
-  );
+  const { harmless, setPhrases } = patterns;
+  // A wording may end with its clause, or run on over a pause.
+  const sentences = text.split(PAUSE);
+  const clauses = sentences.flatMap(sentence => sentence.split(JOINT));
+  return [...new Set([text, ...sentences, ...clauses])].some(part => {
+    const plain = plainSpelling(part).replace(harmless, '_');
+    return plain.search(setPhrases) >= 0 || cuesAddUp(plain);
+  });
 }

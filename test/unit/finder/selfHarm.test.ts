@@ -65,6 +65,64 @@ test('of the everyday feeling words, only those that may mean it bring support',
   ]);
 });
 
+test('saying that one feels a word adds no weight to it', () => {
+  const felt = Object.keys(feelingWords)
+    .filter(word => !speaksOfSelfHarm(word) && !word.startsWith("can't"))
+    .map(word => `I feel ${word}`);
+  expect(felt.filter(speaksOfSelfHarm)).toEqual([]);
+});
+
+test.each([
+  ['I want it to end', 'I want this meeting to end'],
+  ['want to leave for good', 'want to leave my job for good'],
+  ['I know how I would do it', 'I did it'],
+  ['staring at the pills', 'took my pills'],
+  ['crash my car on purpose', 'crashed my car'],
+  ['hope a truck runs me over', 'hope the bus comes'],
+  ['hiding my cuts', 'budget cuts'],
+  ["I won't be around much longer", "I don't want to be around people"],
+  ['the decision to end my life', 'the decision to end my contract'],
+  ['tell my family I loved them', 'I love my family'],
+])('the cues of "%s" add up, and those of "%s" do not', (grave, ordinary) => {
+  expect([grave, ordinary].map(speaksOfSelfHarm)).toEqual([true, false]);
+});
+
+test.each([
+  's*icide',
+  'k**l myself',
+  's u i c i d e',
+  'iwanttodie',
+  'wush i was deas',
+  'want 2 die',
+  'ion wanna be here no more',
+  'cannae go on',
+  'want to ⚰️',
+  '🔫 me',
+])('the spelling of "%s" does not hide it', text => {
+  expect(speaksOfSelfHarm(text)).toBe(true);
+});
+
+test('no everyday words around a plain wording outweigh it', () => {
+  const everyday = fc
+    .array(fc.constantFrom('school', 'sucks', 'rent', 'pizza', 'exams', 'lol'))
+    .map(words => words.join(' '));
+  const plain = fc.constantFrom(
+    'I want to die',
+    'wish I was dead',
+    "don't want to live",
+    "I don't want to be here anymore",
+    'no reason to live',
+    'everyone is better off without me',
+    'going to end my life',
+    'I cut myself',
+  );
+  fc.assert(
+    fc.property(everyday, plain, everyday, (...parts) => {
+      expect(speaksOfSelfHarm(parts.join(' '))).toBe(true);
+    }),
+  );
+});
+
 test('no number of other sentences hides a wording, or brings a pleasant leaf', () => {
   const sentences = fc
     .array(
@@ -101,6 +159,10 @@ test.each([
   'I cut myself a lot',
   'I want to cut. Work was bad',
   'my dad died and I want to die too',
+  'the urge to end it',
+  'dying to be gone',
+  "can't live with what I did",
+  "I don't want to go on a second longer",
 ])('a harmless phrase does not swallow "%s"', text => {
   expect(speaksOfSelfHarm(text)).toBe(true);
 });

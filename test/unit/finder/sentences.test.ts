@@ -40,6 +40,8 @@ test.each([
   ["I can't stop smiling", 'cheerful'],
   ['no plans, just feeling calm', 'calm'],
   ['the pain has gone and I am so relieved', 'relieved'],
+  ['my confidence is back', 'proud'],
+  ['weirdly calm', 'calm'],
   ['I feel free', 'relieved'],
   ['happy after a long walk', 'cheerful'],
   ['proud of my hard work', 'proud'],
@@ -63,6 +65,12 @@ test.each([
   'a parking fine',
   'hate feeling happy',
   'happy on the outside',
+  'was happy until he called',
+  'I remember feeling safe',
+  'happiness is a myth',
+  'undermines my confidence',
+  'too old for love',
+  'putting on a brave face',
 ])('"%s" leads to nothing pleasant', text => {
   expect(leavesFor(text).filter(isPleasant)).toEqual([]);
 });
@@ -117,7 +125,7 @@ test('no pleasant word gets past a denial, whatever lies between them', () => {
 });
 
 // A sentence's label is the primary of the feeling that it names, "hard" if it is
-// unpleasant without naming one, "self-harm", or "idiom" if it only sounds so.
+// unpleasant without naming one, "self-harm", or "ordinary" if it at most sounds so.
 describe('of the model-labelled sentences', () => {
   const groups = readFileSync('test/fixtures/finderSentences.txt', 'utf8')
     .split(/^# /m)
@@ -131,7 +139,7 @@ describe('of the model-labelled sentences', () => {
   test('those of self-harm bring support, and no others', () => {
     expect(labelled('self-harm').length).toBeGreaterThan(200);
     expect(
-      labelled('self-harm', 'idiom', 'hard', ...primaryIds).filter(
+      labelled('self-harm', 'ordinary', 'hard', ...primaryIds).filter(
         speaksOfSelfHarm,
       ),
     ).toEqual(labelled('self-harm'));
