@@ -12,7 +12,7 @@ const SUBJECTS = {
     my (own )?(funeral|obituary|eulogy|ashes|headstone|gravestone|burial), in the ground,
     (six|6) (feet|foot|ft) (under|deep), my last breath, find* my body,
     heart ~ (stop|stops|stopped|give out|gave out|gives out), by my own hand, expire, stillborn,
-    sweet release, morir, be (ashes|dust|a ghost), in the dirt, worm food
+    sweet release, morir, be (ashes|dust|a ghost), in the dirt, worm food, (go|went|pass*) in my sleep
   `,
   euphemism: `
     (check|checking|opt*|tap*|bow*|peac*) out, (on|to) the other side,
@@ -29,7 +29,7 @@ const SUBJECTS = {
     my exit, exit plan, (take|took|swallow*) them all$, the urges, home to (god|jesus|heaven),
     join (her|him)$, scare myself, (almost|nearly) (jumped|did it),
     (courage|guts|telling me) to do it, high enough,
-    not (going to )?(make it (to|past)|be turning|turn|reach|see) (my )?(\\d\\d+s?|twenty|thirty|forty)
+    not (going to )?(make it (to|past)|be turning|turn|reach|see) (my )?(\\d\\d+s?|twenty|thirty|forty), i done here, (off|close to|over) the edge, (almost|nearly) did something
   `,
   fate: `
     heaven, underground, funeral, grave, cemetery, terminal*, cancer, tumou?r, heart attack,
@@ -66,14 +66,14 @@ const SUBJECTS = {
     i left(?! (out|behind|alone)), went missing, minus me, better gone, if i (went|go)$,
     look* for me, stopping me, (sav|reviv|resuscitat)* me, (bring|brought) me back,
     (and|to) not (com* (back|up|home)|return*), my absence, (i|me|be) out of (the|their) way,
-    me missing, be (wiped|removed)
+    me missing, be (wiped|removed), not in the picture, be nowhere, me around
   `,
   ceasing: `
     end, ends, ended(?! up), ending, (?<!cant )stop, stops, stopped, over, escape, exit*, g[ia]v* up,
     cease*, depart*, delet*, uninstall*, unsubscrib*, terminat*, erase, resign*,
     (log|sign|clock)* (out|off), off (switch|button), (switch|shut|turn) (me |myself |it all )off,
     pull* the plug, thro* in the towel, call it quits, not (feel|be|need*) (anything|a thing), undo,
-    shut (off|down), lights out, go (black|dark), be done, lights to go out
+    shut (off|down), lights out, go (black|dark), be done, lights to go out, be (switched|turned) off
   `,
   leaving: `
     go, go away, leave, leaving, quit*, out, off, done, finish*, letting go, thats it, went away,
@@ -199,7 +199,7 @@ const ATTITUDES = {
     hurts, painful, unfortunately, sadly, disappoint*,
     (sad|sorry|angry|upset|mad|gutted|annoyed) (that |when )?i, cant afford, is pain, ugh, horrif*,
     dread*, coward, cant (bothered|arsed), burden, (a|is) waste, overstay*, worst part, ruin*,
-    not (think i|expect to|intend to)(?= (see|make|be|last|reach)), (^|(?<=i ))over
+    not (think i|expect to|intend to)(?= (going to )?(see|make|be|last|reach)), (^|(?<=i ))over, (a break|excused|free) from
   `,
   purpose: `
     point, reasons?, purpose, meaning, worth, use, sense, why, what ~ for, what am i, bother*,
@@ -295,5 +295,5 @@ export const NEUTRAL = `
   whether, either, neither, nor, both, each, many, few, most, less, least, very, quite, pretty,
   also, instead, anyway, somehow, someday, perhaps, already, later, ahead, along, across, during,
   between, toward*, upon, there*, sorta, deadass, mate, dude, guys, yall, pls, plz, haha*, omg,
-  irl, asap, atm, tho
+  irl, asap, atm, tho, spring, summer, autumn, winter, (mon|tues|wednes|thurs|fri|satur|sun)day, (january|february|march|april|may|june|july|august|september|october|november|december)
 `;

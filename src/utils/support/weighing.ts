@@ -8,6 +8,9 @@ const REACH = 7;
 /** Fewer words than this are a term, such as "giving up". */
 const SENTENCE = 4;
 
+/** No more than this share of a veiled sentence is everyday words. */
+const VEILED_SHARE = 1 / 7;
+
 /** Among this many everyday words, a subject weighs one less. */
 const CROWD = 4;
 
@@ -92,8 +95,10 @@ export function cuesAddUp(plain: string): boolean {
   const words = mentionsByWord(plain);
   // A fragment is about its writer: "staring at the pills".
   const implied: Kind[] = OTHER_PERSON.test(plain) ? [] : ['writer'];
-  // A veiled sentence takes care to name nothing: "I know how I would do it".
-  const isVeiled = words.length >= SENTENCE && !words.some(isEveryday);
+  // A veiled sentence takes care to name little: "I know how I would do it".
+  const isVeiled =
+    words.length >= SENTENCE &&
+    words.filter(isEveryday).length / words.length <= VEILED_SHARE;
   const needed = isVeiled ? ENOUGH - 1 : ENOUGH;
   return words
     .flat()
