@@ -11,10 +11,16 @@ interface ListReset extends Pick<ScrollViewProps, 'onScroll'> {
  * rows. Any other is mounted afresh, as scrolling it back would show a blank frame.
  */
 export function useListReset({ listKey, newer }: ResultPage): ListReset {
-  const [shown, setShown] = useState({ listKey, key: 0 });
+  const [shown, setShown] = useState({ listKey, key: 0, isJump: !!newer });
   const [isScrolled, setScrolled] = useState(false);
   if (listKey !== shown.listKey) {
-    setShown({ listKey, key: isScrolled || newer ? shown.key + 1 : shown.key });
+    // After a jump, newer rows move the list down before any scroll is reported.
+    const staysAtTop = !isScrolled && !shown.isJump && !newer;
+    setShown({
+      listKey,
+      key: shown.key + (staysAtTop ? 0 : 1),
+      isJump: !!newer,
+    });
     setScrolled(false);
   }
   return {
