@@ -104,9 +104,8 @@ test('support is a tap away from a sentence that the finder cannot read', async 
 });
 
 for (const [locale, buttons, country] of [
-  ['en-GB', ['Call 116 123'], 'United Kingdom'],
-
-  ['de-DE', [], 'your country'],
+  ['en-GB', ['Call 116 123', 'in another country'], 'United Kingdom'],
+  ['de-DE', ['Find a helpline'], 'your country'],
 ]) {
   test.describe(locale, () => {
     test.use({ locale });

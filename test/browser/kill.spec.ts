@@ -103,6 +103,9 @@ test('a browser killed in the middle of a save or an import keeps every confirme
     await openApp(page);
     confirmed.push(`confirmed ${confirmed.length}`);
     await logEntry(page, LONELY, { note: confirmed.at(-1) });
+    // A read waits for the writes that follow a save, so that none of those is frozen.
+    await goToTab(page, 'Insights');
+    await expect(page.getByTestId('leaf-bar')).toBeVisible();
 
     await page.workers()[0].evaluate(freezeAt, { flushes, call });
     const frozen = page.waitForEvent('console', { timeout: 60_000 });

@@ -30,12 +30,26 @@ export async function openApp(page, now?) {
   await expect(button(page, 'New entry')).toBeVisible();
 }
 
+/** Taps each in turn, and pauses where two taps would be so close as to count as a double tap. */
+export async function tapThroughWheel(page, path) {
+  let last = [Infinity, Infinity];
+  for (const name of path) {
+    const choice = buttonStarting(page, name);
+    await choice.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await choice.boundingBox();
+    const spot = [x + width / 2, y + height / 2];
+    if (Math.hypot(spot[0] - last[0], spot[1] - last[1]) < 40) {
+      await page.waitForTimeout(350);
+    }
+    await choice.click();
+    last = spot;
+  }
+}
+
 /** From Home through the wheel to the form: `['Sadness', 'Alone', 'Lonely']`. */
 export async function startEntry(page, path) {
   await button(page, 'New entry').click();
-  for (const name of path) {
-    await buttonStarting(page, name).click();
-  }
+  await tapThroughWheel(page, path);
 }
 
 export async function logEntry(page, path, { note = '', tags = [] } = {}) {

@@ -8,14 +8,16 @@ import {
   importJournal,
   journalOf,
   logEntry,
+  toast,
 } from './app';
-import { noteField, tagField } from './form';
+import { noteField, tagField, wordField } from './form';
 import { leaveFor, turnLockOn } from './lock';
-import { chooseImport, eraseJournal, exportAs } from './transfer';
+import { chooseImport, exportAs } from './transfer';
 
 // A tour of the whole app, on 14 March 2026, that leaves marker words wherever it can type.
 
-export const MARKERS = /zebra|quokka|7331373|9191991|2026-03-01|2019-07/i;
+export const MARKERS =
+  /zebra|quokka|wombat|support|7331373|9191991|2026-03-01|2019-07/i;
 
 /** Lines that pass for stack frames on each engine, even in the app's real bundle. */
 export async function markedText(page) {
@@ -42,10 +44,13 @@ export async function logByEveryRoute(page, note) {
     tags: ['zebra'],
   });
   await button(page, 'Log Content again').click();
+  await wordField(page).fill('wombat');
   await save(page);
   await button(page, 'New entry').click();
   const finder = page.getByRole('searchbox', { name: 'Find a feeling' });
   await finder.fill('quokka');
+  await finder.fill('I want to be dead');
+  await expect(page.getByTestId('support-card')).toBeVisible();
   await finder.fill('safe');
   await buttonStarting(page, 'Safe').click();
   await save(page);
@@ -60,7 +65,7 @@ export async function reviewAndEdit(page, note) {
   await entryRows(page).last().click();
   await button(page, 'Delete').click();
   await answer(page, 'Delete');
-  await button(page, 'Undo').click();
+  await button(toast(page, 'Entry deleted'), 'Undo').click();
 
   await goToTab(page, 'Search');
   await page
@@ -70,6 +75,12 @@ export async function reviewAndEdit(page, note) {
   await entryRows(page).first().click();
   await noteField(page).fill(`${note}\nquokka`);
   await save(page);
+
+  await goToTab(page, 'Insights');
+  await page.getByRole('radio', { name: 'Patterns' }).click();
+  await button(page, 'Share summary').click();
+  await expect(button(page, 'Share PDF')).toBeVisible();
+  await button(page, 'Back').click();
 }
 
 export async function goThroughSettings(page, note) {
@@ -92,8 +103,10 @@ export async function goThroughSettings(page, note) {
   await tagField(page).fill('zebra Joy');
   await answer(page, 'Save');
   await button(page, 'Back').click();
-  await button(page, 'About').click();
-  await button(page, 'Back').click();
+  for (const name of ['About', 'Reminders', 'Get support']) {
+    await button(page, name).click();
+    await button(page, 'Back').click();
+  }
 
   for (const format of ['JSON', 'CSV']) {
     const { text } = await exportAs(page, format);
@@ -102,7 +115,6 @@ export async function goThroughSettings(page, note) {
   }
   await page.getByRole('switch', { name: 'Cloud backup' }).click();
   await expect(page.getByText('Up to date')).toBeVisible();
-  await eraseJournal(page);
   await turnLockOn(page);
   await leaveFor(page, 61);
   await button(page, 'Unlock').click();
