@@ -19,6 +19,7 @@ import { RuleError } from '@/utils/errors';
 import { isWholeHistory } from '@/utils/search/searchQuery';
 import { SearchFrame } from './components/SearchFrame';
 import { activeFilters, type FilterKind } from './filters';
+import { useHiddenReads } from './hooks/useHiddenReads';
 import { useResults } from './hooks/useResults';
 import { useSearchRequest } from './hooks/useSearchRequest';
 import { ActiveFilters } from './sections/ActiveFilters';
@@ -40,6 +41,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { request, tags, change, jumpTo } = useSearchRequest(props);
   const { query } = request;
   const pages = useResults(request);
+  useHiddenReads(isWholeHistory(query));
   const { colors } = useTheme();
   const today = useToday();
   const hasLargeText = useTextScale() > LARGE_TEXT;

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { LogAgain } from '@/components/LogAgain';
 import { Screen, ScreenBody } from '@/components/Screen';
@@ -7,14 +7,24 @@ import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/types/navigation';
 import { BackGoesUp } from './components/BackGoesUp';
 import { useFinder } from './hooks/useFinder';
-import { useWheel } from './hooks/useWheel';
+import { useWheel, type WheelProps } from './hooks/useWheel';
 import { FinderAnswer } from './sections/FinderAnswer';
 import { FinderField } from './sections/FinderField';
 import { Level } from './sections/Level';
 import { WheelHeader } from './sections/WheelHeader';
 
-export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
-  const { date, purpose, from } = props.route.params ?? {};
+export function WheelScreen({
+  navigation,
+  route,
+}: ScreenProps<'Wheel'>): ReactNode {
+  // A preloaded screen gets a new `navigation` as it opens, which must not draw it all again.
+  const latest = useRef(navigation);
+  latest.current = navigation;
+  return <WheelSections {...route.params} navigation={latest} />;
+}
+
+const WheelSections = memo(function Sections(props: WheelProps): ReactNode {
+  const { date, purpose, from, navigation } = props;
   const today = useToday();
   const occasion = { purpose, pastDate: date === today ? undefined : date };
   const wheel = useWheel(props);
@@ -24,7 +34,7 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
   // Read ahead for the leaf cards, without redrawing the ring. Under a form, the wheel reads nothing.
   useJournal('leafCounts', [], {
     notifyOnChangeProps: [],
-    enabled: props.navigation.isFocused,
+    enabled: () => navigation.current.isFocused(),
   });
 
   const body = useRef<ScrollView>(null);
@@ -60,4 +70,4 @@ export function WheelScreen(props: ScreenProps<'Wheel'>): ReactNode {
       </ScreenBody>
     </Screen>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useGoHome } from '@/hooks/useGoHome';
 import type { Entry } from '@/types/journal';
 
 /** The ways out of a form that is finished with. The leave guard lets them pass. */
@@ -13,6 +14,7 @@ export interface FormExit {
 
 export function useExit(): FormExit {
   const navigation = useAppNavigation();
+  const goHome = useGoHome();
   return useMemo<FormExit>(
     () => ({
       isLeaving: false,
@@ -26,13 +28,9 @@ export function useExit(): FormExit {
       },
       showOnHome({ id, localDate }) {
         this.isLeaving = true;
-        const params = { saved: { entryId: id, date: localDate } };
-        navigation.popTo('Tabs', {
-          screen: 'HomeTab',
-          params: { screen: 'Year', params, pop: true },
-        });
+        goHome({ saved: { entryId: id, date: localDate } });
       },
     }),
-    [navigation],
+    [goHome, navigation],
   );
 }

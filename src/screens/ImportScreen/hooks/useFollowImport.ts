@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import { useToast } from '@/contexts/ToastContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useImportFlow, useImportState } from '@/hooks/useImportFlow';
-import { useShowYear } from '@/hooks/useShowYear';
+import { useGoHome } from '@/hooks/useGoHome';
 import { yearOf } from '@/utils/time/calendar';
 import { describeResult } from '../mergeWords';
 
 /** Opens the import screen when a file needs it, and shows what a finished import did. */
 export function useFollowImport(): void {
   const navigation = useAppNavigation();
-  const showYear = useShowYear();
+  const goHome = useGoHome();
   const toast = useToast();
   const { close, state } = useImportFlow();
   const isDone = useImportState(({ step }) => step?.name === 'done');
@@ -33,7 +33,7 @@ export function useFollowImport(): void {
     const screen = findFocusedRoute(navigation.getState())?.name ?? '';
     const { lastDate } = step.summary;
     if (lastDate && (needsScreen || !screen.startsWith('Settings'))) {
-      showYear(yearOf(lastDate));
+      goHome({ year: yearOf(lastDate) });
     }
     toast({ text: describeResult(step.summary) });
     close();

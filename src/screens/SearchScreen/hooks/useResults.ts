@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   keepPreviousData,
@@ -10,16 +9,12 @@ import {
 } from '@tanstack/react-query';
 import { JOURNAL_KEY } from '@/constants/queryKeys';
 import { useServices } from '@/contexts/ServicesContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { PageStart, SearchPage, SearchSummary } from '@/services/search';
 import type { SearchQuery } from '@/types/search';
 import type { LocalMonth } from '@/types/time';
 import { parseKeywords } from '@/utils/search/keywords';
-import {
-  hasFilters,
-  isWholeHistory,
-  withOrderedDates,
-} from '@/utils/search/searchQuery';
-import { useReadWhileHidden } from './useReadWhileHidden';
+import { hasFilters, withOrderedDates } from '@/utils/search/searchQuery';
 import type { SearchRequest } from './useSearchRequest';
 
 /** Longer than the first page, to stay ahead of a fling. */
@@ -39,9 +34,11 @@ export interface ResultPage extends SearchPage {
 
 export type Pages = UseInfiniteQueryResult<InfiniteData<ResultPage>>;
 
+export const SEARCH_KEY = [JOURNAL_KEY, 'search'];
+
 function searchKey(query: SearchQuery): unknown[] {
   const text = parseKeywords(query.text);
-  return [JOURNAL_KEY, 'search', { ...query, text }];
+  return [...SEARCH_KEY, { ...query, text }];
 }
 
 /** The entries that match. While the screen is hidden, a write only marks a search to be run again on return. */
@@ -59,9 +56,9 @@ export function useResults(request: SearchRequest): Pages {
     }
   }
 
-  const pages = useInfiniteQuery({
+  return useInfiniteQuery({
     ...KEEP_LAST_RESULT,
-    enabled: useIsFocused(),
+    enabled: useAppNavigation().isFocused,
     queryKey: [...searchKey(query), request.start, request.resets],
     initialPageParam: request.start as PageStart,
     maxPages: MOST_PAGES,
@@ -77,8 +74,6 @@ export function useResults(request: SearchRequest): Pages {
     getNextPageParam: ({ older }) => older,
     getPreviousPageParam: ({ newer }) => newer,
   });
-  useReadWhileHidden(pages.refetch, isWholeHistory(query));
-  return pages;
 }
 
 /** The count and the mix of feelings. */
@@ -86,14 +81,12 @@ export function useResultSummary(
   query: SearchQuery,
 ): UseQueryResult<SearchSummary> {
   const { search } = useServices();
-  const summary = useQuery({
+  return useQuery({
     ...KEEP_LAST_RESULT,
-    enabled: useIsFocused(),
+    enabled: useAppNavigation().isFocused,
     queryKey: [...searchKey(query), 'summary'],
     queryFn: ({ signal }) => search.summary(query, signal),
   });
-  useReadWhileHidden(summary.refetch, isWholeHistory(query));
-  return summary;
 }
 
 /** The months that have a result, oldest first. */

@@ -43,5 +43,11 @@ export function useFinder(): Finder {
     }),
     [words, vocabulary, hasText, text],
   );
-  return { text, setText, prepare: () => setWanted(true), failed, ...answer };
+  function prepare(): void {
+    setWanted(true);
+    // The first call compiles the patterns, which would hold up the first keystroke.
+    setTimeout(() => speaksOfSelfHarm('ready'));
+  }
+
+  return { text, setText, prepare, failed, ...answer };
 }

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Emotion } from '@/types/emotion';
 import type {
+  AllParams,
   ChosenFeeling,
   EntryRoute,
   ScreenProps,
@@ -36,7 +37,16 @@ export interface Wheel {
   back(): void;
 }
 
-export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
+export type WheelProps = NonNullable<AllParams['Wheel']> & {
+  navigation: RefObject<ScreenProps<'Wheel'>['navigation']>;
+};
+
+export function useWheel({
+  navigation,
+  date,
+  purpose,
+  from,
+}: WheelProps): Wheel {
   const { haptics } = useServices();
   const { noteTouch, allowsChoice } = useDoubleTapGuard();
   const [{ branchId, focusId }, setPlace] = useState<{
@@ -49,22 +59,25 @@ export function useWheel({ navigation, route }: ScreenProps<'Wheel'>): Wheel {
     if (branch) {
       setPlace({ branchId: branch.parentId, focusId: branch.id });
     } else {
-      navigation.goBack();
+      navigation.current.goBack();
     }
   };
 
   const finish: Wheel['finish'] = (feeling, via) => {
-    const { date, purpose, from } = route.params ?? {};
     haptics.selection();
     if (purpose === 'change') {
-      navigation.popTo('Entry', { changed: feeling }, { merge: true });
+      navigation.current.popTo('Entry', { changed: feeling }, { merge: true });
     } else if (purpose === 'add') {
-      navigation.popTo('Entry', { added: feeling }, { merge: true });
+      navigation.current.popTo('Entry', { added: feeling }, { merge: true });
     } else if (purpose === 'match') {
-      navigation.popTo('Import', { matched: feeling }, { merge: true });
+      navigation.current.popTo('Import', { matched: feeling }, { merge: true });
     } else {
       // The wheel stays underneath as it is, for Back to return to.
-      navigation.navigate('Entry', { ...feeling, date, via: from ?? via });
+      navigation.current.navigate('Entry', {
+        ...feeling,
+        date,
+        via: from ?? via,
+      });
     }
   };
 
