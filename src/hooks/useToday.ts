@@ -23,8 +23,7 @@ export function useToday(): LocalDate {
       setDate(today());
       wait();
     };
-    // A screen that was made ready ahead may be shown days later.
-    check();
+    wait();
     const unsubscribe = appActivity.subscribe(check);
     return () => {
       clearTimeout(timer);

@@ -11,7 +11,7 @@ import { ImportLayer } from './ImportLayer';
 import { later, whenOpened } from './later';
 import { linking } from './linking';
 import { stackOptions } from './options';
-import { preloadedLayout, screenLayout } from './screenLayout';
+import { preloadableLayout, screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 import { useResetOnErase } from './useResetOnErase';
 import { useUsageRecording } from './useUsageRecording';
@@ -63,7 +63,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen
           name="Wheel"
           component={WheelScreen}
-          layout={preloadedLayout}
+          layout={preloadableLayout}
         />
         <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="YearPicture" component={YearPictureScreen} />

@@ -7,7 +7,7 @@ import type { TabParams } from '@/types/navigation';
 import { later } from './later';
 import { tabBackBehavior } from './options';
 import { usePreloading } from './preloading';
-import { tabLayout } from './screenLayout';
+import { preloadableLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { HomeStack, SearchStack, SettingsStack } from './TabStacks';
 
@@ -24,7 +24,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior={tabBackBehavior}
-      screenLayout={tabLayout}
+      screenLayout={preloadableLayout}
       screenOptions={{ headerShown: false }}
       tabBar={renderTabBar}
     >

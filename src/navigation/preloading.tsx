@@ -1,7 +1,6 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import {
-  Activity,
   useCallback,
   useDeferredValue,
   useState,
@@ -40,19 +39,8 @@ export function usePreloading(): boolean {
   return areTabsDue;
 }
 
-/** Renders a tab that is not in front in the background, where a tap can interrupt it. */
-export function PreloadedTab({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, useAppNavigation().isFocused()) && children;
-}
-
-/** Renders a stacked screen in the background, and runs none of its effects until it is opened. */
-export function PreloadedScreen({ children }: PropsWithChildren): ReactNode {
+/** Renders a screen that is not in front in the background, where a tap can interrupt it. */
+export function Preloadable({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
-  const [wasOpened, setOpened] = useState(isFocused);
-  if (isFocused && !wasOpened) {
-    setOpened(true);
-  }
-  return (
-    <Activity mode={wasOpened ? 'visible' : 'hidden'}>{children}</Activity>
-  );
+  return (useDeferredValue(true, isFocused) || isFocused) && children;
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Coverable } from '@/shell/Coverable';
 import { CrashSource } from '@/shell/CrashBoundary';
-import { PreloadedScreen, PreloadedTab } from './preloading';
+import { Preloadable } from './preloading';
 
 type Props = PropsWithChildren<{ route: { name: string } }>;
 
@@ -14,10 +14,7 @@ export function screenLayout({ route, children }: Props): ReactElement {
   );
 }
 
-export function tabLayout(props: Props): ReactElement {
-  return <PreloadedTab>{screenLayout(props)}</PreloadedTab>;
-}
-
-export function preloadedLayout(props: Props): ReactElement {
-  return <PreloadedScreen>{screenLayout(props)}</PreloadedScreen>;
+/** The same for a screen that may be mounted ahead. */
+export function preloadableLayout(props: Props): ReactElement {
+  return <Preloadable>{screenLayout(props)}</Preloadable>;
 }

@@ -48,9 +48,8 @@ export async function prepare(
   version: number,
   onProgress?: OnProgress,
 ): Promise<void> {
-  for (const pragma of PRAGMAS) {
-    await db.run(`PRAGMA ${pragma}`);
-  }
+  // As reads, they reach the driver in one trip.
+  await Promise.all(PRAGMAS.map(pragma => db.all(`PRAGMA ${pragma}`)));
   if (version < migrations.length) {
     onProgress?.(0);
     // With them on, dropping a table deletes every row that refers to it. SQLite

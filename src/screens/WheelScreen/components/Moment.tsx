@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import type { WheelPurpose } from '@/types/navigation';
@@ -10,11 +11,13 @@ const clockTime = (): string => formatTime(stampAt(Date.now()));
 
 function Clock(): ReactNode {
   const [time, setTime] = useState(clockTime);
-  useEffect(() => {
-    setTime(clockTime());
-    const timer = setInterval(() => setTime(clockTime()), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      setTime(clockTime());
+      const timer = setInterval(() => setTime(clockTime()), 1000);
+      return () => clearInterval(timer);
+    }, []),
+  );
   return time;
 }
 
