@@ -45,7 +45,7 @@ async function photograph(
   look: Look,
 ): Promise<void> {
   const { colorScheme, textScale, ...viewport } = LOOKS[look];
-  const page = await browser.newPage({
+  const context = await browser.newContext({
     baseURL,
     colorScheme,
     viewport,
@@ -53,6 +53,7 @@ async function photograph(
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
   });
+  const page = await context.newPage();
   const folder = `.cache/screenshots/${look}`;
   fs.rmSync(folder, { recursive: true, force: true });
   let count = 0;
@@ -71,7 +72,7 @@ async function photograph(
         .toFile(`docs/screenshots/${inDocs[2]}.png`);
     }
   });
-  await page.close();
+  await context.close();
   console.log(`${folder}: ${count} pictures`);
 }
 
