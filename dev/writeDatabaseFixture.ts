@@ -70,16 +70,16 @@ async function write(stem: string): Promise<void> {
     }),
   );
   for (const form of forms) {
-    await journal.saveEntry(form);
+    await journal.save(form);
   }
 
   const form = forms[2] as EntryInput;
-  await journal.saveEntry({ ...form, id: idOf(100) });
+  await journal.save({ ...form, id: idOf(100) });
   await journal.deleteEntry(idOf(100));
   await journal.renameTag((await journal.createTag('spare')).id, 'unused');
   await journal.saveDraft({ ...form, note: 'An unsaved edit' });
   await journal.saveDraft({ ...form, id: idOf(101), newTagNames: ['new'] });
-  await journal.saveEntry({
+  await journal.save({
     ...form,
     id: idOf(102),
     occurredAt: '2026-04-01T19:00:00.000+02:00',

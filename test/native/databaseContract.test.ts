@@ -185,9 +185,9 @@ describe.each([
     const journal = createJournal({ db });
     const settings = createSettings({ db });
     const note = 'a "long" commute\0 😭\n\ud83d';
-    await journal.saveEntry(checkIn('a', { note, newTagNames: ['work'] }));
-    await journal.saveEntry(checkIn('b', { newTagNames: ['job'] }));
-    await journal.saveEntry(checkIn('c'));
+    await journal.save(checkIn('a', { note, newTagNames: ['work'] }));
+    await journal.save(checkIn('b', { newTagNames: ['job'] }));
+    await journal.save(checkIn('c'));
     await journal.saveDraft(checkIn('d'));
     await journal.deleteEntry('c');
     await settings.update({ theme: 'dark' });
@@ -212,7 +212,7 @@ test.each(['ios', 'android'])(
   async os => {
     const { host, storage, journal } = launchOn(phoneHost(os));
     await storage.start();
-    await journal.saveEntry(checkIn('a'));
+    await journal.save(checkIn('a'));
     await storage.shareFile();
 
     const [[file]] = host.offerFile.mock.calls;

@@ -11,7 +11,7 @@ test.each(['drafts', 'tags'])(
   async read => {
     jest.useFakeTimers();
     const services = createServices(createStandIns());
-    await services.journal.saveEntry(checkIn('a', { newTagNames: ['work'] }));
+    await services.journal.save(checkIn('a', { newTagNames: ['work'] }));
     await services.journal.saveDraft(checkIn('b'));
     const { result, rerender } = renderHook(
       subscribed => useJournal(read, [], { subscribed }).data,

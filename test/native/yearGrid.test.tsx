@@ -37,7 +37,7 @@ function start(gestureId, finger) {
 test('on a phone, sliding ticks from day to day without repainting, and lifting opens one', async () => {
   jest.useFakeTimers({ now: new Date(2026, 9, 14, 12) });
   const services = createServices(createStandIns());
-  await services.journal.saveEntry({
+  await services.journal.save({
     id: 'one',
     emotionId: 'calm',
     occurredAt: '2026-03-14T09:00:00.000+00:00',

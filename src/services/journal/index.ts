@@ -31,7 +31,6 @@ export function createJournal({ db }: { db: ErasableDatabase }): Journal {
   };
 
   const drafts = createDrafts(db, commit, () => changed.emit(['draft']));
-  const save = createSave(commit, snapshots, drafts);
 
   return {
     ...createReads(db),
@@ -39,8 +38,7 @@ export function createJournal({ db }: { db: ErasableDatabase }): Journal {
     ...createTagWrites(commit, snapshots),
     ...createMerge(db, commit, snapshots),
     ...createLastImport(db, commit, snapshots),
-    save,
-    saveEntry: async input => (await save(input)).entry,
+    save: createSave(commit, snapshots, drafts),
     readAll: snapshots.readAll,
     drafts: drafts.drafts,
     draft: drafts.draft,

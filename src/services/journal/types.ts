@@ -93,8 +93,6 @@ export interface JournalReads {
 export interface JournalWrites {
   /** Adds an entry for each of the form's feelings, or changes the one with its id, and drops its draft. */
   save(input: EntryInput): Promise<SaveResult>;
-  /** `save`, for a caller that offers no Undo. */
-  saveEntry(input: EntryInput): Promise<Entry>;
   /** Resolves to what was deleted, which only the caller now holds. */
   deleteEntry(id: string): Promise<Entry | null>;
   /** Undoes a delete. */

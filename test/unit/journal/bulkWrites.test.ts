@@ -92,7 +92,7 @@ test.each([
 
 describe('undoing an import', () => {
   test('removes what it added, but for what has been edited or used since', async () => {
-    const own = await journal.saveEntry(form('own'));
+    const { entry: own } = await journal.save(form('own'));
     const tags = ['idle', 'edited', 'used', 'drafted', 'renamed', 'bare'];
     const entries = fileEntries(5, n => ({ note: 'old', tagIds: [tags[n]] }));
     await importing([...entries, { ...own, note: 'updated' }], tags);
@@ -101,8 +101,8 @@ describe('undoing an import', () => {
       tagCount: 6,
     });
 
-    await journal.saveEntry(edit(entries[1], { note: 'mine' }));
-    await journal.saveEntry(form('later', { tagIds: ['used'] }));
+    await journal.save(edit(entries[1], { note: 'mine' }));
+    await journal.save(form('later', { tagIds: ['used'] }));
     await journal.saveDraft(form('draft', { tagIds: ['drafted'] }));
     await journal.renameTag('renamed', 'mine');
     await journal.restoreEntry(await journal.deleteEntry('e0'));

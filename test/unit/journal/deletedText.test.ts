@@ -27,24 +27,31 @@ describe('no file holds even a letter of', () => {
     return [...SECRET].filter(letter => bytes.includes(letter)).join('');
   };
 
-  const inNote = () => journal.saveEntry(form('a', { note: SECRET }));
+  const inNote = () =>
+    journal.save(form('a', { note: SECRET })).then(result => result.entry);
   const inLongNote = () =>
-    journal.saveEntry(form('a', { note: SECRET.repeat(700) }));
+    journal
+      .save(form('a', { note: SECRET.repeat(700) }))
+      .then(result => result.entry);
   const inWord = () =>
-    journal.saveEntry(form('a', { word: SECRET, note: 'kept' }));
+    journal
+      .save(form('a', { word: SECRET, note: 'kept' }))
+      .then(result => result.entry);
   const inSave = () =>
     journal.save(form('a', { word: SECRET, newTagNames: [SECRET] }));
   const inEdit = () => journal.save(form('e1', { note: SECRET }));
   const inTag = async () => {
     const newTagNames = [SECRET, 'other'];
     await journal.saveDraft(form('b', { newTagNames }));
-    return journal.saveEntry(form('a', { newTagNames }));
+    return journal
+      .save(form('a', { newTagNames }))
+      .then(result => result.entry);
   };
   const inDraft = () =>
     journal.saveDraft(form('e1', { note: SECRET, newTagNames: [SECRET] }));
   const inAll = async () => {
     await inDraft();
-    await journal.saveEntry(form('a', { note: SECRET, newTagNames: [SECRET] }));
+    await journal.save(form('a', { note: SECRET, newTagNames: [SECRET] }));
   };
 
   const updatedAt = '2190-01-01T00:00:00.000Z';
@@ -60,11 +67,19 @@ describe('no file holds even a letter of', () => {
   test.each([
     ['a deleted note', inNote, () => journal.deleteEntry('a')],
     ['a long deleted note', inLongNote, () => journal.deleteEntry('a')],
-    ['a rewritten note', inNote, e => journal.saveEntry(edit(e, { note: '' }))],
+    [
+      'a rewritten note',
+      inNote,
+      e => journal.save(edit(e, { note: '' })).then(result => result.entry),
+    ],
     ['a note that a small import replaced', inNote, importOver(0)],
     ['a note that a large import replaced', inNote, importOver(100)],
     ["a deleted entry's word", inWord, () => journal.deleteEntry('a')],
-    ['a removed word', inWord, e => journal.saveEntry(edit(e, { word: '' }))],
+    [
+      'a removed word',
+      inWord,
+      e => journal.save(edit(e, { word: '' })).then(result => result.entry),
+    ],
     ['an undone Save', inSave, ({ undo }) => undo()],
     ['an undone edit', inEdit, ({ undo }) => undo()],
     ["a tag's old name", inTag, e => journal.renameTag(e.tagIds[0], 'new')],
@@ -72,7 +87,11 @@ describe('no file holds even a letter of', () => {
     ['a deleted tag', inTag, e => journal.deleteTag(e.tagIds[0])],
     ['a rewritten draft', inDraft, () => journal.saveDraft(form('e1'))],
     ['a discarded draft', inDraft, () => journal.discardDraft('e1')],
-    ["a saved entry's draft", inDraft, () => journal.saveEntry(form('e1'))],
+    [
+      "a saved entry's draft",
+      inDraft,
+      () => journal.save(form('e1')).then(result => result.entry),
+    ],
     ["a deleted entry's draft", inDraft, () => journal.deleteEntry('e1')],
     ['an erased journal', inAll, () => journal.erase()],
   ])('%s', async (_, write, remove) => {
@@ -81,7 +100,7 @@ describe('no file holds even a letter of', () => {
     const written = await write();
     // Enough later saves for the index to merge its segments.
     for (let n = 0; n < 20; n++) {
-      await journal.saveEntry(form(`later${n}`, { note: `later on ${n}` }));
+      await journal.save(form(`later${n}`, { note: `later on ${n}` }));
     }
     expect(lettersOnDisk()).toBe(SECRET);
     await remove(written);
@@ -103,13 +122,15 @@ test('no copy is left by the page splits and merges of long use', async () => {
   for (const [n, { minute }] of lives.entries()) {
     const textOf = kind =>
       `<${kind}${n}> `.repeat(1 + ((minute % 100) / 100) ** 3 * 80);
-    const { tagIds } = await journal.saveEntry(
-      form(`e${n}`, {
-        occurredAt: new Date(1e12 + minute * 60_000).toISOString(),
-        note: textOf('note'),
-        newTagNames: n % 3 ? [] : [`${minute}<tag${n}>`],
-      }),
-    );
+    const { tagIds } = (
+      await journal.save(
+        form(`e${n}`, {
+          occurredAt: new Date(1e12 + minute * 60_000).toISOString(),
+          note: textOf('note'),
+          newTagNames: n % 3 ? [] : [`${minute}<tag${n}>`],
+        }),
+      )
+    ).entry;
     ids.push(tagIds[0]);
     if (n % 30 === 0) {
       await journal.saveDraft(form(`d${n}`, { note: textOf('draft') }));

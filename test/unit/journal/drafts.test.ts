@@ -13,7 +13,7 @@ afterEach(() => jest.useRealTimers());
 const typed = form('a', { note: 'half a thought', newTagNames: ['work'] });
 
 test('a draft outlasts a restart, and says whether it is an edit', async () => {
-  const saved = await journal.saveEntry(form('b'));
+  const { entry: saved } = await journal.save(form('b'));
   await journal.saveDraft(typed);
   await journal.saveDraft(edit(saved, { note: 'more' }));
   expect(await createJournal({ db }).drafts()).toMatchObject([
@@ -45,14 +45,14 @@ test('discarding a draft leaves no tag of its own, and the other drafts as they 
 test("the form's writes on either side of Save leave no draft", async () => {
   await Promise.all([
     journal.saveDraft({ ...typed, note: 'half' }),
-    journal.saveEntry(typed),
+    journal.save(typed),
     journal.saveDraft(typed),
   ]);
   expect(await journal.drafts()).toEqual([]);
 });
 
 test("the form's writes on either side of Delete leave no draft", async () => {
-  const edited = edit(await journal.saveEntry(typed), { note: 'regret' });
+  const edited = edit((await journal.save(typed)).entry, { note: 'regret' });
   await Promise.all([
     journal.saveDraft(edited),
     journal.deleteEntry('a'),
@@ -62,14 +62,14 @@ test("the form's writes on either side of Delete leave no draft", async () => {
 });
 
 test('an entry that was deleted and brought back takes drafts again', async () => {
-  const saved = await journal.saveEntry(typed);
+  const { entry: saved } = await journal.save(typed);
   await journal.restoreEntry(await journal.deleteEntry('a'));
   await journal.saveDraft(edit(saved, { note: 'back' }));
   expect(await journal.draft('a')).toMatchObject({ note: 'back' });
 });
 
 test('an edit that is typed back to what was saved is a draft no more', async () => {
-  const saved = await journal.saveEntry(typed);
+  const { entry: saved } = await journal.save(typed);
   await journal.saveDraft(edit(saved, { note: 'other' }));
   await journal.saveDraft(edit(saved));
   expect(await journal.drafts()).toEqual([]);
@@ -92,7 +92,7 @@ describe.each(['BEGIN IMMEDIATE', 'COMMIT'])(
     });
 
     test('is offered in place of the stored one, even after a failed Save', async () => {
-      await expect(journal.saveEntry(refused)).rejects.toThrow(/storage space/);
+      await expect(journal.save(refused)).rejects.toThrow(/storage space/);
       expect(await journal.draft('a')).toMatchObject(refused);
       expect(await journal.drafts()).toMatchObject([
         { ...refused, isEdit: false },
@@ -110,7 +110,7 @@ describe.each(['BEGIN IMMEDIATE', 'COMMIT'])(
 
     test.each([
       ['a later draft', () => journal.saveDraft(typed)],
-      ['Save', () => journal.saveEntry(typed)],
+      ['Save', () => journal.save(typed)],
       ['Delete', () => journal.deleteEntry('a')],
       ['erasing', () => journal.erase()],
     ])('has gone by the time a screen hears of %s', async (_, write) => {

@@ -22,14 +22,15 @@ afterEach(async () => {
   await expectSound();
 });
 
-const logAt = (id, occurredAt) => journal.saveEntry(form(id, { occurredAt }));
+const logAt = (id, occurredAt) =>
+  journal.save(form(id, { occurredAt })).then(result => result.entry);
 
 describe.each(ZONES)('on a device in %s', zone => {
   beforeEach(() => setTimeZone(zone));
 
   test('an entry from Los Angeles keeps its day and time when its note is edited', async () => {
     const saved = await logAt('a', '2026-03-01T20:00:00.000-08:00');
-    await journal.saveEntry(edit(saved, { note: 'landed' }));
+    await journal.save(edit(saved, { note: 'landed' }));
     expect(await journal.day('2026-03-01')).toMatchObject([
       {
         occurredAt: '2026-03-01T20:00:00.000-08:00',
@@ -66,7 +67,7 @@ describe.each(ZONES)('on a device in %s', zone => {
   test("autumn's repeated hour is ordered by instant, and an edit keeps the instant", async () => {
     const second = await logAt('second', '2026-11-01T01:10:30.250-08:00');
     await logAt('first', '2026-11-01T01:50:00.000-07:00');
-    await journal.saveEntry(edit(second, { emotionId: 'lonely' }));
+    await journal.save(edit(second, { emotionId: 'lonely' }));
     expect(await journal.day('2026-11-01')).toMatchObject([
       { id: 'first' },
       { id: 'second', occurredAt: '2026-11-01T01:10:30.250-08:00' },
@@ -74,11 +75,11 @@ describe.each(ZONES)('on a device in %s', zone => {
   });
 
   test('a changed time moves the entry, with its tags and its place in Search', async () => {
-    const saved = await journal.saveEntry(
+    const { entry: saved } = await journal.save(
       form('a', { note: 'commute', newTagNames: ['work'] }),
     );
     const occurredAt = '2025-12-31T23:59:00.000-10:00';
-    await journal.saveEntry(edit(saved, { occurredAt }));
+    await journal.save(edit(saved, { occurredAt }));
     expect(await journal.day(saved.localDate)).toEqual([]);
     expect(await journal.day('2025-12-31')).toMatchObject([
       { tagNames: ['work'] },
@@ -91,8 +92,8 @@ describe('saving', () => {
   test('twice in quick succession stores one entry and one tag', async () => {
     const input = form('a', { newTagNames: ['work'] });
     const [first, second] = await Promise.all([
-      journal.saveEntry(input),
-      journal.saveEntry(input),
+      journal.save(input).then(result => result.entry),
+      journal.save(input).then(result => result.entry),
     ]);
     expect(second).toEqual(first);
     expect(await contents()).toMatchObject({
@@ -111,7 +112,7 @@ describe('saving', () => {
   ])('a form that breaks a rule keeps its draft (%#)', async (bad, message) => {
     const input = form('a', bad);
     await journal.saveDraft(input);
-    const saving = journal.saveEntry(input);
+    const saving = journal.save(input).then(result => result.entry);
     await expect(saving).rejects.toThrow(RuleError);
     await expect(saving).rejects.toThrow(message);
     expect(await contents()).toEqual({ entries: [], tags: [] });
@@ -129,21 +130,23 @@ describe('saving', () => {
   ])('a note with %s gives it back exactly', async (_, note) => {
     await journal.saveDraft(form('a', { note }));
     expect((await journal.draft('a')).note).toBe(note);
-    await journal.saveEntry(form('a', { note }));
+    await journal.save(form('a', { note }));
     expect((await journal.entry('a')).note).toBe(note);
     await journal.restoreEntry(await journal.deleteEntry('a'));
     expect((await contents()).entries[0].note).toBe(note);
   });
 
   test('leaves the words after a NUL or a lone surrogate searchable', async () => {
-    await journal.saveEntry(form('a', { note: 'one\0two \ud83dthree' }));
+    await journal.save(form('a', { note: 'one\0two \ud83dthree' }));
     expect(await find('two three')).toEqual(['a']);
   });
 
   test('after the clock went back still edits, and the edit is the later version', async () => {
     const saved = await logAt('a', '2026-12-01T12:00:00.000+00:00');
     setClock('2026-11-30T12:00:00.000Z');
-    const edited = await journal.saveEntry(edit(saved, { note: 'later' }));
+    const { entry: edited } = await journal.save(
+      edit(saved, { note: 'later' }),
+    );
     expect(edited.createdAt).toBe(saved.createdAt);
     expect(edited.updatedAt > saved.updatedAt).toBe(true);
 
@@ -154,7 +157,7 @@ describe('saving', () => {
   test('keeps tags in the order chosen, and takes a typed name for the tag that has it', async () => {
     const work = await journal.createTag('Work');
     const home = await journal.createTag('home');
-    await journal.saveEntry(
+    await journal.save(
       form('a', {
         tagIds: [home.id, 'deleted', home.id],
         newTagNames: ['WORK', ' Sleep ', 'sleep'],
@@ -169,7 +172,7 @@ describe('saving', () => {
   test('a plain entry takes nine statements', async () => {
     const heard = jest.fn();
     db.intercept(heard);
-    await journal.saveEntry(form('a', { note: 'hello' }));
+    await journal.save(form('a', { note: 'hello' }));
     expect(heard).toHaveBeenCalledTimes(9);
   });
 });
@@ -177,9 +180,11 @@ describe('saving', () => {
 describe('deleting', () => {
   let saved;
   beforeEach(async () => {
-    saved = await journal.saveEntry(
-      form('a', { note: 'commute', newTagNames: ['work', 'rain'] }),
-    );
+    saved = (
+      await journal.save(
+        form('a', { note: 'commute', newTagNames: ['work', 'rain'] }),
+      )
+    ).entry;
   });
 
   test('takes the entry out of the grid, Search and the counts, and leaves its tags', async () => {

@@ -28,7 +28,7 @@ const importing = count => journal =>
 
 const WRITES = {
   save: journal =>
-    journal.saveEntry(
+    journal.save(
       form('new', {
         note: 'rainy',
         word: 'soggy',
@@ -38,7 +38,7 @@ const WRITES = {
       }),
     ),
   'edit that moves a neighbour': journal =>
-    journal.saveEntry(
+    journal.save(
       edit(ENTRIES[1], { note: 'rainy', occurredAt: ENTRIES[2].occurredAt }),
     ),
   delete: journal => journal.deleteEntry('e1'),
@@ -120,7 +120,7 @@ describe.each([
 });
 
 test.each([
-  ['save', j => j.saveEntry(form('e1', { note: '😀 rainy day'.repeat(450) }))],
+  ['save', j => j.save(form('e1', { note: '😀 rainy day'.repeat(450) }))],
   ['import', importing(200)],
 ])(
   'a disk that fills up at any page of a %s loses nothing',

@@ -154,7 +154,7 @@ describe("yesterday's export", () => {
 
   test('gives a deleted tag its links again, on an entry edited since too', async () => {
     await journal.deleteTag('work');
-    await journal.saveEntry(form('b', { note: 'edited since' }));
+    await journal.save(form('b', { note: 'edited since' }));
     expect(await merge(entries, tags)).toMatchObject({
       ...NO_CHANGE,
       relinked: 2,
@@ -188,7 +188,7 @@ describe("yesterday's export", () => {
   });
 
   test('does not put back a tag that an edit took off', async () => {
-    await journal.saveEntry(form('b'));
+    await journal.save(form('b'));
     expect(await merge(entries, tags)).toMatchObject({
       ...NO_CHANGE,
       outdated: 1,
@@ -271,8 +271,8 @@ test('an entry that cannot be placed stops the whole merge', async () => {
 test('erasing leaves only the settings, and what was read before restores it all', async () => {
   const settings = createSettings({ db });
   await settings.update({ theme: 'dark' });
-  await journal.saveEntry(form('a', { note: 'one', newTagNames: ['z', 'y'] }));
-  await journal.saveEntry(form('b', { note: 'two', newTagNames: ['y', 'x'] }));
+  await journal.save(form('a', { note: 'one', newTagNames: ['z', 'y'] }));
+  await journal.save(form('b', { note: 'two', newTagNames: ['y', 'x'] }));
   await journal.saveDraft(form('c'));
   const before = await contents();
 

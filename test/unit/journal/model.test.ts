@@ -53,9 +53,9 @@ function modelOf(journal) {
 
   const steps = {
     async save({ newTagNames, ...fields }) {
-      const { createdAt } = await journal.saveEntry(
-        form(fields.id, { ...fields, newTagNames }),
-      );
+      const { createdAt } = (
+        await journal.save(form(fields.id, { ...fields, newTagNames }))
+      ).entry;
       model.entries.set(fields.id, {
         createdAt,
         ...model.entries.get(fields.id),

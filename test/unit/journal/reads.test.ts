@@ -155,7 +155,7 @@ test('what a screen reads or saves never goes through every entry', async () => 
   await journal.tagSummaries();
   await journal.drafts();
   await journal.saveDraft(edit(entries[0], { note: 'more' }));
-  await journal.saveEntry(edit(entries[0], { newTagNames: ['new'] }));
+  await journal.save(edit(entries[0], { newTagNames: ['new'] }));
   const { occurredAt } = entries[5];
   const moved = edit(entries[2], { occurredAt, note: 'moved', word: 'meh' });
   await (await journal.save(moved)).undo();
@@ -189,14 +189,14 @@ describe('reading the whole journal', () => {
       }
       deletingTag = journal.deleteTag('work');
       const { occurredAt } = entries[900];
-      await journal.saveEntry(form('a', { occurredAt, newTagNames: ['new'] }));
-      await journal.saveEntry(edit(entries[0], { occurredAt }));
-      await journal.saveEntry(edit(entries[700], { note: 'once' }));
-      await journal.saveEntry(edit(entries[700], { note: 'twice' }));
-      await journal.saveEntry(
+      await journal.save(form('a', { occurredAt, newTagNames: ['new'] }));
+      await journal.save(edit(entries[0], { occurredAt }));
+      await journal.save(edit(entries[700], { note: 'once' }));
+      await journal.save(edit(entries[700], { note: 'twice' }));
+      await journal.save(
         edit(entries[1000], { occurredAt: entries[1].occurredAt }),
       );
-      await journal.saveEntry(form('a', { occurredAt, note: 'edited' }));
+      await journal.save(form('a', { occurredAt, note: 'edited' }));
       await journal.restoreEntry(await journal.deleteEntry('e1199'));
       await journal.deleteEntry('e1100');
       await journal.renameTag('work', 'job');

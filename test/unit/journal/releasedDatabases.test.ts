@@ -71,7 +71,7 @@ describe.each(releases)('%s', release => {
 
   test('can have its drafts saved and its entries deleted', async () => {
     for (const draft of await journal.drafts()) {
-      await journal.saveEntry(draft);
+      await journal.save(draft);
     }
     for (const { id } of held.entries) {
       await journal.deleteEntry(id);

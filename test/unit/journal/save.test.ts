@@ -34,22 +34,22 @@ const MIXED = form('a', {
 
 describe("the user's own word", () => {
   test('is trimmed, found by search, and can be changed or removed', async () => {
-    const entry = await journal.saveEntry(
+    const { entry } = await journal.save(
       form('a', { word: ' Sehnsücht ', note: 'rain' }),
     );
     expect(await journal.entry('a')).toMatchObject({ word: 'Sehnsücht' });
     expect(await find('sucht rain')).toEqual(['a']);
     expect(await find('"rain sehn"')).toEqual([]);
 
-    await journal.saveEntry(edit(entry, { word: 'wistful' }));
+    await journal.save(edit(entry, { word: 'wistful' }));
     expect([await find('sucht'), await find('wist')]).toEqual([[], ['a']]);
-    await journal.saveEntry(edit(entry, { word: ' ' }));
+    await journal.save(edit(entry, { word: ' ' }));
     expect(await journal.entry('a')).not.toHaveProperty('word');
   });
 
   test('has up to 30 code points, of any kind', async () => {
     for (const word of ['😀'.repeat(30), 'a\0b\ud83d']) {
-      await journal.saveEntry(form('a', { word }));
+      await journal.save(form('a', { word }));
       expect(await journal.entry('a')).toMatchObject({ word });
     }
     const word = 'x'.repeat(31);
@@ -64,30 +64,30 @@ describe("the user's own word", () => {
   test('teaches the finder its latest leaf, until it is deleted', async () => {
     const taught = async () =>
       (await journal.taughtWords()).map(each => Object.values(each).join(' '));
-    await journal.saveEntry(form('a', { word: 'meh' }));
+    await journal.save(form('a', { word: 'meh' }));
     jest.advanceTimersByTime(1000);
-    await journal.saveEntry(form('b', { word: 'meh', emotionId: 'numb' }));
+    await journal.save(form('b', { word: 'meh', emotionId: 'numb' }));
     expect(await taught()).toEqual(['meh numb']);
 
     const deleted = await journal.deleteEntry('b');
     expect(await taught()).toEqual(['meh calm']);
-    await journal.saveEntry(form('a'));
+    await journal.save(form('a'));
     expect(await taught()).toEqual([]);
     await journal.restoreEntry(deleted);
     expect(await taught()).toEqual(['meh numb']);
   });
 
   test('teaches nothing when it came from a file, until the user rewrites it', async () => {
-    const own = await journal.saveEntry(form('own', { word: 'mine' }));
+    const { entry: own } = await journal.save(form('own', { word: 'mine' }));
     const entry = fileEntry('a', { word: 'rad' });
     const updatedAt = '2030-01-01T00:00:00.000Z';
     await journal.merge({
       entries: [entry, { ...own, word: 'theirs', updatedAt }],
       tags: [],
     });
-    await journal.saveEntry(edit(entry, { note: 'x', emotionId: 'excited' }));
+    await journal.save(edit(entry, { note: 'x', emotionId: 'excited' }));
     expect(await journal.taughtWords()).toEqual([]);
-    await journal.saveEntry(edit(entry, { word: 'serene' }));
+    await journal.save(edit(entry, { word: 'serene' }));
     expect(await journal.taughtWords()).toEqual([
       { word: 'serene', emotionId: 'calm' },
     ]);
@@ -156,7 +156,7 @@ describe('undoing a Save', () => {
   });
 
   test('brings back the version before an edit, as the latest', async () => {
-    const before = await journal.saveEntry({ ...MIXED, alsoFeeling: [] });
+    const { entry: before } = await journal.save({ ...MIXED, alsoFeeling: [] });
     const { entry, undo } = await journal.save(
       form('a', { occurredAt: '2021-01-01T08:00:00.000Z', newTagNames: ['x'] }),
     );
@@ -186,12 +186,12 @@ describe('an edit', () => {
   ])(
     'of %j updates the row, and writes to %j alone',
     async (fields, tables) => {
-      const entry = await journal.saveEntry(
+      const { entry } = await journal.save(
         form('a', { note: 'long commute', newTagNames: ['work'] }),
       );
       const heard = [];
       db.intercept(statement => heard.push(statement));
-      await journal.saveEntry(edit(entry, fields));
+      await journal.save(edit(entry, fields));
       db.intercept(null);
 
       const sql = heard.join('\n');
@@ -214,7 +214,7 @@ describe('an edit', () => {
     const updatedAt = '2199-12-31T23:59:59.999Z';
     const entry = fileEntry('a', { updatedAt });
     await journal.merge({ entries: [entry], tags: [] });
-    await journal.saveEntry(edit(entry, { note: 'later' }));
+    await journal.save(edit(entry, { note: 'later' }));
     expect(await journal.entry('a')).toMatchObject({
       note: 'later',
       updatedAt,
@@ -224,13 +224,13 @@ describe('an edit', () => {
 
 test('the revision counts changes to entries and tags, and tells which entries came after it', async () => {
   expect(await journal.revision()).toBe(0);
-  const entry = await journal.saveEntry(MIXED);
+  const { entry } = await journal.save(MIXED);
   await journal.saveDraft(form('d', { note: 'typing' }));
-  await journal.saveEntry(edit(entry));
+  await journal.save(edit(entry));
   expect(await journal.revision()).toBe(1);
 
   await journal.renameTag(entry.tagIds[0], 'kin');
-  await journal.saveEntry(edit(entry, { tagIds: [] }));
+  await journal.save(edit(entry, { tagIds: [] }));
   await journal.restoreEntry(await journal.deleteEntry('b'));
   expect(await journal.revision()).toBe(5);
   expect(

@@ -5,13 +5,15 @@ import { form, namesOf, openJournal } from './support';
 let journal, changes, find, expectSound, work, job;
 
 const log = (id, day, tags, emotionId = 'calm') =>
-  journal.saveEntry(
-    form(id, {
-      emotionId,
-      occurredAt: `2020-03-0${day}T12:00:00.000+00:00`,
-      tagIds: tags.map(tag => tag.id),
-    }),
-  );
+  journal
+    .save(
+      form(id, {
+        emotionId,
+        occurredAt: `2020-03-0${day}T12:00:00.000+00:00`,
+        tagIds: tags.map(tag => tag.id),
+      }),
+    )
+    .then(result => result.entry);
 
 const tagNamesOf = async id => (await journal.entry(id)).tagNames;
 

@@ -32,15 +32,17 @@ export async function openSearch(path?) {
     search,
     readOn,
     log: ({ date = '2026-03-14', tags = [], ...fields } = {}) =>
-      journal.saveEntry({
-        id: `entry-${++logged}`,
-        emotionId: 'numb',
-        occurredAt: `${date}T12:${String(logged % 60).padStart(2, '0')}:00.000+00:00`,
-        note: '',
-        tagIds: [],
-        newTagNames: tags,
-        ...fields,
-      }),
+      journal
+        .save({
+          id: `entry-${++logged}`,
+          emotionId: 'numb',
+          occurredAt: `${date}T12:${String(logged % 60).padStart(2, '0')}:00.000+00:00`,
+          note: '',
+          tagIds: [],
+          newTagNames: tags,
+          ...fields,
+        })
+        .then(result => result.entry),
     /** The ids that match, having checked that the count agrees. */
     async find(query) {
       const entries = await readOn(query);

@@ -12,12 +12,12 @@ async function writeForever() {
   const { journal } = await launch(folder);
   for (let step = 0; ; step++) {
     const id = `saved-${run}-${step}`;
-    const entry = await journal.saveEntry(
+    const { entry } = await journal.save(
       checkIn(id, { note: noteOf(id), newTagNames: [`tag ${step}`] }),
     );
     confirm([id]);
 
-    await journal.saveEntry({ ...entry, emotionId: 'calm', newTagNames: [] });
+    await journal.save({ ...entry, emotionId: 'calm', newTagNames: [] });
     confirm([id]);
 
     const ids = [0, 1, 2, 3, 4].map(n => `imported-${run}-${step}-${n}`);

@@ -11,7 +11,7 @@ const SECRET = '𐌰𐌱𐌲𐌳';
 async function usedApp(folder = scratchFolder()) {
   const app = await launch(folder);
   const fields = { note: SECRET, word: SECRET, newTagNames: [SECRET] };
-  await app.journal.saveEntry(checkIn('a', fields));
+  await app.journal.save(checkIn('a', fields));
   await app.journal.saveDraft(checkIn('b', fields));
   await moodMatchRepo(app.storage.db).put([[SECRET, 'calm']]);
   await app.settings.update({ theme: 'dark', lockEnabled: true });
@@ -55,7 +55,7 @@ test('erasing writes nothing until it has made room', async () => {
     code: 'full',
   });
   await journal.erase();
-  await journal.saveEntry(checkIn('new'));
+  await journal.save(checkIn('new'));
   expect((await journal.overview()).entryCount).toBe(1);
 });
 
@@ -63,7 +63,7 @@ test('calls made during an erase wait for the new journal', async () => {
   const { host, journal, failures } = await usedApp();
   let saving;
   host.intercept(() => {
-    saving ??= journal.saveEntry(checkIn('new'));
+    saving ??= journal.save(checkIn('new'));
   });
   await journal.erase();
   await saving;

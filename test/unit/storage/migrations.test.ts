@@ -52,7 +52,7 @@ test('a migration that rebuilds entries keeps every link, and links still follow
   expect(await find('commute', { tagIds: ['work'] })).toHaveLength(20);
 
   await journal.deleteEntry('e1');
-  await journal.saveEntry(edit(before.entries[2], { emotionId: 'lonely' }));
+  await journal.save(edit(before.entries[2], { emotionId: 'lonely' }));
   await expectSound();
 });
 

@@ -24,7 +24,7 @@ async function spoilTable(name) {
 beforeEach(async () => {
   folder = scratchFolder();
   file = path.join(folder, 'huefelt-1.sqlite');
-  await (await launch(folder)).journal.saveEntry(checkIn('old'));
+  await (await launch(folder)).journal.save(checkIn('old'));
 });
 
 describe('opening', () => {
@@ -87,7 +87,7 @@ describe('opening', () => {
     });
     await app.storage.start();
     expect(app.status()).toBe('refused');
-    await expect(app.journal.saveEntry(checkIn('a'))).rejects.toMatchObject({
+    await expect(app.journal.save(checkIn('a'))).rejects.toMatchObject({
       code: 'closed',
     });
   });
@@ -133,7 +133,7 @@ describe.each(SPOILT_FILES)('a file that is $kind', ({ spoil, status }) => {
     const app = await launch(folder);
     await app.storage.retry();
     expect(app.status()).toBe(status);
-    await expect(app.journal.saveEntry(checkIn('a'))).rejects.toMatchObject({
+    await expect(app.journal.save(checkIn('a'))).rejects.toMatchObject({
       code: 'closed',
     });
 
@@ -144,7 +144,7 @@ describe.each(SPOILT_FILES)('a file that is $kind', ({ spoil, status }) => {
   test('is kept after starting afresh, until it is deleted', async () => {
     const { storage, journal } = await launch(folder);
     await Promise.all([storage.startAfresh(), storage.startAfresh()]);
-    await journal.saveEntry(checkIn('new'));
+    await journal.save(checkIn('new'));
     const kept = { keptFiles: ['huefelt-1.sqlite'], isNewInstall: false };
     expect(storage.state.getState()).toMatchObject(kept);
 
@@ -182,9 +182,7 @@ describe('damage first met after launch', () => {
     await spoilTable('entries');
     const app = await launch(folder);
     const corrupt = { code: 'corrupt' };
-    await expect(app.journal.saveEntry(checkIn('a'))).rejects.toMatchObject(
-      corrupt,
-    );
+    await expect(app.journal.save(checkIn('a'))).rejects.toMatchObject(corrupt);
     await expect(app.journal.createTag('work')).rejects.toMatchObject(corrupt);
     await expect(app.settings.update({ theme: 'dark' })).rejects.toMatchObject(
       corrupt,
@@ -200,7 +198,7 @@ describe('damage first met after launch', () => {
     app.host.intercept(null);
 
     await app.storage.retry();
-    await app.journal.saveEntry(checkIn('a'));
+    await app.journal.save(checkIn('a'));
     expect(fs.readdirSync(folder)).not.toContain('huefelt-1.suspect');
   });
 });

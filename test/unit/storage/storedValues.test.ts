@@ -7,7 +7,7 @@ const COLUMNS = 'id emotion_id occurred_at local_date created_at updated_at';
 
 test('whichever character of a stored entry is damaged, an export holds only what import accepts', async () => {
   const { journal, storage } = await launch();
-  await journal.saveEntry(
+  await journal.save(
     checkIn('a', { occurredAt: '2024-02-29T23:59:59.999-13:45' }),
   );
   await storage.db.run(

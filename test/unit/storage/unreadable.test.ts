@@ -9,8 +9,8 @@ const notice = () => storage.state.getState().damageNotice;
 
 beforeEach(async () => {
   ({ journal, settings, storage, failures } = await launch());
-  bad = await journal.saveEntry(checkIn('bad', { word: 'homesick' }));
-  await journal.saveEntry(checkIn('good', { newTagNames: ['work'] }));
+  bad = (await journal.save(checkIn('bad', { word: 'homesick' }))).entry;
+  await journal.save(checkIn('good', { newTagNames: ['work'] }));
 });
 
 const inEntry = change => `UPDATE entries SET ${change} WHERE id = 'bad'`;

@@ -40,15 +40,17 @@ export async function openTransfer() {
       return parts.files.shared.at(-1).text;
     },
     log: (input = {}) =>
-      parts.journal.saveEntry({
-        id: `entry-${++count}`,
-        emotionId: 'lonely',
-        occurredAt: '2026-03-01T20:00:00.000-08:00',
-        note: '',
-        tagIds: [],
-        newTagNames: [],
-        ...input,
-      }),
+      parts.journal
+        .save({
+          id: `entry-${++count}`,
+          emotionId: 'lonely',
+          occurredAt: '2026-03-01T20:00:00.000-08:00',
+          note: '',
+          tagIds: [],
+          newTagNames: [],
+          ...input,
+        })
+        .then(result => result.entry),
   };
 }
 
