@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { Defs, G, Path, Text, TextPath } from 'react-native-svg';
-import { useTheme } from '@/contexts/ThemeContext';
 import { fonts, lookOf, tint } from '@/theme';
 import type { Emotion } from '@/types/emotion';
 import { descendantsOf, primaryOf } from '@/utils/emotions/catalogue';
@@ -33,7 +32,6 @@ export const FamilyShapes = memo(function Shapes({
   branch,
   hasNames,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const { color, onColor, pale, onPale } = lookOf(branch.id);
   const lit = [branch, ...descendantsOf(branch.id)];
 
@@ -46,9 +44,7 @@ export const FamilyShapes = memo(function Shapes({
           ink: isLeaf ? onPale : onColor,
         }
       : {
-          name: emotion.name,
           fill: tint(color, isLeaf ? 0.1 : 0.18),
-          ink: colors.textSecondary,
         };
   });
 
@@ -63,13 +59,16 @@ export const FamilyShapes = memo(function Shapes({
       ))}
       {BASELINES}
       {hasNames &&
-        parts.map(({ name, ink }, at) => (
-          <Text key={name} fill={ink}>
-            <TextPath href={`#baseline-${at}`} startOffset="50%">
-              {name}
-            </TextPath>
-          </Text>
-        ))}
+        parts.map(
+          ({ name, ink }, at) =>
+            name && (
+              <Text key={name} fill={ink}>
+                <TextPath href={`#baseline-${at}`} startOffset="50%">
+                  {name}
+                </TextPath>
+              </Text>
+            ),
+        )}
     </G>
   );
 });
