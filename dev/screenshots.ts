@@ -31,7 +31,7 @@ const IN_DOCS: [look: Look, stop: string, picture: string][] = [
   ['dark-390', 'entry', 'entry'],
   ['dark-390', 'search', 'search'],
   ['dark-390', 'patterns', 'patterns'],
-  ['light-390', 'import-preview', 'import'],
+  ['light-390', 'import-moods', 'import'],
   ['light-390', 'summary', 'summary'],
   ['dark-390', 'year-picture', 'picture'],
 ];

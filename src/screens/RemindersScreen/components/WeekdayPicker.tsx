@@ -46,7 +46,6 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   day: {
-    flexGrow: 1,
     minWidth: size.touch,
     minHeight: size.touch,
     alignItems: 'center',
