@@ -112,7 +112,9 @@ function libraryModules(global, folder) {
   const install = globals => () => !!Object.assign(global, globals);
   return {
     NitroModules: {
-      install: () => void (global.NitroModulesProxy = NitroModules),
+      install() {
+        global.NitroModulesProxy = NitroModules;
+      },
     },
     WorkletsModule: nativeModule(
       {},
