@@ -28,7 +28,9 @@ function guard(): void {
  */
 export function useSecondTapGuard(isShown = true): void {
   useLayoutEffect(() => {
-    guard();
-    return guard;
+    if (isShown) {
+      guard();
+      return guard;
+    }
   }, [isShown]);
 }

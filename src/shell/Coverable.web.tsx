@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  useDeferredValue,
   useEffect,
   useRef,
   type PropsWithChildren,
@@ -12,8 +11,6 @@ import { useSecondTapGuard } from '@/hooks/useSecondTapGuard';
 /** Keeps a covered screen out of sight and out of the tab order, and hands the focus back to it afterwards. */
 export function Coverable({ children }: PropsWithChildren): ReactNode {
   const isShown = useIsFocused();
-  // Hiding restyles the whole screen, so it waits until the one over it is drawn.
-  const isHidden = !useDeferredValue(isShown) && !isShown;
   const lastFocused = useRef<HTMLElement>(null);
   useSecondTapGuard(isShown);
 
@@ -25,7 +22,7 @@ export function Coverable({ children }: PropsWithChildren): ReactNode {
 
   return (
     <View
-      style={[styles.screen, isHidden && styles.hidden]}
+      style={[styles.screen, !isShown && styles.hidden]}
       onFocus={() =>
         (lastFocused.current = document.activeElement as HTMLElement)
       }
