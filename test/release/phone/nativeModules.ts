@@ -82,7 +82,9 @@ function fileSystem(folder) {
       stat,
       moveFile: (from, to) => rename(from, to),
       read: async (name, length, start) =>
-        fs.readFileSync(name).toString('base64', start, start + length),
+        fs
+          .readFileSync(name.replace('content://', ''))
+          .toString('base64', start, start + length),
       unlink: name => rm(name, { recursive: true }),
       writeFile: (name, data) => writeFile(name, data, 'base64'),
     },
@@ -94,7 +96,7 @@ function documentPicker(folder) {
   const chosen = path.join(folder, 'chosen');
   return {
     pick: async () => [
-      { uri: 'content://chosen', size: fs.statSync(chosen).size },
+      { uri: `content://${chosen}`, size: fs.statSync(chosen).size },
     ],
     keepLocalCopy: async () => [
       { status: 'success', localUri: `file://${chosen}` },
