@@ -105,7 +105,9 @@ test('a double tap does not choose on the next level, though a later or further 
   await startEntry(page, []);
   const devtools = await context.newCDPSession(page);
   const { x, y, width } = await page.getByTestId('wheel-ring').boundingBox();
-  const start = Date.now() - 5000;
+  // The touches' times must lie in the past, yet after the page began.
+  const start = Date.now();
+  await page.waitForTimeout(2500);
   // Each touch carries its own time, so the machine's speed does not matter.
   const tapAt = async (ms, across) => {
     const timestamp = (start + ms) / 1000;
