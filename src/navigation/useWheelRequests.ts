@@ -1,9 +1,7 @@
-import {
-  StackActions,
-  type NavigationContainerRef,
-} from '@react-navigation/native';
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
+import { goHome } from '@/hooks/useGoHome';
 import type { AllParams, OutsideRoute } from '@/types/navigation';
 
 /** The screens that hold work which is not yet saved. */
@@ -14,12 +12,7 @@ type Navigation = NavigationContainerRef<AllParams>;
 function openWheelOverHome(navigation: Navigation, from: OutsideRoute): void {
   const routes = navigation.getRootState()?.routes ?? [];
   if (!routes.some(({ name }) => FORMS.includes(name))) {
-    navigation.dispatch(
-      StackActions.popTo('Tabs', {
-        screen: 'HomeTab',
-        params: { screen: 'Year', pop: true },
-      }),
-    );
+    goHome(navigation);
     navigation.navigate('Wheel', { from });
   }
 }
